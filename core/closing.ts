@@ -1,0 +1,60 @@
+import * as v from 'valibot';
+import { BASE_POINTS, clampPoints, DEED_CATEGORIES } from './deeds';
+import { LIMITS } from './limits';
+import { cleanText, clipText, toAsciiDigits } from './text';
+import { DEFAULT_VERSE, isVerseInRange } from './verse';
+
+export const clippedTextSchema = (max: number) =>
+  v.pipe(
+    v.string(),
+    v.transform(text => clipText(cleanText(text), max).trimEnd()),
+  );
+
+const looseNumberSchema = v.union([
+  v.number(),
+  v.pipe(
+    v.string(),
+    v.trim(),
+    v.transform(toAsciiDigits),
+    v.decimal(),
+    v.transform(Number),
+  ),
+]);
+
+const repairedDeedSchema = v.pipe(
+  v.object({
+    category: v.fallback(
+      v.pipe(
+        v.string(),
+        v.trim(),
+        v.toLowerCase(),
+        v.picklist(DEED_CATEGORIES),
+      ),
+      'other',
+    ),
+    description: clippedTextSchema(LIMITS.deedLength),
+    points: v.fallback(v.nullable(looseNumberSchema), null),
+  }),
+  v.transform(deed => ({
+    ...deed,
+    points: clampPoints(deed.points ?? BASE_POINTS[deed.category]),
+  })),
+);
+
+/** Reads the AI's closing. Points, lengths and the verse are repaired; a wrong shape is refused. */
+export const repairedClosingSchema = v.object({
+  deeds: v.pipe(
+    v.array(repairedDeedSchema),
+    v.transform(deeds =>
+      deeds.filter(deed => deed.description).slice(0, LIMITS.deeds),
+    ),
+  ),
+  diary: v.pipe(clippedTextSchema(LIMITS.bodyLength), v.nonEmpty()),
+  verse: v.fallback(
+    v.pipe(
+      v.object({ surah: looseNumberSchema, ayah: looseNumberSchema }),
+      v.check(isVerseInRange),
+    ),
+    DEFAULT_VERSE,
+  ),
+});

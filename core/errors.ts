@@ -1,0 +1,20 @@
+import * as v from 'valibot';
+
+export const ERROR_STATUS = {
+  invalid_request: 400,
+  unauthorized: 401,
+  not_found: 404,
+  support: 409,
+  too_large: 413,
+  rate_limited: 429,
+  internal: 500,
+  model_invalid: 502,
+  model_unavailable: 503,
+  mail_unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS;
+
+export const errorSchema = v.object({
+  error: v.picklist(Object.keys(ERROR_STATUS) as ErrorCode[]),
+});

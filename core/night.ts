@@ -1,0 +1,17 @@
+import {
+  addDays,
+  type LocalDate,
+  localDateOf,
+  type MonthKey,
+  monthOf,
+} from './dates';
+
+export const NIGHT_ENDS_AT_HOUR = 4;
+
+/** Reads the wall clock, because subtracting four hours is wrong when the clocks change. */
+export const nightOf = (moment: Date): LocalDate =>
+  addDays(localDateOf(moment), moment.getHours() < NIGHT_ENDS_AT_HOUR ? -1 : 0);
+
+/** The allowance follows the calendar: 01:00 on the 1st is already the new month. */
+export const allowanceMonthOf = (moment: Date): MonthKey =>
+  monthOf(localDateOf(moment));

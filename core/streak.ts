@@ -1,0 +1,67 @@
+import * as v from 'valibot';
+import {
+  dateOfDayNumber,
+  dayNumberOf,
+  daysBetween,
+  type LocalDate,
+  localDateSchema,
+} from './dates';
+
+export const streakSchema = v.object({
+  current: v.number(),
+  longest: v.number(),
+  lastDate: v.nullable(localDateSchema),
+});
+export type Streak = v.InferOutput<typeof streakSchema>;
+
+export const NO_STREAK: Streak = { current: 0, longest: 0, lastDate: null };
+
+interface Run {
+  first: number;
+  last: number;
+}
+
+const runEnding = (date: LocalDate, nights: number): Run => {
+  const last = dayNumberOf(date);
+  return { first: last - nights + 1, last };
+};
+
+/**
+ * Replays "yesterday adds one, a gap starts again" over the stored run and every saved night,
+ * so the order in which nights arrive cannot change the result.
+ */
+export const replayStreak = (
+  stored: Streak,
+  savedNights: readonly LocalDate[],
+  tonight: LocalDate,
+): Streak => {
+  const tomorrow = dayNumberOf(tonight) + 1;
+  const runs = savedNights.map(night => runEnding(night, 1));
+  if (stored.lastDate) {
+    runs.push(runEnding(stored.lastDate, stored.current));
+  }
+  runs.sort((a, b) => a.first - b.first);
+
+  let { longest } = stored;
+  let first = -Infinity;
+  let last = -Infinity;
+  for (const run of runs) {
+    if (run.first > tomorrow) {
+      break;
+    }
+    if (run.first > last + 1) {
+      first = run.first;
+    }
+    last = Math.max(last, Math.min(run.last, tomorrow));
+    longest = Math.max(longest, last - first + 1);
+  }
+  return last === -Infinity
+    ? { ...NO_STREAK, longest }
+    : { current: last - first + 1, longest, lastDate: dateOfDayNumber(last) };
+};
+
+/** The run as Home shows it: 0 once a whole night has been missed. */
+export const liveStreak = (
+  { current, lastDate }: Streak,
+  tonight: LocalDate,
+): number => (lastDate && daysBetween(lastDate, tonight) <= 1 ? current : 0);
