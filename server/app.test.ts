@@ -1,0 +1,36 @@
+import { startTestServer } from '../test/support/server';
+
+let server;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+
+test('/health answers, also after the database has cut every connection', async () => {
+  expect((await server.call('GET', '/health')).status).toBe(200);
+  await server.query(
+    'select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = current_database() and pid <> pg_backend_pid()',
+  );
+  expect((await server.call('GET', '/health')).status).toBe(200);
+});
+
+test('the OpenAPI description comes from the shared schemas', async () => {
+  const { body } = await server.call('GET', '/openapi.json');
+  const { requestBody, responses } = body.paths['/reflect/close'].post;
+  expect(
+    requestBody.content['application/json'].schema.properties.language.enum,
+  ).toEqual(['en', 'ms', 'id', 'ar', 'tr']);
+  expect(responses[200].content['application/json'].schema.required).toEqual([
+    'deeds',
+    'diary',
+    'verse',
+  ]);
+});
+
+test('an unknown path is named in neither the answer nor the log', async () => {
+  expect(await server.call('GET', '/private-words?q=more-words')).toEqual({
+    status: 404,
+    body: { error: 'not_found' },
+  });
+  expect(server.log()).not.toContain('words');
+});

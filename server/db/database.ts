@@ -1,0 +1,62 @@
+import { userInfo } from 'node:os';
+import path from 'node:path';
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import { StartError } from '../settings';
+
+/** The pool, or a transaction on it. */
+export type Database = PgDatabase<NodePgQueryResultHKT>;
+
+const CONNECT_TIMEOUT_MS = 5000;
+const MIGRATION_LOCK = 1;
+
+// Like psql, log in as the system's user when the address names none.
+pg.defaults.user ??= userInfo().username;
+
+export const withConnection = async <Result>(
+  url: string,
+  work: (client: pg.Client) => Promise<Result>,
+): Promise<Result> => {
+  const client = new pg.Client({
+    connectionString: url,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  });
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new StartError(
+      `DATABASE_URL: cannot reach PostgreSQL (${error.message || error.code}).`,
+    );
+  });
+  try {
+    return await work(client);
+  } finally {
+    await client.end();
+  }
+};
+
+const applyMigrations = (url: string) =>
+  withConnection(url, async client => {
+    // Instances that start together take turns. The lock ends with the connection.
+    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    await migrate(drizzle(client), {
+      migrationsFolder: path.join(__dirname, '../migrations'),
+    });
+  });
+
+export const openDatabase = async (
+  url: string,
+): Promise<{ db: Database; close: () => Promise<void> }> => {
+  await applyMigrations(url);
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  });
+  // A cut connection fails its own query. With no listener it would also end the process.
+  pool.on('error', () => {});
+  pool.on('connect', client => client.on('error', () => {}));
+  return {
+    db: drizzle(pool, { casing: 'snake_case' }),
+    close: () => pool.end(),
+  };
+};

@@ -1,0 +1,38 @@
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  FastifyTypeProvider,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
+import * as v from 'valibot';
+import { Refusal } from './errors';
+
+type OutputOf<Schema> = Schema extends v.GenericSchema
+  ? v.InferOutput<Schema>
+  : unknown;
+
+interface ValibotTypes extends FastifyTypeProvider {
+  validator: OutputOf<this['schema']>;
+  serializer: OutputOf<this['schema']>;
+}
+
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ValibotTypes
+>;
+
+export const validateWithValibot = (app: FastifyInstance): Api => {
+  app.setValidatorCompiler<v.GenericSchema>(({ schema }) => input => {
+    const result = v.safeParse(schema, input, { abortEarly: true });
+    return result.success
+      ? { value: result.output }
+      : { error: new Refusal('invalid_request') };
+  });
+  app.setSerializerCompiler(() => answer => JSON.stringify(answer));
+  return app.withTypeProvider<ValibotTypes>();
+};

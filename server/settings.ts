@@ -1,0 +1,78 @@
+import { existsSync } from 'node:fs';
+import * as v from 'valibot';
+
+/** Stops the start with a line that is safe to print. */
+export class StartError extends Error {}
+
+const address = (...schemes: string[]) => {
+  const message = `must be an address that starts with ${schemes.map(scheme => `${scheme}://`).join(' or ')}`;
+  return v.pipe(
+    v.string(),
+    v.url(message),
+    v.regex(new RegExp(`^(${schemes.join('|')})://`, 'i'), message),
+  );
+};
+
+export const wholeNumber = (fallback: number, min: number, max: number) => {
+  const message = `must be a whole number from ${min} to ${max}`;
+  return v.pipe(
+    v.optional(v.string(), String(fallback)),
+    v.digits(message),
+    v.transform(Number),
+    v.minValue(min, message),
+    v.maxValue(max, message),
+  );
+};
+
+export const databaseUrlSchema = address('postgres', 'postgresql');
+
+export const serverSettingsSchema = v.object({
+  DATABASE_URL: databaseUrlSchema,
+  HOST: v.optional(v.string(), '127.0.0.1'),
+  PORT: wholeNumber(3000, 0, 65535),
+  AUTH_SECRET: v.pipe(
+    v.string(),
+    v.minLength(32, 'must have 32 characters or more'),
+  ),
+  TRUSTED_PROXIES: v.optional(v.string()),
+  CALLS_PER_ADDRESS_MINUTE: wholeNumber(300, 1, 1e9),
+  GUEST_DAILY_CALLS: wholeNumber(50_000, 0, 1e9),
+});
+export type ServerSettings = v.InferOutput<typeof serverSettingsSchema>;
+
+export const modelSettingsSchema = v.object({
+  MODEL_URL: address('http', 'https'),
+  MODEL_NAME: v.string(),
+  MODEL_KEY: v.optional(v.string()),
+  MODEL_CONCURRENCY: wholeNumber(16, 1, 10_000),
+  MODEL_QUEUE: wholeNumber(64, 0, 10_000),
+  MODEL_TIMEOUT_MS: wholeNumber(90_000, 1, 120_000),
+});
+export type ModelSettings = v.InferOutput<typeof modelSettingsSchema>;
+
+export const loadEnvFile = (): void => {
+  if (existsSync('.env')) {
+    process.loadEnvFile('.env');
+  }
+};
+
+/** An empty value counts as not set, as in a `.env` copied from the example. */
+export const givenSettings = (env: NodeJS.ProcessEnv): NodeJS.ProcessEnv =>
+  Object.fromEntries(
+    Object.entries(env)
+      .map(([name, value]) => [name.trim(), value?.trim()])
+      .filter(([, value]) => value),
+  );
+
+export const readSettings = <Schema extends v.GenericSchema>(
+  schema: Schema,
+  env: NodeJS.ProcessEnv,
+): v.InferOutput<Schema> => {
+  const result = v.safeParse(schema, givenSettings(env));
+  if (result.success) {
+    return result.output;
+  }
+  const [issue] = result.issues;
+  const problem = issue.input === undefined ? 'is not set' : issue.message;
+  throw new StartError(`${v.getDotPath(issue)} ${problem}.`);
+};
