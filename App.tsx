@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './src/components/common/ErrorBoundary';
+import { Toasts } from './src/components/common/Toasts';
+import { StoreGate } from './src/components/launch/StoreGate';
+import { ProfileAppearance } from './src/context/AppearanceProvider';
+import { ServicesContext } from './src/context/ServicesContext';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import type { Services } from './src/services';
+
+interface AppProps {
+  services: Services;
+}
+
+export const App = ({ services }: AppProps) => (
+  <GestureHandlerRootView style={styles.root}>
+    <SafeAreaProvider>
+      <KeyboardProvider>
+        <ServicesContext value={services}>
+          <StoreGate>
+            <ProfileAppearance>
+              <ErrorBoundary>
+                <RootNavigator />
+              </ErrorBoundary>
+              <Toasts />
+            </ProfileAppearance>
+          </StoreGate>
+        </ServicesContext>
+      </KeyboardProvider>
+    </SafeAreaProvider>
+  </GestureHandlerRootView>
+);
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,26 @@
+import { type Chat, repairedClosingSchema, turnSchema } from '@muhasabah/core';
+import type { GenericSchema } from 'valibot';
+import type { Http } from './http';
+
+// Outlasts the server's two tries at its longest model timeout.
+const TIMEOUT_MS = 250_000;
+
+export interface ChatRequest {
+  chat: Chat;
+  token: string | null;
+  signal: AbortSignal;
+}
+
+export const reflectApi = (http: Http) => {
+  const post =
+    <Reply>(url: string, replySchema: GenericSchema<unknown, Reply>) =>
+    ({ chat, token, signal }: ChatRequest) =>
+      http(
+        { method: 'POST', url, data: chat, token, signal, timeout: TIMEOUT_MS },
+        replySchema,
+      );
+  return {
+    turn: post('/reflect/turn', turnSchema),
+    close: post('/reflect/close', repairedClosingSchema),
+  };
+};

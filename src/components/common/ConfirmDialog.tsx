@@ -1,0 +1,101 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { themedStyles } from '../../context/AppearanceContext';
+import { useTask } from '../../hooks/useTask';
+import { Button } from './Button';
+import { Notice } from './Notice';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+interface ConfirmDialogProps {
+  title: string;
+  consequence: string;
+  confirmLabel: string;
+  variant?: 'danger' | 'primary';
+  /** Shown, with the dialog still open, when `onConfirm` rejects. */
+  failureText?: string;
+  onConfirm: () => unknown;
+  onClose: () => void;
+}
+
+export const ConfirmDialog = ({
+  title,
+  consequence,
+  confirmLabel,
+  variant = 'danger',
+  failureText,
+  onConfirm,
+  onClose,
+}: ConfirmDialogProps) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { run, isBusy, hasFailed } = useTask();
+
+  const handleConfirm = () =>
+    run(async () => {
+      await onConfirm();
+      onClose();
+    });
+
+  return (
+    <Overlay
+      label={title}
+      onClose={() => !isBusy && onClose()}
+      style={styles.overlay}
+    >
+      <View style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <Text role="heading" size="heading" weight="bold">
+            {title}
+          </Text>
+          <View style={styles.consequence}>
+            <Text size="detail">{consequence}</Text>
+          </View>
+          {hasFailed && (
+            <Notice variant="error" text={failureText ?? t('common.failed')} />
+          )}
+          <View style={styles.buttons}>
+            <Button
+              variant="secondary"
+              label={t('common.cancel')}
+              disabled={isBusy}
+              onPress={onClose}
+              style={styles.button}
+            />
+            <Button
+              variant={variant}
+              label={confirmLabel}
+              busy={isBusy}
+              onPress={handleConfirm}
+              style={styles.button}
+            />
+          </View>
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  overlay: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACE.md,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 400,
+    maxHeight: '90%',
+    borderRadius: RADIUS.xl,
+    backgroundColor: colors.card,
+  },
+  content: { gap: SPACE.md, padding: SPACE.lg },
+  consequence: {
+    padding: 12,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.inset,
+  },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  button: { flexGrow: 1, minWidth: '45%' },
+}));

@@ -1,0 +1,109 @@
+import { monthOf } from '@muhasabah/core';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { COLUMN, SPACE } from '../../constants/theme';
+import { useAppearance } from '../../context/AppearanceContext';
+import { usePagedEntries } from '../../hooks/usePagedEntries';
+import { type EntryKey, keyOf } from '../../store/diary/keys';
+import type { StoredEntry } from '../../store/diary/storedEntry';
+import { Loading, Notice, Text } from '../common';
+import { DeleteEntryDialog } from '../entry/DeleteEntryDialog';
+import { EntryRow } from './EntryRow';
+import { SwipeToDelete } from './SwipeToDelete';
+
+interface ItemProps {
+  entry: StoredEntry;
+  opensMonth: boolean;
+  onDelete: (entry: StoredEntry) => void;
+}
+
+const Item = memo(({ entry, opensMonth, onDelete }: ItemProps) => {
+  const navigation = useNavigation();
+  const { format } = useAppearance();
+  return (
+    <View style={styles.item}>
+      {opensMonth && (
+        <Text
+          role="heading"
+          aria-level={2}
+          size="caption"
+          weight="bold"
+          tone="secondary"
+          style={styles.month}
+        >
+          {format.monthAndYear(entry.localDate)}
+        </Text>
+      )}
+      <SwipeToDelete
+        onPress={() => navigation.navigate('Entry', { entryKey: keyOf(entry) })}
+        onDelete={() => onDelete(entry)}
+      >
+        <EntryRow entry={entry} />
+      </SwipeToDelete>
+    </View>
+  );
+});
+
+interface EntryListProps {
+  keys: EntryKey[];
+  empty: ReactElement;
+}
+
+export const EntryList = ({ keys, empty }: EntryListProps) => {
+  const { t } = useTranslation();
+  const { entries, isLoading, loadMore, unreadableCount, retryUnreadable } =
+    usePagedEntries(keys);
+  const [deleting, setDeleting] = useState<StoredEntry | null>(null);
+
+  return (
+    <>
+      <FlatList
+        data={entries}
+        keyExtractor={keyOf}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        initialNumToRender={7}
+        windowSize={5}
+        onEndReached={loadMore}
+        onEndReachedThreshold={0.5}
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={isLoading ? <Loading /> : empty}
+        ListHeaderComponent={
+          unreadableCount > 0 ? (
+            <Notice
+              variant="error"
+              text={t('diary.unreadable', { count: unreadableCount })}
+              action={{ label: t('common.tryAgain'), onPress: retryUnreadable }}
+            />
+          ) : null
+        }
+        renderItem={({ item, index }) => (
+          <Item
+            entry={item}
+            opensMonth={
+              monthOf(item.localDate) !==
+              monthOf(entries[index - 1]?.localDate ?? '')
+            }
+            onDelete={setDeleting}
+          />
+        )}
+      />
+      {deleting && (
+        <DeleteEntryDialog entry={deleting} onClose={() => setDeleting(null)} />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  list: {
+    ...COLUMN,
+    flexGrow: 1,
+    paddingHorizontal: SPACE.md,
+    paddingBottom: SPACE.md,
+  },
+  item: { paddingTop: SPACE.sm },
+  month: { paddingHorizontal: SPACE.xs, paddingVertical: SPACE.sm },
+});

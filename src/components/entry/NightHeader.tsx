@@ -1,0 +1,29 @@
+import type { LocalDate } from '@muhasabah/core';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppearance } from '../../context/AppearanceContext';
+import { Header } from '../common';
+
+interface NightHeaderProps extends PropsWithChildren {
+  night: LocalDate;
+  /** The night's date by default. */
+  title?: string;
+  isDeviceCopy?: boolean;
+}
+
+export const NightHeader = ({
+  night,
+  title,
+  isDeviceCopy,
+  children,
+}: NightHeaderProps) => {
+  const { t } = useTranslation();
+  const date = useAppearance().format.date(night);
+  return (
+    <Header
+      title={title ?? (isDeviceCopy ? t('diary.deviceCopy', { date }) : date)}
+    >
+      {children}
+    </Header>
+  );
+};

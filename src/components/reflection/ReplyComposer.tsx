@@ -1,0 +1,43 @@
+import { LIMITS, textProblem } from '@muhasabah/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/theme';
+import { useAppDispatch } from '../../hooks/useStore';
+import { type Session, takesReply } from '../../store/reflection/session';
+import { replyTyped } from '../../store/reflection/slice';
+import { sendReply } from '../../store/reflection/thunks';
+import { IconButton, LengthNote, TextBox } from '../common';
+
+export const ReplyComposer = ({ session }: { session: Session }) => {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const problem = textProblem(session.typedReply, LIMITS.replyLength);
+  return (
+    <>
+      <View style={styles.composer}>
+        <TextBox
+          multiline
+          label={t('chat.reply')}
+          placeholder={t('chat.reply')}
+          value={session.typedReply}
+          invalid={problem === 'tooLong'}
+          onChangeText={text => dispatch(replyTyped(text))}
+          style={styles.input}
+        />
+        <IconButton
+          icon="send"
+          variant="primary"
+          label={t('chat.send')}
+          disabled={problem !== null || !takesReply(session)}
+          onPress={() => dispatch(sendReply())}
+        />
+      </View>
+      <LengthNote text={session.typedReply} limit={LIMITS.replyLength} />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  composer: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.sm },
+  input: { flex: 1, maxHeight: 120 },
+});

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { themedStyles } from '../../context/AppearanceContext';
+import { useProfile } from '../../hooks/useProfile';
+import { Card, IconButton, Star, Text } from '../common';
+import { NameSheet } from './profileSheets';
+
+export const ProfileHead = () => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { profile } = useProfile();
+  const [isEditing, setEditing] = useState(false);
+  return (
+    <Card style={styles.head}>
+      <View style={styles.mark}>
+        <Star size={32} tone="skyGold" />
+      </View>
+      <View style={styles.texts}>
+        <Text size="large" weight="bold">
+          {profile.displayName}
+        </Text>
+      </View>
+      <IconButton
+        icon="pencil-outline"
+        variant="round"
+        label={t('profile.name')}
+        onPress={() => setEditing(true)}
+      />
+      {isEditing && <NameSheet onClose={() => setEditing(false)} />}
+    </Card>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  mark: {
+    padding: 12,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.skyBottom,
+  },
+  texts: { flex: 1 },
+}));

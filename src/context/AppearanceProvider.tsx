@@ -1,0 +1,66 @@
+import type { Language, ThemeChoice } from '@muhasabah/core';
+import { type PropsWithChildren, useMemo } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { PALETTES, type Scheme } from '../constants/theme';
+import { translatorFor } from '../i18n';
+import { directed } from '../i18n/direction';
+import { formatsFor } from '../i18n/formats';
+import { directionOfLanguage } from '../i18n/languages';
+import type { RootState } from '../store/types';
+import { AppearanceContext } from './AppearanceContext';
+
+interface AppearanceProviderProps extends PropsWithChildren {
+  language: Language;
+  theme: ThemeChoice;
+}
+
+export const AppearanceProvider = ({
+  language,
+  theme,
+  children,
+}: AppearanceProviderProps) => {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme: Scheme = theme === 'system' ? systemScheme : theme;
+  const appearance = useMemo(
+    () => ({
+      scheme,
+      colors: PALETTES[scheme],
+      language,
+      direction: directionOfLanguage(language),
+      format: formatsFor(language),
+    }),
+    [scheme, language],
+  );
+
+  return (
+    <AppearanceContext value={appearance}>
+      <I18nextProvider i18n={translatorFor(language)}>
+        <StatusBar
+          barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
+        />
+        <View
+          {...directed(appearance.direction, [
+            styles.root,
+            { backgroundColor: appearance.colors.page },
+          ])}
+        >
+          {children}
+        </View>
+      </I18nextProvider>
+    </AppearanceContext>
+  );
+};
+
+export const ProfileAppearance = ({ children }: PropsWithChildren) => {
+  const language = useSelector((state: RootState) => state.profile.language);
+  const theme = useSelector((state: RootState) => state.profile.theme);
+  return (
+    <AppearanceProvider language={language} theme={theme}>
+      {children}
+    </AppearanceProvider>
+  );
+};
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import type { EntryKey } from '../store/diary/keys';
+import { RECENT_ENTRIES } from '../store/diary/slice';
+import { loadEntries } from '../store/diary/thunks';
+import { useEntries } from './useEntries';
+import { useAppDispatch } from './useStore';
+
+const PAGE = 20;
+
+/** Reads a long list of entries as far as the user scrolls. */
+export const usePagedEntries = (keys: EntryKey[]) => {
+  const dispatch = useAppDispatch();
+  const [limit, setLimit] = useState(RECENT_ENTRIES);
+  const { entries, unreadable, isLoading } = useEntries(() =>
+    keys.slice(0, limit),
+  );
+  const canLoadMore = !isLoading && limit < keys.length;
+
+  const loadMore = () => {
+    if (canLoadMore) {
+      setLimit(limit + PAGE);
+    }
+  };
+  // Deleted entries can leave a page too short to scroll.
+  if (entries.length < RECENT_ENTRIES) {
+    loadMore();
+  }
+
+  return {
+    entries,
+    isLoading,
+    loadMore,
+    unreadableCount: unreadable.length,
+    retryUnreadable: () => dispatch(loadEntries(unreadable)),
+  };
+};

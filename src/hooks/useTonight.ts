@@ -1,0 +1,45 @@
+import { freeSessionsLeft, tonightStep } from '@muhasabah/core';
+import { useNavigation } from '@react-navigation/native';
+import { keyOf } from '../store/diary/keys';
+import { mainEntryOf } from '../store/diary/storedEntry';
+import { hasUserWords } from '../store/reflection/session';
+import { startSession } from '../store/reflection/thunks';
+import { useEntriesBetween } from './useEntries';
+import { useAppDispatch, useAppSelector } from './useStore';
+import { useSummaryDraft } from './useSummaryDraft';
+
+export const useTonight = () => {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { tonight, month, isOnline } = useAppSelector(state => state.device);
+  const sessionsLeft = useAppSelector(state =>
+    freeSessionsLeft(state.usage, month),
+  );
+  const hasUnfinishedSession = useAppSelector(
+    ({ reflection: { session } }) => session !== null && hasUserWords(session),
+  );
+  const summary = useSummaryDraft();
+  const { entries, withDeleted } = useEntriesBetween(tonight);
+  const entry = mainEntryOf(entries);
+
+  const step = tonightStep({
+    hasUnfinishedSession,
+    hasEntry: entry !== undefined,
+    hasCompletedSession: withDeleted.some(({ sessionId }) => sessionId),
+    isOnline,
+    sessionsLeft,
+  });
+
+  const takeStep = () => {
+    if (step === 'resume') {
+      navigation.navigate(summary ? 'Summary' : 'Chat');
+    } else if (entry) {
+      navigation.navigate('Entry', { entryKey: keyOf(entry) });
+    } else if (step === 'start') {
+      dispatch(startSession());
+      navigation.navigate('Chat');
+    }
+  };
+
+  return { step, takeStep, sessionsLeft, points: entry?.totalPoints ?? 0 };
+};

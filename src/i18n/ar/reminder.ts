@@ -1,0 +1,9 @@
+import type { reminder as english } from '../en/reminder';
+import type { Translation } from '../translation';
+
+export const reminder: Translation<typeof english, 'ar'> = {
+  name: 'التذكير الليلي',
+  title: 'حان وقت المحاسبة',
+  body: 'خمس دقائق للتأمل في يومك.',
+  denied: 'يلزم التفعيل من إعدادات النظام.',
+};

@@ -1,0 +1,61 @@
+import { LANGUAGES } from '@muhasabah/core';
+import { formatsFor } from './formats';
+import { CATALOGUES, translatorFor } from './index';
+
+const textsOf = (catalogue, path = '') =>
+  Object.entries(catalogue).flatMap(([key, value]) =>
+    typeof value === 'string'
+      ? [[path + key, value]]
+      : textsOf(value, `${path}${key}.`),
+  );
+
+// Arabic spells out "one" and "two", so the count itself may be absent.
+const placeholdersOf = text => (text.match(/{{(?!count).*?}}/g) ?? []).sort();
+
+describe.each(LANGUAGES)('%s', language => {
+  const texts = textsOf(CATALOGUES[language]);
+
+  test('has the same placeholders as English', () => {
+    const english = new Map(textsOf(CATALOGUES.en));
+    for (const [key, text] of texts) {
+      expect([key, placeholdersOf(text)]).toEqual([
+        key,
+        placeholdersOf(english.get(key.replace(/_\w+$/, '_other'))),
+      ]);
+    }
+  });
+
+  test("never calls points by a word for God's reward", () => {
+    const reward = /\b(ajr|hasanat|pahala|seva[pb])|حسنات|ثواب|(^|\s)(ال)?أجر/i;
+    expect(texts.filter(([, text]) => reward.test(text))).toEqual([]);
+  });
+});
+
+test.each([
+  [1, 'بقيت جلسة واحدة هذا الشهر'],
+  [2, 'بقيت جلستان هذا الشهر'],
+  [3, 'بقيت ٣ جلسات هذا الشهر'],
+  [11, 'بقيت ١١ جلسة هذا الشهر'],
+])('Arabic has its own plural and digits for %i', (count, text) => {
+  expect(translatorFor('ar').t('home.sessionsLeft', { count })).toBe(text);
+});
+
+test("a user's text is never read as a template", () => {
+  expect(
+    translatorFor('en').t('entry.removeDeed', {
+      deed: '$t(common.save) {{deed}} $& <b>',
+    }),
+  ).toBe('Remove: $t(common.save) {{deed}} $& <b>');
+});
+
+test('dates follow the language', () => {
+  expect(
+    LANGUAGES.map(language => formatsFor(language).date('2027-08-01')),
+  ).toEqual([
+    '1 August 2027',
+    '1 Ogos 2027',
+    '1 Agustus 2027',
+    '١ أغسطس ٢٠٢٧',
+    '1 Ağustos 2027',
+  ]);
+});

@@ -1,0 +1,35 @@
+export const common = {
+  appName: 'Muhasabah Diary',
+  tabs: {
+    home: 'Home',
+    diary: 'Diary',
+    calendar: 'Calendar',
+    settings: 'Settings',
+  },
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  done: 'Done',
+  save: 'Save',
+  edit: 'Edit',
+  delete: 'Delete',
+  discard: 'Discard',
+  tryAgain: 'Try again',
+  loading: 'Loading',
+  failed: "That didn't work. Please try again.",
+  length: '{{length, number}} of {{limit, number}} characters',
+  tooLong: 'Too long: {{length, number}} of {{limit, number}} characters.',
+  numberRange: 'Enter a whole number from {{min, number}} to {{max, number}}.',
+  points_one: '{{count, number}} point',
+  points_other: '{{count, number}} points',
+  storageFailing:
+    "Recent changes aren't stored on this phone yet. Free some space before you close the app.",
+  crash: {
+    title: 'Something went wrong',
+    text: 'Your diary is safe on this phone.',
+  },
+  unreadable: {
+    title: "Couldn't open your diary",
+    text: 'Nothing has been changed or deleted. Try again, restart your phone, or update the app.',
+  },
+};

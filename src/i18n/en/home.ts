@@ -1,0 +1,23 @@
+export const home = {
+  greeting: 'Assalamu alaikum',
+  ofGoal_one: 'of {{count, number}} point',
+  ofGoal_other: 'of {{count, number}} points',
+  start: 'Start reflection',
+  resume: 'Resume reflection',
+  view: "View tonight's entry",
+  completed: "Tonight's reflection is complete. See you tomorrow.",
+  offline: 'Reflection needs a connection.',
+  sessionsLeft_one: '{{count, number}} session left this month',
+  sessionsLeft_other: '{{count, number}} sessions left this month',
+  streak_one: '{{count, number}}-night streak',
+  streak_other: '{{count, number}}-night streak',
+  longest_one: 'Longest: {{count, number}} night',
+  longest_other: 'Longest: {{count, number}} nights',
+  firstNight: 'Tonight can be the first.',
+  nightKept: '{{date}}: reflected',
+  nightEmpty: '{{date}}: no entry',
+  aboutPoints: 'About points',
+  pointsMeaning:
+    'Points are a personal measure of effort. Only Allah knows the reward.',
+  unfinished: 'Unfinished reflection',
+};

@@ -1,0 +1,23 @@
+import { calendar } from './calendar';
+import { chat } from './chat';
+import { common } from './common';
+import { diary } from './diary';
+import { entry } from './entry';
+import { home } from './home';
+import { profile } from './profile';
+import { reminder } from './reminder';
+import { settings } from './settings';
+import { support } from './support';
+
+export const en = {
+  calendar,
+  chat,
+  common,
+  diary,
+  entry,
+  home,
+  profile,
+  reminder,
+  settings,
+  support,
+};

@@ -1,0 +1,9 @@
+import type { reminder as english } from '../en/reminder';
+import type { Translation } from '../translation';
+
+export const reminder: Translation<typeof english, 'id'> = {
+  name: 'Pengingat malam',
+  title: 'Waktunya muhasabah',
+  body: 'Luangkan lima menit untuk merenungkan harimu.',
+  denied: 'Aktifkan di pengaturan sistem.',
+};

@@ -1,0 +1,6 @@
+import type { calendar as english } from '../en/calendar';
+import type { Translation } from '../translation';
+
+export const calendar: Translation<typeof english, 'ms'> = {
+  title: 'Kalendar',
+};

@@ -1,0 +1,21 @@
+import type { chat as english } from '../en/chat';
+import type { Translation } from '../translation';
+
+export const chat: Translation<typeof english, 'ms'> = {
+  title: 'Muhasabah malam ini',
+  progress: 'Balasan {{replies, number}} daripada {{limit, number}}',
+  duration: 'Kira-kira lima minit',
+  finish: 'Tamat',
+  reply: 'Tulis balasan',
+  send: 'Hantar',
+  waiting: 'Menunggu balasan',
+  writing: 'Sedang menulis catatan anda…',
+  writeEntry: 'Tulis catatan saya',
+  turnFailed: 'Balasan tidak diterima. Tulisan anda masih ada.',
+  closeFailed: 'Catatan anda tidak dapat ditulis — cuba lagi.',
+  busy: 'Kami tidak dapat membalas sekarang. Tulisan anda masih ada; cuba lagi sebentar nanti.',
+  discard: 'Buang muhasabah',
+  discardTitle: 'Buang muhasabah ini?',
+  discardText:
+    'Perbualan ini akan dipadam daripada telefon ini. Sesi anda tidak ditolak.',
+};

@@ -1,0 +1,10 @@
+import type { diary as english } from '../en/diary';
+import type { Translation } from '../translation';
+
+export const diary: Translation<typeof english, 'ms'> = {
+  empty: 'Belum ada catatan — mulakan muhasabah malam ini.',
+  goHome: 'Ke malam ini',
+  deviceCopy: '{{date}} (peranti)',
+  unreadable_other:
+    '{{count, number}} catatan tidak dapat dibaca, tetapi masih ada dalam telefon ini.',
+};

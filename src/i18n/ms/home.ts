@@ -1,0 +1,22 @@
+import type { home as english } from '../en/home';
+import type { Translation } from '../translation';
+
+export const home: Translation<typeof english, 'ms'> = {
+  greeting: 'Assalamualaikum',
+  ofGoal_other: 'daripada {{count, number}} mata',
+  start: 'Mula muhasabah',
+  resume: 'Sambung muhasabah',
+  view: 'Lihat catatan malam ini',
+  completed: 'Muhasabah malam ini sudah selesai. Jumpa lagi esok.',
+  offline: 'Muhasabah memerlukan sambungan internet.',
+  sessionsLeft_other: 'Baki {{count, number}} sesi bulan ini',
+  streak_other: '{{count, number}} malam berturut-turut',
+  longest_other: 'Terpanjang: {{count, number}} malam',
+  firstNight: 'Malam ini boleh jadi yang pertama.',
+  nightKept: '{{date}}: sudah bermuhasabah',
+  nightEmpty: '{{date}}: tiada catatan',
+  aboutPoints: 'Tentang mata',
+  pointsMeaning:
+    'Mata hanyalah ukuran usaha untuk diri sendiri. Hanya Allah yang mengetahui ganjarannya.',
+  unfinished: 'Muhasabah belum selesai',
+};

@@ -1,0 +1,9 @@
+import type { reminder as english } from '../en/reminder';
+import type { Translation } from '../translation';
+
+export const reminder: Translation<typeof english, 'ms'> = {
+  name: 'Peringatan malam',
+  title: 'Masa untuk muhasabah',
+  body: 'Luangkan lima minit untuk merenung hari anda.',
+  denied: 'Benarkan dalam tetapan sistem.',
+};

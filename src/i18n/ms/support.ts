@@ -1,0 +1,9 @@
+import type { support as english } from '../en/support';
+import type { Translation } from '../translation';
+
+export const support: Translation<typeof english, 'ms'> = {
+  title: 'Anda tidak keseorangan',
+  text: 'Nampaknya anda sedang memikul sesuatu yang sangat berat. Anda berharga, dan anda berhak didengari oleh insan yang sebenar. Berbicaralah dengan seseorang yang anda percayai malam ini.',
+  yourWords: 'Tulisan anda',
+  kept: 'Disimpan dalam telefon ini sehingga anda membuangnya.',
+};

@@ -1,0 +1,9 @@
+import type { reminder as english } from '../en/reminder';
+import type { Translation } from '../translation';
+
+export const reminder: Translation<typeof english, 'tr'> = {
+  name: 'Gece hatırlatması',
+  title: 'Muhasebe vakti',
+  body: 'Gününe dönüp bakmak için beş dakika ayır.',
+  denied: 'Sistem ayarlarından etkinleştir.',
+};

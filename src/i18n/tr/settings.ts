@@ -1,0 +1,7 @@
+import type { settings as english } from '../en/settings';
+import type { Translation } from '../translation';
+
+export const settings: Translation<typeof english, 'tr'> = {
+  general: 'Genel',
+  reflection: 'Muhasebe',
+};

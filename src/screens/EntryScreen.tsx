@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState, Loading, Screen } from '../components/common';
+import { DraftEditor } from '../components/entry/DraftEditor';
+import { EntryReader } from '../components/entry/EntryReader';
+import { NightHeader } from '../components/entry/NightHeader';
+import { useEntries } from '../hooks/useEntries';
+import { useLeaveWhen } from '../hooks/useLeaveWhen';
+import { useAppSelector } from '../hooks/useStore';
+import type { ScreenProps } from '../navigation/routes';
+import { dateOfKey, idOfKey } from '../store/diary/keys';
+
+export const EntryScreen = ({ route }: ScreenProps<'Entry'>) => {
+  const { t } = useTranslation();
+  const { entryKey } = route.params;
+  const draft = useAppSelector(state => state.drafts[idOfKey(entryKey)]);
+  const { entries, isLoading, unreadable } = useEntries(keys =>
+    keys.includes(entryKey) ? [entryKey] : [],
+  );
+  const [entry] = entries;
+  const isUnreadable = unreadable.length > 0;
+  useLeaveWhen(!draft && !entry && !isLoading && !isUnreadable);
+
+  if (draft) {
+    return <DraftEditor draft={draft} saved={entry} />;
+  }
+  if (entry) {
+    return <EntryReader entry={entry} />;
+  }
+  return (
+    <Screen header={<NightHeader night={dateOfKey(entryKey)} />}>
+      {isLoading && <Loading />}
+      {isUnreadable && (
+        <EmptyState
+          icon="book-alert-outline"
+          text={t('diary.unreadable', { count: 1 })}
+        />
+      )}
+    </Screen>
+  );
+};

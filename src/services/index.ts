@@ -1,0 +1,31 @@
+import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+import type { ComponentType } from 'react';
+import type { AppStateStatus } from 'react-native';
+
+type Watch<Value> = (listener: (value: Value) => void) => () => void;
+
+export interface DeviceLocale {
+  /** The user's languages, most preferred first. */
+  languageCodes: string[];
+  countryCode: string;
+}
+
+export interface TimePickerProps {
+  /** `HH:mm` */
+  time: string;
+  onPick: (time: string) => void;
+  onClose: () => void;
+}
+
+/** Everything that the app needs from its host. An entry point builds it and hands it to `App`. */
+export interface Services {
+  apiUrl: string;
+  storage: AsyncStorage;
+  now(): Date;
+  locale(): DeviceLocale;
+  watchConnection: Watch<boolean>;
+  watchAppState: Watch<AppStateStatus>;
+  haptics: { saved(): void; streakGained(): void };
+  /** Opens when it is mounted. */
+  TimePicker: ComponentType<TimePickerProps>;
+}

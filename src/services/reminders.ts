@@ -1,0 +1,15 @@
+import type { Language, LocalDate } from '@muhasabah/core';
+
+export interface Reminders {
+  /** Asks the user, unless the system already holds an answer. */
+  requestPermission(): Promise<boolean>;
+  hasPermission(): Promise<boolean>;
+  openSystemSettings(): Promise<void>;
+  /** Replaces whatever was scheduled with the plan that `planReminders` makes. */
+  schedule(
+    time: string,
+    language: Language,
+    savedNights: LocalDate[],
+  ): Promise<void>;
+  cancel(): Promise<void>;
+}

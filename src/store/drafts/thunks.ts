@@ -1,0 +1,74 @@
+import {
+  cleanText,
+  type EntryContent,
+  type Language,
+  liveStreak,
+  totalPointsOf,
+} from '@muhasabah/core';
+import { loadVerse } from '../../utils/quran';
+import { keyOf } from '../diary/keys';
+import { asLocalEntry } from '../diary/storedEntry';
+import { changeEntry, refreshStreak, timeOfEdit } from '../diary/thunks';
+import { completeSavedSession } from '../reflection/thunks';
+import type { AsyncThunk, RootState } from '../types';
+import { canSave, keptDeeds } from './rules';
+import { type Draft, draftDropped } from './slice';
+
+const contentOf = async (
+  draft: Draft,
+  language: Language,
+): Promise<EntryContent> => {
+  const verse = await loadVerse(draft.verse, language);
+  const deeds = keptDeeds(draft);
+  return {
+    body: cleanText(draft.body),
+    intention: cleanText(draft.intention),
+    verseSurah: verse.surah,
+    verseAyah: verse.ayah,
+    verseArabic: verse.arabic,
+    verseTranslation: verse.translation,
+    totalPoints: totalPointsOf(deeds),
+    deeds,
+  };
+};
+
+const shownStreak = ({ streak, device }: RootState) =>
+  liveStreak(streak, device.tonight);
+
+/** Rejects, and keeps the draft, unless the entry is on disk. */
+export const saveDraft =
+  (id: string): AsyncThunk =>
+  async (dispatch, getState, { services }) => {
+    const before = getState();
+    const draft = before.drafts[id];
+    if (!draft || !canSave(draft)) {
+      return;
+    }
+    const { sessionId, localDate, monthKey, baseUpdatedAt } = draft;
+    const content = await contentOf(draft, before.profile.language);
+
+    await dispatch(
+      changeEntry(keyOf(draft), stored => {
+        const entry = {
+          id,
+          sessionId,
+          localDate,
+          monthKey,
+          ...content,
+          deleted: false,
+          updatedAt: dispatch(timeOfEdit(stored)),
+        };
+        return stored
+          ? { ...stored, ...entry, baseUpdatedAt }
+          : asLocalEntry(entry);
+      }),
+    );
+    dispatch(completeSavedSession());
+    dispatch(draftDropped(id));
+    dispatch(refreshStreak());
+
+    services.haptics.saved();
+    if (shownStreak(getState()) > shownStreak(before)) {
+      services.haptics.streakGained();
+    }
+  };

@@ -1,0 +1,30 @@
+import type {
+  ThunkAction,
+  ThunkDispatch,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+import type { Api } from '../api';
+import type { Services } from '../services';
+import type { EntryRows } from './diary/entryRows';
+import type { rootReducer } from './rootReducer';
+
+export type RootState = ReturnType<typeof rootReducer>;
+
+export interface ThunkTools {
+  services: Services;
+  api: Api;
+  rows: EntryRows;
+  /** Resolves once the small slices are on disk, and rejects if they cannot be written. */
+  writeState(): Promise<void>;
+  /** The request to the AI that is under way. */
+  aiCall?: AbortController;
+}
+
+export type AppDispatch = ThunkDispatch<RootState, ThunkTools, UnknownAction>;
+export type Thunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  ThunkTools,
+  UnknownAction
+>;
+export type AsyncThunk<Result = void> = Thunk<Promise<Result>>;

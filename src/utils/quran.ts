@@ -1,0 +1,46 @@
+import {
+  DEFAULT_VERSE,
+  isVerseInRange,
+  type Language,
+  type VerseRef,
+} from '@muhasabah/core';
+import { surahLoaders } from '../../assets/quran';
+
+export interface Verse extends VerseRef {
+  surahName: string;
+  arabic: string;
+  /** Empty for Arabic readers. */
+  translation: string;
+  translator: string;
+}
+
+export const TRANSLATORS: Record<Language, string> = {
+  en: 'Talal Itani, ClearQuran',
+  ms: 'Abdullah Basmeih',
+  id: 'Kementerian Agama RI',
+  ar: '',
+  tr: 'Diyanet Vakfı',
+};
+
+/** Loads only the surah that holds the verse. */
+export const loadVerse = async (
+  ref: VerseRef,
+  language: Language,
+): Promise<Verse> => {
+  const { surah, ayah } = isVerseInRange(ref) ? ref : DEFAULT_VERSE;
+  const { arabicName, latinName, verses } = (await surahLoaders[surah - 1]!())
+    .default;
+  const isArabic = language === 'ar';
+  return {
+    surah,
+    ayah,
+    surahName: isArabic ? arabicName : latinName,
+    arabic: verses.ar[ayah - 1]!,
+    translation: isArabic ? '' : verses[language][ayah - 1]!,
+    translator: TRANSLATORS[language],
+  };
+};
+
+/** Keeps a pause mark on the line of the word that it follows. */
+export const withBoundPauseMarks = (arabic: string): string =>
+  arabic.replace(/ (?=[\u06D6-\u06DC\u06E9])/g, '\u00A0');
