@@ -1,0 +1,46 @@
+@font-face {
+  font-family: ReadexPro-Regular;
+  src: url('../../assets/fonts/ReadexPro-Regular.ttf');
+}
+@font-face {
+  font-family: ReadexPro-Medium;
+  src: url('../../assets/fonts/ReadexPro-Medium.ttf');
+}
+@font-face {
+  font-family: ReadexPro-SemiBold;
+  src: url('../../assets/fonts/ReadexPro-SemiBold.ttf');
+}
+@font-face {
+  font-family: AmiriQuran-Regular;
+  src: url('../../assets/fonts/AmiriQuran-Regular.ttf');
+}
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+body {
+  margin: 0;
+}
+
+#app {
+  position: fixed;
+  inset: 0;
+  display: flex;
+  overflow: hidden;
+}
+
+/* A multi-line input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
+/* The app draws its own focus border. */
+input,
+textarea {
+  outline: none;
+}
+
+* {
+  scrollbar-width: none;
+}

@@ -1,0 +1,40 @@
+import { type Entry, type Profile } from '@muhasabah/core';
+import { rowsOf } from '../../src/store/diary/entryRows';
+import { asLocalEntry } from '../../src/store/diary/storedEntry';
+import { STATE_KEY, STATE_VERSION } from '../../src/store/persistence';
+import { profileSlice } from '../../src/store/profile';
+import type { RootState } from '../../src/store/types';
+
+export interface PhoneContents extends Partial<Omit<RootState, 'profile'>> {
+  profile?: Partial<Profile>;
+  entries?: Entry[];
+}
+
+const ONBOARDED: Profile = {
+  ...profileSlice.getInitialState(),
+  displayName: 'Friend',
+  countryCode: 'MY',
+  hasSeenChatNotice: true,
+  profileComplete: true,
+};
+
+/** The rows of a guest's phone after onboarding. */
+export const storedRows = ({
+  profile,
+  entries = [],
+  ...slices
+}: PhoneContents): Record<string, string> => {
+  const state = {
+    ...slices,
+    profile: { ...ONBOARDED, ...profile },
+    _persist: { version: STATE_VERSION, rehydrated: true },
+  };
+  const encoded = Object.entries(state).map(([name, slice]) => [
+    name,
+    JSON.stringify(slice),
+  ]);
+  return {
+    [`persist:${STATE_KEY}`]: JSON.stringify(Object.fromEntries(encoded)),
+    ...rowsOf(entries.map(asLocalEntry)),
+  };
+};

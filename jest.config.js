@@ -1,0 +1,45 @@
+const transpile = (...packages) => [
+  `/node_modules/(?!(.*/node_modules/)?(${packages.join('|')}))`,
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{core,server,src,scripts,test}/**/*.test.ts'],
+      transform: {
+        '\\.[jt]s$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: [
+              ['@babel/preset-env', { targets: { node: 'current' } }],
+              '@babel/preset-typescript',
+            ],
+          },
+        ],
+      },
+      transformIgnorePatterns: transpile('jose/', 'cookie/'),
+    },
+    {
+      displayName: 'phone',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      testMatch: [
+        '<rootDir>/{src,test}/**/*.test.tsx',
+        '<rootDir>/device/**/*.test.{ts,tsx}',
+      ],
+      setupFiles: ['<rootDir>/test/support/nativeModules.js'],
+      transformIgnorePatterns: transpile(
+        '@?react-native',
+        '@react-navigation',
+        '@reduxjs',
+        'react-redux',
+        'immer',
+        'uuid',
+      ),
+    },
+  ],
+};

@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { PassThrough } from 'node:stream';
+import { dropDatabase, ownDatabase } from '../../dev/server/databases';
+import { startDevServer } from '../../dev/server/devServer';
+import { scriptedCompanion } from '../../dev/server/scriptedCompanion';
+import { withConnection } from '../../server/db/database';
+
+export const callerOf =
+  url =>
+  async (method, path, body = undefined, token = undefined, headers = {}) => {
+    const reply = await fetch(url + path, {
+      method,
+      headers: {
+        ...(body !== undefined && { 'content-type': 'application/json' }),
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...headers,
+      },
+      body: typeof body === 'string' ? body : JSON.stringify(body),
+    });
+    const text = await reply.text();
+    return { status: reply.status, body: text ? JSON.parse(text) : undefined };
+  };
+
+export const scratchDatabase = async () => {
+  const name = `muhasabah_test_${randomUUID().slice(0, 8)}`;
+  return { url: await ownDatabase(name), drop: () => dropDatabase(name) };
+};
+
+/** The real server on a loopback port, with a database of its own. */
+export const startTestServer = async ({
+  companion = scriptedCompanion,
+  env = {},
+} = {}) => {
+  const database = await scratchDatabase();
+  const logLines = [];
+  const stream = new PassThrough().on('data', line =>
+    logLines.push(String(line)),
+  );
+  const server = await startDevServer({
+    companion,
+    companionName: 'Test',
+    env: { DATABASE_URL: database.url, PORT: '0', ...env },
+    log: { level: 'info', stream },
+  });
+  return {
+    ...server,
+    call: callerOf(server.url),
+    log: () => logLines.join(''),
+    query: (sql, values = []) =>
+      withConnection(
+        database.url,
+        async client => (await client.query(sql, values)).rows,
+      ),
+    stop: async () => {
+      await server.stop();
+      await database.drop();
+    },
+  };
+};
