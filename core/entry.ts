@@ -39,6 +39,31 @@ export const entrySchema = v.object({
 });
 export type Entry = v.InferOutput<typeof entrySchema>;
 
+export const contentOf = (source: EntryContent): EntryContent => ({
+  body: source.body,
+  intention: source.intention,
+  verseSurah: source.verseSurah,
+  verseAyah: source.verseAyah,
+  verseArabic: source.verseArabic,
+  verseTranslation: source.verseTranslation,
+  totalPoints: source.totalPoints,
+  deeds: source.deeds,
+});
+
+/** The entry alone, without what the phone or the server keeps beside it. */
+export const entryOf = (source: Entry): Entry => {
+  const { id, sessionId, localDate, monthKey, updatedAt, deleted } = source;
+  return {
+    id,
+    sessionId,
+    localDate,
+    monthKey,
+    ...contentOf(source),
+    updatedAt,
+    deleted,
+  };
+};
+
 /** What a deleted entry holds. Even its verse is gone, as that tells how the day went. */
 export const ERASED_CONTENT: EntryContent = {
   body: '',

@@ -13,5 +13,7 @@ export const LIMITS = {
   minDailyGoal: 10,
   maxDailyGoal: 1000,
   verseTextLength: 4000,
+  otherVersions: 20,
+  mergeEntries: 50,
   freeSessionsPerMonth: 5,
 } as const;

@@ -53,11 +53,11 @@ export const textProblem = (
   max: number,
   min: 0 | 1 = 1,
 ): TextProblem | null => {
-  const length = lengthOf(cleanText(text));
-  if (length < min) {
+  const clean = cleanText(text);
+  if (clean.length < min) {
     return 'empty';
   }
-  return length > max ? 'tooLong' : null;
+  return clean.length > max && lengthOf(clean) > max ? 'tooLong' : null;
 };
 
 export const textSchema = (max: number, min: 0 | 1 = 1) =>

@@ -3,19 +3,27 @@ import helmet from '@fastify/helmet';
 import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyInstance } from 'fastify';
 import * as v from 'valibot';
+import { type IdentityTrust, trustProviders } from './auth/identityTokens';
+import { addAuthRoutes } from './auth/routes';
+import { closeRoutesByDefault, OPEN_TO_GUESTS } from './auth/signIns';
 import { openDatabase } from './db/database';
-import { answerErrorsByCode, traceOf } from './http/errors';
+import { addEntryRoutes } from './entries/routes';
+import { answerErrorsByCode } from './http/errors';
 import { describeApi } from './http/openapi';
 import { validateWithValibot } from './http/validation';
-import { createLimiter, HOUR } from './limits/limiter';
+import { createLimiter } from './limits/limiter';
 import { createModelBudget } from './limits/modelBudget';
+import { connectMailer } from './mail/mailer';
 import type { Companion } from './reflect/companion';
 import { addReflectRoutes } from './reflect/routes';
+import { addReportRoutes } from './reports/routes';
 import type { ServerSettings } from './settings';
+import { sweepExpiredRows } from './sweep';
 
 export interface ServerParts {
   settings: ServerSettings;
   companion: Companion;
+  identityTrust?: IdentityTrust;
   log?: { level?: string; stream?: Writable };
 }
 
@@ -25,6 +33,7 @@ const BODY_LIMIT_BYTES = 512 * 1024;
 export const buildServer = async ({
   settings,
   companion,
+  identityTrust = trustProviders(settings),
   log,
 }: ServerParts): Promise<FastifyInstance> => {
   const app = Fastify({
@@ -41,24 +50,20 @@ export const buildServer = async ({
   const { db, close } = await openDatabase(settings.DATABASE_URL);
   const limiter = createLimiter(db, settings.AUTH_SECRET);
 
-  const sweep = setInterval(() => {
-    limiter
-      .forgetExpired()
-      .catch(error => app.log.error({ failure: traceOf(error) }, 'sweep'));
-  }, HOUR * 1000);
-  app.addHook('onClose', () => {
-    clearInterval(sweep);
-    return close();
-  });
+  const context = { settings, db, limiter, sendMail: connectMailer(settings) };
+  app.addHook('onClose', close);
+  sweepExpiredRows(app, context);
 
   answerErrorsByCode(app);
   const api = validateWithValibot(app);
   await app.register(helmet);
+  closeRoutesByDefault(app, db);
   await describeApi(app);
 
   api.get(
     '/health',
     {
+      config: OPEN_TO_GUESTS,
       schema: {
         summary: '200 while the database answers',
         response: { 200: v.object({ ok: v.boolean() }) },
@@ -70,5 +75,8 @@ export const buildServer = async ({
     },
   );
   addReflectRoutes(api, companion, createModelBudget(limiter, settings));
+  addReportRoutes(api, context);
+  addAuthRoutes(api, context, identityTrust);
+  addEntryRoutes(api, context);
   return app;
 };

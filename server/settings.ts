@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import ipaddr from 'ipaddr.js';
 import * as v from 'valibot';
 
 /** Stops the start with a line that is safe to print. */
@@ -24,6 +25,16 @@ export const wholeNumber = (fallback: number, min: number, max: number) => {
   );
 };
 
+const list = v.pipe(
+  v.optional(v.string(), ''),
+  v.transform(text => text.split(/[\s,]+/).filter(Boolean)),
+);
+
+const mailbox = v.pipe(
+  v.string(),
+  v.regex(/\S@\S/, 'must be an email address'),
+);
+
 export const databaseUrlSchema = address('postgres', 'postgresql');
 
 export const serverSettingsSchema = v.object({
@@ -34,7 +45,21 @@ export const serverSettingsSchema = v.object({
     v.string(),
     v.minLength(32, 'must have 32 characters or more'),
   ),
-  TRUSTED_PROXIES: v.optional(v.string()),
+  SMTP_URL: address('smtp', 'smtps'),
+  MAIL_FROM: mailbox,
+  REPORT_EMAIL: v.optional(mailbox),
+  APPLE_CLIENT_IDS: list,
+  GOOGLE_CLIENT_IDS: list,
+  TRUSTED_PROXIES: v.pipe(
+    list,
+    v.check(
+      proxies =>
+        proxies.every(
+          proxy => ipaddr.isValid(proxy) || ipaddr.isValidCIDR(proxy),
+        ),
+      'must list addresses or ranges, such as 127.0.0.1,10.0.0.0/8',
+    ),
+  ),
   CALLS_PER_ADDRESS_MINUTE: wholeNumber(300, 1, 1e9),
   GUEST_DAILY_CALLS: wholeNumber(50_000, 0, 1e9),
 });

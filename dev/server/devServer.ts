@@ -1,11 +1,18 @@
+import { type Provider, PROVIDERS } from '@muhasabah/core';
 import { buildServer, type ServerParts } from '../../server/app';
+import { trustProviders } from '../../server/auth/identityTokens';
+import { OPEN_TO_GUESTS } from '../../server/auth/signIns';
 import { listen } from '../../server/process';
 import { readSettings, serverSettingsSchema } from '../../server/settings';
+import { createLocalIssuer } from './localIssuer';
+import { startMailbox } from './mailbox';
 
 interface DevServerParts extends Pick<ServerParts, 'companion' | 'log'> {
   env: NodeJS.ProcessEnv;
   companionName: string;
 }
+
+const DEV_ROUTE = { config: OPEN_TO_GUESTS, schema: { hide: true } };
 
 /** The real server, with stand-ins for whatever the settings leave out. */
 export const startDevServer = async ({
@@ -14,14 +21,41 @@ export const startDevServer = async ({
   companionName,
   log = { level: 'warn' },
 }: DevServerParts) => {
+  const mailbox = await startMailbox();
+  const issuer = await createLocalIssuer();
   const settings = readSettings(serverSettingsSchema, {
     AUTH_SECRET: 'a secret for development only, never for real diaries',
+    SMTP_URL: mailbox.url,
+    MAIL_FROM: 'diary@example.com',
     ...env,
   });
-  const app = await buildServer({ settings, companion, log });
-  app.get('/dev/status', { schema: { hide: true } }, () => ({ companionName }));
-  const url = await listen(app, settings);
-  return { url, settings, stop: () => app.close() };
+
+  const configured = trustProviders(settings);
+  const trustFor = (provider: Provider) =>
+    configured[provider].audiences.length ? configured[provider] : issuer.trust;
+  const identityTrust = {
+    apple: trustFor('apple'),
+    google: trustFor('google'),
+  };
+
+  const app = await buildServer({ settings, companion, identityTrust, log });
+  app.get('/dev/status', DEV_ROUTE, () => ({
+    companionName,
+    mail: mailbox.mail.slice(0, 3),
+  }));
+  for (const provider of PROVIDERS) {
+    app.get(`/dev/identity/${provider}`, DEV_ROUTE, async () => ({
+      identityToken: await issuer.issue(provider),
+    }));
+  }
+
+  return {
+    url: await listen(app, settings),
+    settings,
+    mailbox,
+    issuer,
+    stop: () => Promise.all([app.close(), mailbox.stop()]),
+  };
 };
 
 /** Serves the API under the page's own origin, so the server needs no CORS. */

@@ -26,6 +26,8 @@ export type Api = FastifyInstance<
   ValibotTypes
 >;
 
+export const NO_CONTENT = { 204: v.void() };
+
 export const validateWithValibot = (app: FastifyInstance): Api => {
   app.setValidatorCompiler<v.GenericSchema>(({ schema }) => input => {
     const result = v.safeParse(schema, input, { abortEarly: true });

@@ -1,7 +1,8 @@
-import { createHmac } from 'node:crypto';
-import { lt, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, inArray, lt, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
+import { secondsFromNow } from '../db/expressions';
 import { counters } from '../db/schema';
+import { keyedHash } from '../hashes';
 import { Refusal } from '../http/errors';
 
 export const MINUTE = 60;
@@ -15,15 +16,19 @@ export interface Limit {
   seconds: number;
 }
 
+const NOW = sql`now()`;
+
 export const createLimiter = (db: Database, secret: string) => {
-  const countOne = async (tx: Database, { subject, seconds }: Limit) => {
+  const keyOf = ({ subject }: Limit) => keyedHash(secret, subject);
+
+  const countOne = async (tx: Database, limit: Limit) => {
     const isExpired = sql`${counters.expiresAt} <= now()`;
     const [counter] = await tx
       .insert(counters)
       .values({
-        key: createHmac('sha256', secret).update(subject).digest('base64url'),
+        key: keyOf(limit),
         count: 1,
-        expiresAt: sql`now() + make_interval(secs => ${seconds})`,
+        expiresAt: secondsFromNow(limit.seconds),
       })
       .onConflictDoUpdate({
         target: counters.key,
@@ -47,8 +52,29 @@ export const createLimiter = (db: Database, secret: string) => {
         }
       }),
 
+    isSpent: async (limit: Limit): Promise<boolean> =>
+      (await db.$count(
+        counters,
+        and(
+          eq(counters.key, keyOf(limit)),
+          gte(counters.count, limit.max),
+          gt(counters.expiresAt, NOW),
+        ),
+      )) > 0,
+
+    giveBack: async (limit: Limit): Promise<void> => {
+      await db
+        .update(counters)
+        .set({ count: sql`${counters.count} - 1` })
+        .where(eq(counters.key, keyOf(limit)));
+    },
+
+    forget: async (limits: Limit[]): Promise<void> => {
+      await db.delete(counters).where(inArray(counters.key, limits.map(keyOf)));
+    },
+
     forgetExpired: async (): Promise<void> => {
-      await db.delete(counters).where(lt(counters.expiresAt, sql`now()`));
+      await db.delete(counters).where(lt(counters.expiresAt, NOW));
     },
   };
 };

@@ -1,5 +1,6 @@
 import { chatSchema, closingSchema, turnSchema } from '@muhasabah/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { OPEN_TO_GUESTS } from '../auth/signIns';
 import type { Api } from '../http/validation';
 import type { SpendModelBudget } from '../limits/modelBudget';
 import type { Companion } from './companion';
@@ -23,6 +24,7 @@ export const addReflectRoutes = (
   api.post(
     '/reflect/turn',
     {
+      config: OPEN_TO_GUESTS,
       schema: {
         summary: 'The greeting, the next question, or the end of the chat',
         body: chatSchema,
@@ -35,6 +37,7 @@ export const addReflectRoutes = (
   api.post(
     '/reflect/close',
     {
+      config: OPEN_TO_GUESTS,
       schema: {
         summary: 'The deeds, diary entry and verse of a chat',
         body: chatSchema,
