@@ -1,1 +1,2 @@
-export {};
+export * from './helpLines';
+export * from './selfHarm';

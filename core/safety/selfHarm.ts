@@ -1,0 +1,31 @@
+import { compilePhrases, toClauses, type Vocabulary } from './phrases';
+import { arabic } from './vocabulary/arabic';
+import { english } from './vocabulary/english';
+import { indonesian } from './vocabulary/indonesian';
+import { malay } from './vocabulary/malay';
+import { turkish } from './vocabulary/turkish';
+
+type Kind = keyof Vocabulary;
+
+const VOCABULARIES = [english, malay, indonesian, arabic, turkish];
+
+const patterns: Partial<Record<Kind, RegExp>> = {};
+
+const patternOf = (kind: Kind): RegExp =>
+  (patterns[kind] ??= compilePhrases(VOCABULARIES.map(words => words[kind])));
+
+/** True when the writer speaks of ending their life or hurting themselves, in any mix of our languages. */
+export const mentionsSelfHarm = (text: string): boolean => {
+  const clauses = toClauses(text).replace(patternOf('harmless'), ' _');
+  // A denial stops at a line end or a comma, but a worrying phrase may run across one.
+  const unbroken = clauses.replace(/ \./g, '');
+  const has = (kind: Kind) =>
+    [clauses, unbroken].some(words => words.search(patternOf(kind)) >= 0);
+
+  return (
+    has('explicit') ||
+    (has('subject') && !has('secondHand')) ||
+    (has('injury') && !has('accident')) ||
+    (has('dying') && !has('banter'))
+  );
+};
