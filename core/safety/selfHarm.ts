@@ -1,5 +1,6 @@
 import { compilePhrases, toClauses, type Vocabulary } from './phrases';
 import { arabic } from './vocabulary/arabic';
+import { arabizi } from './vocabulary/arabizi';
 import { english } from './vocabulary/english';
 import { indonesian } from './vocabulary/indonesian';
 import { malay } from './vocabulary/malay';
@@ -7,7 +8,7 @@ import { turkish } from './vocabulary/turkish';
 
 type Kind = keyof Vocabulary;
 
-const VOCABULARIES = [english, malay, indonesian, arabic, turkish];
+const VOCABULARIES = [english, malay, indonesian, arabic, arabizi, turkish];
 
 const patterns: Partial<Record<Kind, RegExp>> = {};
 
