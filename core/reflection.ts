@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { foundDeedSchema } from './deeds';
 import { languageSchema } from './languages';
 import { LIMITS } from './limits';
+import { addressFormSchema } from './profile';
 import { textSchema } from './text';
 import { verseRefSchema } from './verse';
 
@@ -14,6 +15,17 @@ export type ChatMessage = v.InferOutput<typeof chatMessageSchema>;
 export const repliesOf = (messages: readonly ChatMessage[]): string[] =>
   messages.filter(({ role }) => role === 'user').map(({ text }) => text);
 
+export const OCCASIONS = [
+  'friday',
+  'ramadan',
+  'lastTenNights',
+  'eidAlFitr',
+  'eidAlAdha',
+] as const;
+export type Occasion = (typeof OCCASIONS)[number];
+
+export const MAX_RECENT_VERSES = 30;
+
 export const chatSchema = v.object({
   language: languageSchema,
   messages: v.pipe(
@@ -23,6 +35,15 @@ export const chatSchema = v.object({
     v.check(messages => repliesOf(messages).length <= LIMITS.replies),
   ),
   name: v.optional(textSchema(LIMITS.nameLength, 0)),
+  addressForm: v.nullish(addressFormSchema),
+  occasions: v.optional(
+    v.pipe(v.array(v.picklist(OCCASIONS)), v.maxLength(OCCASIONS.length)),
+  ),
+  /** Yesterday's intention for today. */
+  intention: v.optional(textSchema(LIMITS.intentionLength, 0)),
+  recentVerses: v.optional(
+    v.pipe(v.array(verseRefSchema), v.maxLength(MAX_RECENT_VERSES)),
+  ),
 });
 export type Chat = v.InferOutput<typeof chatSchema>;
 

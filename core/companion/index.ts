@@ -1,1 +1,2 @@
-export {};
+export * from './declines';
+export * from './verses';
