@@ -1,1 +1,4 @@
-export {};
+export * from './hijri';
+export { calendarInUse } from './monthStarts';
+export * from './occasions';
+export { firstWeekdayOf } from './week';

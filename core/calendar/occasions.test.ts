@@ -1,0 +1,20 @@
+import { occasionsOf } from './occasions';
+
+test.each([
+  ['an ordinary Thursday', '2027-01-07', []],
+  ['a Friday', '2027-01-08', ['friday']],
+  ['the day before the first fast', '2027-02-07', []],
+  ['19 Ramadan', '2027-02-26', ['friday', 'ramadan']],
+  ['20 Ramadan', '2027-02-27', ['ramadan', 'lastTenNights']],
+  ['29 Ramadan', '2027-03-08', ['ramadan', 'lastTenNights']],
+  ['the last fast', '2027-03-09', ['ramadan']],
+  ['Eid al-Fitr', '2027-03-10', ['eidAlFitr']],
+  ['Eid al-Adha', '2027-05-17', ['eidAlAdha']],
+])('the evening of %s', (_, night, occasions) => {
+  expect(occasionsOf('MY', night)).toEqual(occasions);
+});
+
+test('occasions follow the country and the correction', () => {
+  expect(occasionsOf('SA', '2027-03-09')).toEqual(['eidAlFitr']);
+  expect(occasionsOf('MY', '2027-03-09', 1)).toEqual(['eidAlFitr']);
+});
