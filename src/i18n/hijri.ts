@@ -1,0 +1,54 @@
+import {
+  gregorianToHijri,
+  type LocalDate,
+  type Profile,
+} from '@muhasabah/core';
+import { formatsFor } from './formats';
+import { translatorFor } from './index';
+
+const MONTHS = [
+  'muharram',
+  'safar',
+  'rabiAlAwwal',
+  'rabiAlThani',
+  'jumadaAlUla',
+  'jumadaAlAkhirah',
+  'rajab',
+  'shaban',
+  'ramadan',
+  'shawwal',
+  'dhulQadah',
+  'dhulHijjah',
+] as const;
+
+export const hijriFormatsFor = ({
+  language,
+  countryCode,
+  hijriCorrection,
+}: Pick<Profile, 'language' | 'countryCode' | 'hijriCorrection'>) => {
+  const { t } = translatorFor(language);
+  const { digits } = formatsFor(language);
+
+  const dateFormat =
+    (...shown: ('day' | 'month' | 'year')[]) =>
+    (date: LocalDate): string => {
+      const { year, month, day } = gregorianToHijri(
+        countryCode,
+        date,
+        hijriCorrection,
+      );
+      const parts = {
+        day: digits(day),
+        month: t(`calendar.months.${MONTHS[month - 1]!}`),
+        year: digits(year),
+      };
+      return shown.map(part => parts[part]).join(' ');
+    };
+
+  return {
+    full: dateFormat('day', 'month', 'year'),
+    dayAndMonth: dateFormat('day', 'month'),
+    monthAndYear: dateFormat('month', 'year'),
+    day: dateFormat('day'),
+  };
+};
