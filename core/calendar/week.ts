@@ -1,4 +1,4 @@
-import type { LocalDate } from '../dates';
+import { addDays, type LocalDate } from '../dates';
 
 const SUNDAY = 0;
 const MONDAY = 1;
@@ -8,6 +8,9 @@ const SATURDAY = 6;
 /** From 0, Sunday, to 6, Saturday. */
 export const weekdayOf = (date: LocalDate): number =>
   new Date(date).getUTCDay();
+
+export const weekdayOnOrAfter = (date: LocalDate, weekday: number): LocalDate =>
+  addDays(date, (weekday - weekdayOf(date) + 7) % 7);
 
 // From Unicode CLDR's week data, which Hermes does not have.
 const WEEK_STARTS = [
