@@ -1,6 +1,7 @@
 import { ChatOpenAICompletions } from '@langchain/openai';
 import { Refusal, traceOf } from '../http/errors';
 import type { ModelSettings } from '../settings';
+import { createQueue } from './queue';
 
 export interface Prompt {
   messages: { role: 'system' | 'user' | 'assistant'; content: string }[];
@@ -27,7 +28,12 @@ const isBrokenAnswer = (error: unknown) =>
 
 export const connectModel = (settings: ModelSettings): Model => {
   forgetTracingVariables();
-  return async ({ messages, answerSchema, maxTokens, temperature }, signal) => {
+  const enqueue = createQueue(settings.MODEL_CONCURRENCY, settings.MODEL_QUEUE);
+
+  const request: Model = async (
+    { messages, answerSchema, maxTokens, temperature },
+    signal,
+  ) => {
     const chat = new ChatOpenAICompletions({
       model: settings.MODEL_NAME,
       apiKey: settings.MODEL_KEY ?? 'none',
@@ -45,14 +51,16 @@ export const connectModel = (settings: ModelSettings): Model => {
         reasoning_effort: 'none',
       },
     });
-    // The client's own timeout stops counting once the headers arrive.
+    return (await chat.invoke(messages, { signal })).text;
+  };
+
+  return async (prompt, callerLeft) => {
+    // The client's own timeout would miss the wait in the queue, and stops once the headers arrive.
     const deadline = new AbortController();
     const timer = setTimeout(() => deadline.abort(), settings.MODEL_TIMEOUT_MS);
+    const signal = AbortSignal.any([callerLeft, deadline.signal]);
     try {
-      const answer = await chat.invoke(messages, {
-        signal: AbortSignal.any([signal, deadline.signal]),
-      });
-      return answer.text;
+      return await enqueue(() => request(prompt, signal), signal);
     } catch (cause) {
       if (isBrokenAnswer(cause)) {
         return '';
