@@ -34,6 +34,8 @@ const repairedDeedSchema = v.pipe(
     ),
     description: clippedTextSchema(LIMITS.deedLength),
     points: v.fallback(v.nullable(looseNumberSchema), null),
+    /** The user's words that the deed rests on. */
+    quote: v.optional(v.fallback(v.string(), '')),
   }),
   v.transform(deed => ({
     ...deed,

@@ -15,6 +15,7 @@ export type ChatMessage = v.InferOutput<typeof chatMessageSchema>;
 export const repliesOf = (messages: readonly ChatMessage[]): string[] =>
   messages.filter(({ role }) => role === 'user').map(({ text }) => text);
 
+/** From the most common to the rarest. */
 export const OCCASIONS = [
   'friday',
   'ramadan',

@@ -3,14 +3,20 @@ import {
   clippedTextSchema,
   type Closing,
   LIMITS,
+  mentionsSelfHarm,
   repairedClosingSchema,
   repliesOf,
+  settleVerse,
   type Turn,
 } from '@muhasabah/core';
 import * as v from 'valibot';
 import { Refusal } from '../http/errors';
+import { checkedDeeds } from './checks/deeds';
+import { checkedDiary } from './checks/diary';
+import { checkedTurn } from './checks/turn';
 import type { Companion } from './companion';
 import { greetingFor } from './greeting';
+import { toldIn } from './told';
 
 export interface Call {
   companion: Companion;
@@ -50,12 +56,18 @@ const ask = async <Answer>(
   throw new Refusal('model_invalid');
 };
 
+const needsSupport = ({ messages }: Chat) =>
+  repliesOf(messages).some(reply => mentionsSelfHarm(reply));
+
 export const nextTurn = async (chat: Chat, call: Call): Promise<Turn> => {
   if (chat.messages.length === 0) {
     return { end: false, message: greetingFor(chat) };
   }
   if (chat.messages.at(-1)?.role !== 'user') {
     throw new Refusal('invalid_request');
+  }
+  if (needsSupport(chat)) {
+    return { end: true, reason: 'support' };
   }
   if (repliesOf(chat.messages).length === LIMITS.replies) {
     return { end: true, reason: 'done' };
@@ -64,18 +76,25 @@ export const nextTurn = async (chat: Chat, call: Call): Promise<Turn> => {
   if ('selfHarm' in answer) {
     return { end: true, reason: 'support' };
   }
-  return answer.done
-    ? { end: true, reason: 'done', message: answer.message }
-    : { end: false, message: answer.message };
+  return checkedTurn(chat, answer);
 };
 
 export const closeChat = async (chat: Chat, call: Call): Promise<Closing> => {
   if (repliesOf(chat.messages).length === 0) {
     throw new Refusal('invalid_request');
   }
+  if (needsSupport(chat)) {
+    throw new Refusal('support');
+  }
   const answer = await ask('close', chat, closingAnswerSchema, call);
   if ('selfHarm' in answer) {
     throw new Refusal('support');
   }
-  return answer;
+  const told = toldIn(chat);
+  const deeds = checkedDeeds(answer.deeds, told, chat.language);
+  return {
+    deeds,
+    diary: checkedDiary(answer.diary, told, deeds, chat.language),
+    verse: settleVerse(answer.verse, chat.recentVerses ?? []),
+  };
 };

@@ -1,0 +1,111 @@
+import {
+  BASE_POINTS,
+  clipText,
+  type DeedCategory,
+  type FoundDeed,
+  type Language,
+  LIMITS,
+} from '@muhasabah/core';
+import { OWN_TEXTS } from '../ownTexts';
+import type { Told } from '../told';
+import { claimsIn, clausesOf } from '../words/claims';
+import { isAbout } from '../words/deedWords';
+import { contentWordsOf, isAmong } from '../words/overlap';
+import { isVoluntary, namedPrayersIn, prayersIn } from '../words/prayers';
+import { plain } from '../words/words';
+import { looseSourceOf, sourceOf, type Suggestion } from './evidence';
+
+const dailyPrayersOf = ({ category, description }: Suggestion) => {
+  const claims = claimsIn(description);
+  if (category !== 'salah' || isVoluntary(claims)) {
+    return [];
+  }
+  const named = namedPrayersIn(claims);
+  return named.length > 0 ? named : prayersIn(claims);
+};
+
+const onePerPrayer = (deed: Suggestion, language: Language): Suggestion[] => {
+  const prayers = dailyPrayersOf(deed);
+  return prayers.length > 1
+    ? prayers.map(prayer => ({
+        ...deed,
+        description: OWN_TEXTS[language].prayers[prayer],
+      }))
+    : [deed];
+};
+
+const isWithin = (part: Suggestion, whole: Suggestion) => {
+  const words = contentWordsOf(plain(whole.description));
+  return contentWordsOf(plain(part.description)).every(word =>
+    isAmong(words, word),
+  );
+};
+
+const isSameDeed = (a: Suggestion, b: Suggestion): boolean => {
+  if (
+    a.category !== b.category ||
+    isVoluntary(plain(a.description)) !== isVoluntary(plain(b.description))
+  ) {
+    return false;
+  }
+  const [first] = dailyPrayersOf(a);
+  const [second] = dailyPrayersOf(b);
+  return first && second ? first === second : isWithin(a, b) || isWithin(b, a);
+};
+
+/** The user's own clauses about a category, or its bare name when all they said was "yes". */
+export const ownDescriptions = (
+  { reply }: Told,
+  category: DeedCategory,
+  language: Language,
+): string[] => {
+  const clauses = clausesOf(reply).filter(clause =>
+    isAbout(category, claimsIn(clause)),
+  );
+  return clauses.length > 0
+    ? clauses.map(clause => clipText(clause, LIMITS.deedLength).trimEnd())
+    : [OWN_TEXTS[language].deeds[category]];
+};
+
+/** The suggested deeds that rest on the user's words, each once and at its category's points. */
+export const checkedDeeds = (
+  suggestions: readonly Suggestion[],
+  told: readonly Told[],
+  language: Language,
+): FoundDeed[] => {
+  const traced = suggestions
+    .flatMap(deed => onePerPrayer(deed, language))
+    .slice(0, LIMITS.deeds)
+    .map(deed => ({ deed, source: sourceOf(deed, told) }));
+
+  const reworded = ({ category, ...rest }: Suggestion): Suggestion[] => {
+    const source = looseSourceOf({ category, ...rest }, told);
+    if (
+      !source ||
+      traced.some(
+        other => other.source === source && other.deed.category === category,
+      )
+    ) {
+      return [];
+    }
+    return ownDescriptions(source, category, language)
+      .slice(0, 1)
+      .flatMap(description =>
+        onePerPrayer({ category, description }, language),
+      );
+  };
+
+  const kept: Suggestion[] = [];
+  for (const deed of traced.flatMap(item =>
+    item.source ? item.deed : reworded(item.deed),
+  )) {
+    if (!kept.some(earlier => isSameDeed(earlier, deed))) {
+      kept.push(deed);
+    }
+  }
+  return kept.slice(0, LIMITS.deeds).map(({ category, description }) => ({
+    category,
+    description,
+    points: BASE_POINTS[category],
+  }));
+};
