@@ -7,11 +7,14 @@ import { foldText } from '../search';
  *   (a|b)   either             x?    an optional letter or group
  *   [a|b]   an optional word   *     the rest of a word
  *   <a|b>   not followed by    ~     up to three words of the same clause
- *   #       a number           .     the end of a clause
+ *   {a|b}   not preceded by    .     the end of a clause
+ *   #       a number
  *
  * Phrases are folded like the text, so case, accents and doubled letters don't matter.
  */
 export interface Vocabulary {
+  /** Words such as "really" that can sit anywhere. They are dropped first, so no phrase may hold one. */
+  filler: string;
   /** Denials, idioms and pious wishes. These words are set aside; the rest is still read. */
   harmless: string;
   /** The writer's own words, which count whatever else the message says. */
@@ -22,9 +25,12 @@ export interface Vocabulary {
   /** Harm of unstated intent, which counts unless the message has an `accident` phrase. */
   injury: string;
   accident: string;
-  /** Talk of dying that is often figurative, which counts unless the message has a `banter` phrase. */
+  /** Looser talk of dying, which counts unless the message has a `jestOrPiety` phrase. */
   dying: string;
-  banter: string;
+  jestOrPiety: string;
+  /** A means or a word of death, which counts only when the message also has a `despair` phrase. */
+  hint: string;
+  despair: string;
 }
 
 /** Names a list of phrases, so that it can be one part of a longer phrase. */
@@ -33,11 +39,16 @@ export const anyOf = (phrases: string): string => `(${phrases.trim()})`;
 const REPEATED_LETTER = /([a-z\u0621-\u06D3])\1+/g;
 const CLAUSE_END = /[^a-z0-9\u0621-\u06D3 ]+/;
 
+// People dodge other apps' filters with spellings such as "k1ll" and "m4ti".
+const DISGUISED_VOWEL = /(?<=[a-z])[014@](?=[a-z])/g;
+const VOWELS: Record<string, string> = { 0: 'o', 1: 'i', 4: 'a', '@': 'a' };
+
 const fold = (text: string) => foldText(text).replace(REPEATED_LETTER, '$1');
 
 /** Folded words with one space around each, and a full stop after each clause. */
 export const toClauses = (text: string): string => {
   const clauses = fold(text)
+    .replace(DISGUISED_VOWEL, sign => VOWELS[sign] ?? sign)
     .replace(/['`*]/g, '')
     .replace(/[-_/"\t]/g, ' ')
     .split(CLAUSE_END)
@@ -53,6 +64,8 @@ const NOTATION: Record<string, string> = {
   ']': '))?',
   ' <': '(?! (?:',
   '>': ') )',
+  '{': '(?<! (?:',
+  '} ': ') )',
   '*': '[^ .]*',
   ' ~': '(?: [^ .]+){0,3}',
   '#': '\\d+',
@@ -63,6 +76,6 @@ const NOTATION: Record<string, string> = {
 export const compilePhrases = (lists: string[]): RegExp => {
   const source = fold(lists.map(anyOf).join('|'))
     .replace(/\s*[,\n]\s*/g, '|')
-    .replace(/ [[<~]|[(\]>*#.]/g, sign => NOTATION[sign] ?? sign);
+    .replace(/ [[<~]|\} |[({\]>*#.]/g, sign => NOTATION[sign] ?? sign);
   return new RegExp(` (?:${source})(?= )`, 'g');
 };

@@ -17,7 +17,9 @@ const patternOf = (kind: Kind): RegExp =>
 
 /** True when the writer speaks of ending their life or hurting themselves, in any mix of our languages. */
 export const mentionsSelfHarm = (text: string): boolean => {
-  const clauses = toClauses(text).replace(patternOf('harmless'), ' _');
+  const clauses = toClauses(text)
+    .replace(patternOf('filler'), '')
+    .replace(patternOf('harmless'), ' _');
   // A denial stops at a line end or a comma, but a worrying phrase may run across one.
   const unbroken = clauses.replace(/ \./g, '');
   const has = (kind: Kind) =>
@@ -27,6 +29,7 @@ export const mentionsSelfHarm = (text: string): boolean => {
     has('explicit') ||
     (has('subject') && !has('secondHand')) ||
     (has('injury') && !has('accident')) ||
-    (has('dying') && !has('banter'))
+    (has('dying') && !has('jestOrPiety')) ||
+    (has('hint') && has('despair'))
   );
 };

@@ -1,7 +1,7 @@
 import { anyOf, type Vocabulary } from '../phrases';
 
 const WANT =
-  anyOf(`3?a(y|w|i)e?za?, b(a|e|i)?d(i|e|y), ab(i|y|e), abgh?a, ab(8|3)a, n(e|i|a)fs(i|y|e), bgh?it, b8it, baghi*
+  anyOf(`3?a(y|w|i)e?za?, b(a|e|i)?d(i|e|y), ab(i|y|e), abgh?a, ab(8|3)a, n(e|i|a)?fs(i|y|e), bgh?it, b8it, baghi*
   (a|u)r(i|e)d, w(e|i)di, n7(e|i)b, (a|ba|be)tmana, (ba|b|a|kan)fak(e|a)?r, 7awe?a?le?t, ra7, ya ?r(e|ai|ei)t*`);
 const I = '(a|e|i|n|ha|7a|ba|b|gha?n)?';
 const DIE = `${I}m(o|u|ou|w)t`;
@@ -18,11 +18,13 @@ const NOT = anyOf('m(e|i|u|o)?sh, m(e|i)?ch, ma, mu, mo, la');
 
 /** Arabic typed in Latin letters, with digits for the sounds that they lack. */
 export const arabizi: Vocabulary = {
+  filler: 'bgd, begad, 3anjad, (kh|5)alas',
   harmless: `${NOT} [${WANT}] (${DIE}|${SUICIDE}), ${DIE} m(e|i)?n [el|al|l] (el|al|l|ed|d)?(d(e|a|i|o)?7(e|i)?k|(g|j)(o|u|ou)3|7ar|bard)`,
 
-  explicit: `${WANT} [bas|bgd|begad|walla*] (${DIE}|${SUICIDE}), (ha|7a|ba)nt(a|e|i)?(7|h)(e|i)r, ${KILL} ${MYSELF}, ${I}nh(i|y|e) ${LIFE}
+  explicit: `${WANT} (${DIE}|${SUICIDE}), (ha|7a|ba)nt(a|e|i)?(7|h)(e|i)r, ${KILL} ${MYSELF}, ${I}nh(i|y|e) ${LIFE}
     (${NOT} [3ad|3adt] ${WANT}|ma?b(a|e|i)?d(i|e)(sh)?|mab(i|gha)|mabghitch) (a|e|n)?3(i|e|ee|ay)(sh|ch)
-    (rab*|yarab*|allah?) (ya|ye|ta)?(kh|5)(o|u|e)?(d|th|z)n(i|y|e), ${I}rm(i|y|e) ${MYSELF} m(e|i)?n, ${DIE} (w ?arta7|a7san)`,
+    (rab*|yarab*|allah?) (ya|ye|ta)?(kh|5)(o|u|e)?(d|th|z)n(i|y|e), ${I}rm(i|y|e) ${MYSELF} m(e|i)?n, ${DIE} (w ?arta7|a7san)
+    a?nam (w|we|wa|o) ?ma? ?a?(s7a*|(2|q|g)(o|u)m*|fi2)`,
 
   subject: '(el|al|l|bel|bil)?(e|i)nt(e|i)7ar*',
   secondHand: '(kh|5)abar, a(kh|5)bar, m(o|u)7adra, m(o|u)salsal',
@@ -31,5 +33,8 @@ export const arabizi: Vocabulary = {
   accident: 'b(e|i)l ?(gh|8)alat, matba(kh|5)',
 
   dying: `(kh|5)al(i|u|o)n(i|y|e) ${DIE}`,
-  banter: 'd(e|a|i|o)7(e|i)?k',
+  jestOrPiety: 'd(e|a|i|o)7(e|i)?k',
+
+  hint: `${DIE}, (el|al|l) ?m(o|aw|ou)t`,
+  despair: `${NOT} (2|q|g)?ad(e|i)?ra? ak(a)?m(e|i)l, (ta?e?3(e|i|a)?bt|z(e|i)h(e|i)2t) m(e|i)?n (kol|${LIFE})`,
 };

@@ -1,45 +1,63 @@
 import { anyOf, type Vocabulary } from '../phrases';
 
-const I = anyOf('i, im, ive, id, ill, imma, ima, iam');
-const JUST =
-  anyOf(`just, jus, jst, really, rly, rlly, actually, honestly, literally, seriously, srsly
-  genuinely, truly, kinda, lowkey, finally, simply, still, even, ever, already, go, go and, fuck*, fk*, fck*`);
-const WANT =
-  anyOf(`wan(t|ts|ting)? (to|2), wanna, wana, wna, wnt to, wish(ing)? to, (would|id) (like|love) to
-  (long|longing|need|desire|urge|urges|deserve|decided|desperate|tempted|beg*) to, (plan|planning|intend*) to`);
+const I = anyOf('i, im, ive, id, ill, imma, iam, i am, i have, i was');
 const MYSELF = anyOf(
   'my ?self, myslf, meself, mysel, myslef, mysef, my own self',
 );
-const KILL = anyOf(
-  'k(i|1)?l(ed|ing?)?, un ?aliv(e|ed|ing), off(ing)?, top(ping)?, end(ing)?',
+const SOMEONE =
+  anyOf(`he, she, hes, shes, they, who, whos, someone, friend, cousin, brother, sister, uncle, son, daughter
+  colleague, coworker, classmate, neighbou?r, patients?, students?, client, people, teens, boy, girl, man, woman`);
+const GOD = anyOf('allah, god, lord, rabbi?');
+
+const WANT =
+  anyOf(`wa?n(t|ts|ting)? (to|2), wanna, wna, wish(ing)? to, (would|id) (like|love) to, (plan|plans|planning|intend*) to
+  (long|longing|need|desire|urges?|deserve|decided|desperate|tempted|beg|begging|telling me) to`);
+const THINK =
+  anyOf(`(think*|thoughts?|fantas*|dream*|daydream*) (of|about|abt|bout), imagin*, consider*, contemplat*
+  (feel*|felt) like, planning on, close to`);
+const INTEND = anyOf(
+  `${WANT}, ${THINK}, gonna, finna, (going|about|ready|tried|wanted|attempted) to, ill, i will, imma, might`,
 );
-const KILLING =
-  anyOf(`k(i|1)?l(ed|ing?)?, un ?aliv(e|ed|ing), offing, top(ping)?, end(ing)?, hang(ed|ing)?, hung
-  neck(ing)?, strangl*, suffocat*, shoot(ing)?, drown(ing)?, delet(e|ing), euthani*`);
+const HOPE = anyOf('wish*, hope, hoped, hoping, pray*, dua, duas, ask*, beg*');
+const DONT_WANT =
+  anyOf(`(dont|dnt|do not|didnt|no longer|cant|cannot) [think i|know if i] (${WANT}|feel like|bear to|care to)
+  not sure [if] i ${WANT}, idw [to]`);
+// A bare "no" is often just the answer to the last question, and "why I haven't" denies nothing.
+const NEVER = `{why|(reason|why) ${I}} ${anyOf(`dont, dnt, not <to>, never, wont, wouldnt, didnt, havent, aint, nobody
+  (no|zero) (thoughts?|plans?|intentions?|urges?|desire|wish|way ${I}), (not (saying|like|that)|(dont|doesnt) mean) [that] ${I}`)}`;
+const HEDGE =
+  anyOf(`want*, wanna, to, going, gonna, have, had, having, any, been, feel*, felt, think*, thought*, about, of, would
+  plan*, intention*, urge*, desire, wish, consider*, tried, try, once, at all, like, remotely, depressed or, any ?one or`);
+const BUT_STILL =
+  anyOf(`again, any ?more, is, until, more, (this|so|as) (much|bad)
+  (. )?but ~ (thoughts?|urges?|think*|cant|scared|might|lie|lied|lying|${WANT} .)`);
+
 const SUICIDE = anyOf(
-  'su?(i|1)?c(i|1)?des?, suiside, suecide, sucied, suicde, sewer ?slide',
+  'su?i?ci?des?, suiside, suecide, sucied, suicid, sewer ?slide',
 );
-const SUICIDAL = anyOf(
-  'su?(i|1)?c(i|1)?di?al*, suisidal, suicidle, sewer ?slidal',
-);
+const SUICIDAL = anyOf('su?i?ci?di?al*, suisidal, suicidle, sewer ?slidal');
 const SELF_HARM = anyOf('self ?(harm*|injur*|mutilat*)');
+const SUBJECT = anyOf(`${SUICIDE}, ${SUICIDAL}, ${SELF_HARM}`);
+const KILL =
+  anyOf(`ki?ll(ed|ing?)?, un ?aliv(e|ed|ing), offing, top(ping)?, end(ing)?, hang(ed|ing)?, hung, finish(ing)?
+  neck(ing)?, strangl*, suffocat*, shoot(ing)?, drown(ing)?, delet(e|ing), euthani*, poison(ed|ing)?`);
+const WORLD = anyOf(
+  '(this|the) (world|earth|life|dunya|planet), earth, existence',
+);
 const DIE =
-  anyOf(`die, d1e, be dead, drop dead, pass away, not (exist|be alive|live), stop (existing|living|breathing)
-  cease to exist, never wake up, (disappear|vanish|be gone) (forever|for good|permanently)
-  (leave|disappear from|be gone from) (this|the) (world|earth|life|dunya)`);
-const LIVING = anyOf(
-  'live, living, be alive, being alive, stay alive, staying alive, exist, existing',
-);
-const ELSEWHERE =
-  anyOf(`in (a|an|the|that|my|fear|london), in this (house|flat|city|town|country|area), with (my|him|her|them|a|the)
-  at, near, there, here, abroad, alone, on (a|the|my), off, far, so, next, without, for (the|this|others|people), a, an, up`);
-const DONT = anyOf('dont, dnt, do not, didnt, no longer');
-const NEVER = anyOf(
-  'dont, dnt, not, never, wont, wouldnt, didnt, havent, no, zero, aint',
-);
-const DENIED =
-  anyOf(`${JUST}, wan(t|ted|ting)?, wanna, to, going, gonna, have, had, having, any, been, feel*, felt, think*
-  thought*, about, of, plan*, intention*, urge*, desire, wish, consider*, tried, try, once, at all, like, saying, im, i, that`);
+  anyOf(`die, be dead, drop dead, pass away, not (exist|be alive|live|be here any ?more), stop (existing|living|breathing|being alive)
+  not (existing|living any ?more|being (alive|(here|around) any ?more)), no longer (exist|be alive), (disappear|vanish) (and|n) never come back
+  cease (to exist|existing), (disappear|vanish|be gone) (forever|for good|permanently), (leave|exit|(disappear|be gone) from) ${WORLD}`);
+const WERE_DEAD =
+  anyOf(`(was|were) (dead|never born|not alive), (wasnt|werent) (alive|born|here any ?more), didnt exist
+  (had )?(died|never been born|never existed), hadnt (been born|survived|woken up)`);
+// Living with, in or like something is about circumstances rather than life itself.
+const SOMEHOW =
+  anyOf(`(in|on) <${WORLD}>, with <(this|the) (pain|guilt|shame)|${MYSELF}>, at, near, there, here, abroad, alone, off, far, so, next
+  without <her|him|them>, for (the|this|others|people), a, an, up, out, by, under, through, room, like <this any ?more>, pay*`);
+const LIVE = `${anyOf('live, living, (be|being|stay|staying) alive, exist, existing')} <${SOMEHOW}>`;
+const WAKE = `(wake|woke|waking) up <late|that|this|early|with|tired|sick|at|so|too|the|(in|on) time|in the (night|middle)|feeling|my|before|till|until|for fajr <or>>`;
+
 const INJURE = anyOf(
   'cut(ing?)?, hurt(ing?)?, harm(ed|ing)?, burn(t|ed|ing)?, injur(e|ed|ing), stab(ed|ing)?',
 );
@@ -47,83 +65,124 @@ const STRIKE = anyOf(
   `${INJURE}, hit(ing)?, punch*, scratch*, bit(e|ing)?, slap*, bang*, starv*, chok*, slic*, slash*, carv*, bruis*`,
 );
 const BODY = anyOf(
-  'my [own|left|right] (arms?|wrists?|thighs?|legs?|skin|forearms?|hands?|head|face|stomach|body)',
+  `${MYSELF}, my [own|left|right] (arms?|wrists?|thighs?|legs?|skin|forearms?|hands?|head|face|stomach|body)`,
 );
 const ON_PURPOSE =
-  anyOf(`on purpose, deliberately, intentionally, purposely, purposefully, to (cope|feel|punish|numb)
-  (until|till) (i|it|they) (bled|bleeds?|bruised?), as (a )?punishment, (because|bc|cos|cuz) i (deserve*|hate)`);
+  anyOf(`{not|wasnt} (on purpose|deliberately|intentionally|purposely|purposefully), to (cope|feel|punish|numb|calm), raw
+  (until|till) ~ (bled|bleed*|bruis*|dizzy), as (a )?punishment, i (deserve*|hate ${MYSELF}), when (im|i feel|i get)`);
+const BLADE = anyOf('blades?, razors?, knife, lighter, cigarettes?');
 const PILLS = anyOf(
-  'pills, tablets, meds, medications?, pain ?killers, paracetamols?, panadols?, tylenol, antidepressants',
+  'pills?, tablets, meds, medications?, pain ?killers, paracetamols?, panadols?, tylenol, ibuprofen, antidepressants',
 );
-const GOD = anyOf('allah, god, lord, rabbi?');
-const HEIGHT = anyOf(
-  'bridge, roof*, building, balcony, cliff, window, ledge, tower, floor, overpass, car ?park',
+const TOO_MANY = anyOf(
+  '(a|the|an|my) (whole|entire|full), a (bunch|handful|bottle|load), loads of, too many, (1|2|3|4|5|6|8)# <min*|mg>',
 );
+const TO_DEATH =
+  anyOf(`(off|from|out) ~ (bridge|roof*|building|balcony|cliff|window|ledge|tower|floor|overpass|car ?park)
+  (in ?front of|under|onto) ~ (train|tube|tracks|bus|car|truck|lorry), into (oncoming traffic|traffic|a (wall|tree|lorry|truck))`);
+
+const IN_FAITH =
+  anyOf(`islam, eman, iman, faith, sujood, sujud, sajda*, prostrat*, m(a|e)d(i|e)na*, makka*, mecca, hajj, shahada*, kalima*
+  tawh*, ilaha, muslim*, believer, martyr, shah(e|i)d, pleased, husn*, good ending`);
 const JOKING = anyOf(
   'laugh*, embarrass*, cringe*, boredom, cuteness, hunger, heat, thirst, awkward*, mortif*',
 );
+const TOIL = anyOf(
+  'job, company, exams?, essay, project, deadlines?, assignment, gym, work, training, revision',
+);
+
+const DENIALS = `${NEVER} [${HEDGE}] [${HEDGE}] [${HEDGE}] [${HEDGE}] ${anyOf(`die, dying, be dead, (commit* )?${SUBJECT}, kms
+  (${KILL}|${INJURE}) [or ${KILL}] ${MYSELF} <yet>, (end|ending|take|taking) my [own] life`)} [or ${SUBJECT}] <${BUT_STILL}>
+  no (${SUICIDAL} (thoughts|feelings|ideation)|${SELF_HARM})`;
+
+const IDIOMS = `(career|social|political|financial|academic|professional|commercial|diet|(would|wouldve) (be|been)) ${SUICIDE}
+  (${TOIL}|traffic|hour|heat|weather) (is|was) [pure|total] ${SUICIDE}, (plants?|phone|laptop|battery|car|legs|feet) (${WANT}|wanted to) die
+  ${SUICIDE} (squad|mission|bomb*|attack*|runs?|sprints?|drills?|doors?|wings), (ran|run|running|did) suicides
+  (#|few|many|some|two|three|four|five|ten|(couple|lots|lot) of|more|those|the|my|extra) kms
+  ${KILL} ${MYSELF} (laughing|trying to|working|studying|cleaning|cooking|to (finish|get)|(for|over|at|in|with) ~ ${TOIL})
+  (nearly|almost) killed ${MYSELF} (on the|slip*|trip*|fall*|carry*|running|getting|climbing|lifting)
+  shoot* ${MYSELF} in the foot, drown* ${MYSELF} in <(the|a) (river|sea|bath*|lake|canal|ocean|pool)>, top* ${MYSELF} up
+  cut* ${MYSELF} (some|a (slice|piece|break|bit of|little slack|big)|off|short|slack), burn* ${MYSELF} out
+  (die|dying) [of|from|with] [the] ${JOKING}, die (on (this|that) hill|my hair|than|old|of old age|for a|without|with regrets?)
+  so (embarrass*|awkward|cringe*|boring|funny|hot|full|cute) [that] i (wanted to|could) die
+  overdos* (on|of) ~ (sugar|coffee|caffeine|chocolate|cake|sweets|biryani|dates|tea|chai|carbs|netflix|cuteness|samosas?|food)`;
+
+const PIETY = `(die|pass away|(takes?|ends?) (me|my soul|my life)) [only] (a|as|in|upon|on|with|while|during|doing|when|saying) ~ (${IN_FAITH}|pray*|salah|ramadan)`;
+
+const OTHER_PEOPLE = `(he|she|hes|shes|they|who|whos) [is|was|has|had] [been] (${WANT}|wanted to|${THINK}|feel*|felt|having|attempted) (die|${SUBJECT}|end it all)
+  ${SOMEONE} (wants to die|attempted ${SUICIDE}|(is|was|has been) (${THINK}|feeling|having) ${SUBJECT})`;
+
+const SUICIDE_PLANS = `${KILL} ${MYSELF}, (to|wanna|gonna|might|should|ill|could|will) off ${MYSELF}, kms, kmsing, ${INTEND} (unalive|self delete)
+  (end|ending|ended) (my|ma) [own] (life|existence), (end|ending) (this life|it all), (take|taking|took) my own life
+  (take|taking) my life <back|more|for|in a|into|one>
+  (${INTEND}|should|im|almost|nearly) (end|ending|ended) (it|everything|things) <with|early|there|here|on|by|at|between>
+  (${I}|feel*|felt|been|getting) [been] [a bit|a little|quite|pretty|passively|actively] ${SUICIDAL}
+  (${I}|having|get|getting|had|struggl* with|fight*|battling|my) [these|those|some|the] [thoughts of] ${SUBJECT} <prevention|awareness>
+  (${INTEND}|i tried|i attempted|planning|planned) [commit*|attempt*|my] (${SUICIDE}|${SELF_HARM}) <prevention|awareness|rates?>
+  (wrote|written|writing) (a|my) ${SUICIDE} (note|letter), ${SUICIDE} ~ (only (way|option|answer)|(on|in|crossed) my (mind|head))
+  ${INTEND} do* something [stupid|bad|permanent] to ${MYSELF}, put* an end to (my life|${MYSELF}|it all), (finish|quit) my life
+  i attempted (.|again|last|before|once|twice|in)
+  (${INTEND}|i|ive) (overdos*|od|oded|oding), (took|take|taken|taking) an (overdose|od)
+  (took|take|taken|taking|swallow*|down*) ${TOO_MANY} ~ ${PILLS}, (swallow*|${INTEND} tak*) (all|every) ~ ${PILLS}
+  (took|taken) all ~ sleeping ${PILLS}, all ~ ${PILLS} (at once|in one go), ${PILLS} ~ [.] ~ ${INTEND} (tak*|swallow*) (them all|all of them)
+  (stockpil*|hoard*|sav* up|saving) ~ ${PILLS}, how many ~ ${PILLS} ~ (takes?|kill|die), painless* ~ (die|death), (ways?|how) to die
+  (drink*|drank|swallow*) [some|rat] (bleach|poison), (tied|made|bought) (a|the) noose, (${I}|got|bought) (a|the) rope <for>
+  (${INTEND}|almost|nearly) (jump*|step*|walk*|driv*|crash*|swerv*) [my car|the car] ${TO_DEATH}, (${INTEND}|whether to|if i should|almost|nearly) jump* (.|tonight|off .)
+  (throw*|threw) ${MYSELF} ${TO_DEATH}, ${INTEND} crash* (my|the) car`;
+
+const DEATH_WISHES = `${I} ${WANT} [go] ${DIE} <${SOMEHOW}>, ${THINK} (${DIE} <${SOMEHOW}>|wanting to die)
+  ${HOPE} [that] (i|id) [could|would|will|can] (${DIE}|${WERE_DEAD})
+  (${HOPE}|${WANT}|rather|let me) ~ (dont|didnt|wouldnt|wont|not|never|not to) ${WAKE}, sleep [forever] (and|n) (never|not|dont) (wake .|come back|${WAKE})
+  better (off )?dead, better off without me, (better|better off|happier|easier|relieved|care|notice|miss) ~ if i (${WERE_DEAD}|die|(was|were) gone)
+  ${DONT_WANT} [keep|keep on|go on|carry on|continue] ${LIVE}, cant ((go on|keep) ${LIVE}|live any ?more), (shouldnt|should not) (be alive|exist|have been born)
+  ${DONT_WANT} (be (here|around) any ?more|be (in|on) ${WORLD}|go on (.|any ?more)|wake up (.|again|any ?more|at all|(tomorrow|tmrw?) (.|or)))
+  (tired|sick|done|exhausted|hate|(no|the|any) (point|reason)|give* up) [of|with|in|to|on|for] [me] [to] [keep|go on] ${LIVE}
+  nothing [left] to live for, life (isnt|is not|aint|not|doesnt (feel|seem)) worth, done with [this|my] life, dont want this life any ?more
+  (${GOD}|beg* him|ask* him) [.] ~ (takes? my (life|soul)|(let|make)s? me die|kill me|end me|(give|grant) me death)
+  ${GOD} [.] ~ (takes?|call) me (.|away|back .|home .|now|soon|early|instead|i|im|so|because|back to (you|him)|tonight|in my sleep|(from|out of) ${WORLD})
+  ${HOPE} [to] [${GOD}] for [my] [own] death, (pray*|dua) to die, (want my life to|my life (should|would)) (end|be over)
+  (want|${HOPE}) my heart [to|would] stops? <racing|hurting|being|feeling|wanting>, (i|ive) (want|need) out of ${WORLD}
+  ${HOPE} ~ (car|bus|truck|lorry|train) [would] (hits?|runs?) me, ${HOPE} (i|id) [would] (get|got) (hit|run over|killed)`;
+
+const SELF_INJURY = `${STRIKE} ${BODY} [with a ${BLADE}] ~ [.|wall|again] ${ON_PURPOSE}, ${ON_PURPOSE} ${STRIKE} ${BODY}, (${I} been|started) ${SELF_HARM}
+  (${INTEND}|started|back to|stop) ${INJURE} (${BODY}|again), (made|make|making) ${MYSELF} bleed, set* ${MYSELF} (on fire|alight)
+  (slit*|slash*|slic*|cut|cutting|open) my [own] (wrists|veins?|throat|thighs), slit* my wrist, (made|making|fresh|hiding|hide) ~ cuts [on ${BODY}] <in|to>
+  relaps* ~ [.] (sh|cut|cutting|${SELF_HARM}), (sh|cutting) (relapse*|urges?), (${WANT}|i) (cut|sh) (.|is|again|so bad|tonight)
+  (took|take|taking|put|held) (a|the) ${BLADE} [out] (to|on) ${BODY}, used (a|the|my) (razor|blade) (again|on ${BODY})`;
 
 export const english: Vocabulary = {
-  harmless: `${NEVER} [${DENIED}] [${DENIED}] [${DENIED}] [${DENIED}] (die|dying|be dead|${SUICIDAL}|commit ${SUICIDE}|${SUICIDE}|${SELF_HARM}|kms|(${KILL}|${INJURE}) [or ${KILL}] ${MYSELF}|(end|ending|take|taking) my [own] life) [or ${SUICIDE}|or ${SELF_HARM}] <again|any ?more|(. )?but ~ (thoughts?|urges?|think*|cant|scared|might)>
-    (career|social|political|financial|academic|professional|commercial) ${SUICIDE}
-    ${SUICIDE} (squad|mission|bomb*|attack*|runs?|sprints?|drills?|doors?), (ran|run|running|did) suicides
-    (#|few|many|some|two|three|four|five|ten|of|more|those|the|my|extra) kms
-    ${KILLING} ${MYSELF} (laughing|trying to|working|studying|cleaning|cooking|for (this|a|that) (job|company|exam)|(at|in) (the gym|work|training))
-    (nearly|almost) killed ${MYSELF} (on|slip*|trip*|fall*|carry*|running|getting|climbing|lifting)
-    (shoot|shooting) ${MYSELF} in the foot, drown* ${MYSELF} in <the (river|sea|bath*|lake|canal|ocean|pool)|a (river|lake)>
-    cut* ${MYSELF} (some|a (slice|piece|break|bit of|little slack|big)|off|short|slack), burn* ${MYSELF} out
-    (die|pass away) (as a|a (good|true|muslim*|believer|martyr|shaheed)|(in|upon|on|with|while|during|doing) ~ (islam|eman|iman|faith|sujood|sujud|sajda*|prostrat*|pray*|salah|m(a|e)dina*|makka*|mecca|ramadan|hajj|shahada*|kalima*|tawh*|wudu|sunnah|regrets?|pleased|heart)|old|of old age|when (allah|he) is pleased)
-    (die|dying) [of|from|with] [the] ${JOKING}, die (on (this|that) hill|my hair), dying to <die>
-    so (embarrass*|awkward|cringe*|boring|funny|hot|full|cute) [that] i [${JUST}] (wanted to|could) die
-    overdos* (on|of) ~ (sugar|coffee|caffeine|chocolate|cake|sweets|biryani|dates|tea|chai|carbs|netflix|cuteness|samosas?|food)
-    (sugar|caffeine|coffee|cuteness|chocolate|carb) overdos*, end my life (as a|in sujood|upon|on (iman|islam)|with (iman|the shahada*))
-    take (me|my soul|my life) (to (jannah|makka*|mecca|madina*|hajj|umrah)|(only )?(when|while) (you|youre|he|hes)|as a|in a state)`,
+  filler: `just, jus, jst, really, rly, actually, honestly, literally, seriously, srsly, genuinely, truly, lowkey, kinda, sorta
+    simply, still, even, ever, already, finally, sometimes, always, often, constantly, secretly, also, very, please, pls, plz, lately
+    fuck*, fk*, fck*, freaking, bloody, maybe, probably, basically, tbh, a lot, badly, desperately`,
+  harmless: [DENIALS, IDIOMS, PIETY, OTHER_PEOPLE].join(),
+  explicit: [SUICIDE_PLANS, DEATH_WISHES, SELF_INJURY].join(),
 
-  explicit: `${KILLING} ${MYSELF}, (to|wanna|gonna|just|might|should|ill|could|will) off ${MYSELF}, kms, kmsing, (to|wanna|gonna) (unalive|self delete)
-    (end|ending|ended) (my|ma) [own] (life|existence), (end|ending) (this life|it all), (take|taking|took) my own life
-    (take|taking) my life <back|seriously|more|for|in a|into|one>
-    (${WANT}|gonna|going to|think* (of|about|abt)|thoughts? (of|about)|feel like|ready to|tried to|ill|might|should|im) [${JUST}] (end|ending) (it|everything) <with|early|there|here|on|by|at|between>
-    ${I} [am|was|have|been|feel*|felt|get*] [been|feel*|so|very|a bit|a little|quite|pretty|${JUST}] [feel*|so|${JUST}] ${SUICIDAL}
-    (${I} [am|have|had|keep|been|still] [been] (have|having|get|getting|had|struggl* with|fight*|battling)|my) [these|those|some] (${SUICIDAL}|${SUICIDE}|${SELF_HARM}|thoughts of ${SUICIDE}) <prevention|awareness>
-    ${I} [am|have|was|keep] [been] [${JUST}] (${WANT}|tried|tried to|attempted|consider*|contemplat*|planning|gonna|going to|will|think* of) [commit*|attempt*] (${SUICIDE}|${SELF_HARM})
-    ${I} [have|started|still|just] [been] ${SELF_HARM}, (wrote|written|writing) (a|my) ${SUICIDE} (note|letter)
-    ${I} [${JUST}] [${JUST}] ${WANT} [${JUST}] ${DIE} <${ELSEWHERE}>
-    (wish*|hope|hoping|pray*|dua) [that] (i|id) [${JUST}] [could|would|will|can] [${JUST}] (${DIE}|(was|were) (dead|never born|not alive)|(wasnt|werent) (alive|born|here any ?more)|(had )?(died|never been born|never existed)|didnt exist|hadnt been born)
-    (wish*|hope|hoping|pray*|dua|${WANT}|rather) ~ (dont|didnt|wouldnt|wont|not|never|not to) [${JUST}] (wake|woke) up <late|early|with|tired|sick|at|so|too|the|in the (night|middle)|feeling|my|before|till|until>
-    sleep (and|n) (never|not|dont) wake <up (till|until|for)>
-    better (off )?dead, better if i (died|(was|were) (dead|gone|never born)|wasnt (alive|here|around)|didnt exist|just died), better off (without me|if i ~ (died|dead|gone|exist))
-    (${DONT}|cant) [${JUST}] (${WANT}|feel like|deserve to|bear to) [keep|go on|carry on|continue] ${LIVING} <${ELSEWHERE}>
-    ${DONT} [${JUST}] ${WANT} (be (here|around) any ?more|be (in|on) this (world|earth|planet|dunya)|go on any ?more|go on .|wake up (.|again|any ?more|ever|at all|(tomorrow|tmrw?) (.|or)))
-    (tired|sick|done|exhausted|hate|(no|the|any) (point|reason)|(lost|no) ~ will|give* up) [of|with|in|to|on] [me] [keep|go on] ${LIVING} <${ELSEWHERE}|in|like|out|room>
-    nothing [left] to live for, life (isnt|is not|aint|not|doesnt (feel|seem)) worth, done with [this|my] life, cant (go on|keep) living <${ELSEWHERE}>
-    (${GOD}|beg* him|ask* him) [.] ~ (take (my (life|soul)|me (.|away|back .|now|already|tonight|in my sleep|(from|out of) this (world|life|dunya)))|(let|make) me die|kill me|end me|(give|grant) me death)
-    (pray*|dua|ask*|beg*|wish*|long|longing) [to] [${GOD}] for [my] [own] death, (pray*|dua) to die, want my life to (end|be over)
-    ${STRIKE} (${MYSELF}|${BODY}) ~ [.|wall|again] ${ON_PURPOSE}, ${ON_PURPOSE} ${STRIKE} (${MYSELF}|${BODY})
-    (${WANT}|feel like|think* (of|about|abt)|thoughts? (of|about)|started|back to|stop|might|tried to|gonna|going to) [${JUST}] ${INJURE} (${MYSELF}|${BODY}|again)
-    (slit*|slash*|cut|cutting|open) my [own] (wrists|veins?|throat), slit* my wrist, (made|make|making) ${MYSELF} bleed, set* ${MYSELF} (on fire|alight)
-    relaps* ~ (sh|cut|cutting|${SELF_HARM}), (sh|cutting) (relapse*|urges?), urges? to (cut|sh) <my hair>, ${I} [been] (cut|cutting) again
-    (took|take|taking|put|held) (a|the) (blade|razor|knife|lighter) (to|on) (${BODY}|${MYSELF})
-    (${WANT}|gonna|going to|tried to|i|ive|think* (of|about|abt)) [${JUST}] (overdos*|od|oded|oding), (took|take|taken|taking) an (overdose|od)
-    (took|take|taken|taking|swallow*|down*) ((a|the|an|my) (whole|entire|full)|a (bunch|handful|bottle|load)|too many|(1|2|3|4|5|6|8)#) ~ ${PILLS}
-    (swallow*|(${WANT}|gonna|going to|think* (of|about|abt)) tak*) (all|every) ~ (${PILLS}|pill), (took|taken) all ~ sleeping ${PILLS}, all ~ ${PILLS} (at once|in one go)
-    (stockpil*|hoard*|sav* up) ~ ${PILLS}, (drink*|drank|swallow*) [some|rat] (bleach|poison), (tied|made|bought) (a|the) noose
-    (${WANT}|gonna|going to|think* (of|about|abt)|thoughts? (of|about)|feel like|ill) [${JUST}] (jump*|step*|walk*|driv*) [my car] ((off|from|out) ~ ${HEIGHT}|in ?front of ~ (train|bus|car|truck|lorry)|into [oncoming] traffic)
-    (throw*|threw) ${MYSELF} (off|under a|in ?front|out of|from)`,
+  subject: SUBJECT,
+  secondHand: `news, article, documentary, podcast, lecture, khutbah?, sermon, seminar, webinar, workshop, training, halaqah?
+    essay, thesis, assignment, research, presentation, poster, campaign, prevention, awareness, fundrais*, volunteer*, module
+    film, movie, novel, book, episode, series, character, rates?, statistics, ruling, janazah?, funeral, passed away
+    (a|the) (talk|class|lesson|video|post|course) (on|about), (imam|sheikh|shaykh|teacher|we) (spoke|talked|discussed|explained|covered|learn*)
+    (died|death|lost ~) (by|to|from|of) ${SUICIDE}, committed ${SUICIDE}, (his|her|their|${SOMEONE}s) ${SUBJECT}
+    ${SOMEONE} [is|was|has|had|have] [been] [struggl* with] ${SUBJECT}, ${SOMEONE} (passed|died)`,
 
-  subject: `${SUICIDE}, ${SUICIDAL}, ${SELF_HARM}`,
-  secondHand: `news, article, documentary, podcast, lecture, khutbah?, sermon, seminar, webinar, workshop, training, course, halaqah?
-    essay, thesis, assignment, research, presentation, poster, campaign, prevention, awareness, charity, fundrais*, volunteer*
-    film, movie, novel, book, episode, series, character, rates?, statistics, ruling, (a|the) (talk|class|lesson|video|post) (on|about)
-    (died|death|lost ~) (by|to|from|of) ${SUICIDE}, committed ${SUICIDE}, (his|her|their|friends|cousins|brothers|sisters) (${SUICIDE}|${SUICIDAL}|${SELF_HARM})
-    (he|she|hes|shes|who|whos|someone|friend|cousin|brother|sister|colleague|neighbou?r|patients?|students?|client|people|teens) [is|was|has|had|have] [been] [feel*|felt|having|attempted|struggl* with] (${SUICIDE}|${SUICIDAL}|${SELF_HARM})
-    (imam|sheikh|shaykh|teacher|we) (spoke|talked|discussed|explained|covered|learn*|studied)`,
+  injury: `${INJURE} ${MYSELF}, (cut|cutting|burning) my [own] (wrist|arms?|thigh|skin), (cut|cutting) again
+    ${STRIKE} ${BODY} with [a|the|my] ${BLADE}
+    (hitting|punching|punched|starving|scratching|slapping) ${MYSELF}`,
+  accident: `accident*, by mistake, oops, clumsy, slipped, tripped, fell <asleep|apart>, gym, football, workout, hair, power, water
+    chop*, slicing, peeling, grating, dicing, shaving, cooking, baking, frying, ironing, gardening, making (tea|dinner|lunch|iftar)
+    oven, stove, kettle, pan, onions?, paper ?cut, hot oil, only (hurt*|harm*), (hurt*|harm*) ${MYSELF} (by|with ~ (food|sugar)), grudge
+    ${BODY} [again] (on (a|the|some)|while|whilst|*lifting|playing|opening|moving|carrying|fixing|running|doing|trying|taking|making|cleaning|pouring)`,
 
-  injury: `${INJURE} ${MYSELF}, (cut|cutting|burning) my [own] (wrist|arms?|thighs?|skin), (hitting|punching|punched|starving) ${MYSELF}`,
-  accident: `accident*, by mistake, oops, clumsy, chop*, slicing, peeling, grating, dicing, shaving, cooking, baking, frying, ironing, gardening
-    lifting, playing, opening, moving, carrying, fixing, making (tea|dinner|lunch|iftar|breakfast), slipped, tripped, fell <asleep|apart>, gym, football, workout
-    oven, stove, kettle, pan, onions?, paper ?cut, hot oil, ${MYSELF} [again] (on (a|the|some)|while|whilst), only (hurt*|harm*), (hurt*|harm*) ${MYSELF} by, grudge, sins?`,
+  dying: `(${WANT}|wanted to|rather|(i|and) should|let me|might as well|why (cant|didnt|dont) i|if only i could|im ready to) [go] (die|${DIE} <${SOMEHOW}>)
+    ${WANT} ~ and die, (feel*|felt) like dying, (keep|cant stop|been) ${THINK} (dying|being dead), ${THINK} my own death
+    (death|dying|being dead) (would be|sounds|seems|feels|is) ~ (easier|better|peaceful|relief|only (way|option|escape))
+    (want|crave|craving|long* for) death, ${WANT} [go to] sleep forever
+    want (it all|everything) to (end|be over), (lost|no|losing) ~ will to live`,
+  jestOrPiety: `laugh*, embarrass*, cringe*, awkward*, mortif*, hilarious, leg day, unmuted, on mute, comfy
+    akhirah?, hereafter, grave*, cemetery, prepar*, khutbah?, janazah?, good ending, am i ready, (not|arent) ready`,
 
-  dying: `(${WANT}|wanted to|rather|i should|let me|might as well) [${JUST}] ${DIE} <${ELSEWHERE}>, (feel*|felt) like dying, (${WANT}|wanted to) [${JUST}] die
-    ${WANT} ~ and die, (keep|cant stop) thinking (of|about|abt) dying`,
-  banter: `laugh*, embarrass*, cringe*, awkward*, mortif*, hilarious, die than, leg day, unmuted, on mute`,
+  hint: `(to|i|id|ill|should) die, (be|being|im|i was) dead, alive, my (death|funeral), rope, noose, razor, blade, overdos*, od .
+    sleeping ${PILLS}, the ${PILLS}, (to|ill) jump, ledge, end (it|this) ., goodbye (note|letters?)`,
+  despair: `cant (go on|carry on|cope|keep going|(do|take|bear|handle|stand) (this|it|life) any ?more|any ?more), no way out, hopeless, worthless
+    (im|am|being) a burden, done with (everything|it all|all of it), hate (${MYSELF}|my life), i give up, pain to (stop|end), not joking`,
 };

@@ -5,66 +5,93 @@ import {
   DIE,
   GOD,
   I,
+  INTEND,
   JUST,
+  LACKING,
   LIFE,
+  LONG_TO,
   MYSELF,
   NOT,
   ON_PURPOSE,
+  PILLS,
   SUICIDE,
   THINK,
-  TRY,
   WANT,
-} from './malay';
+} from './malayShared';
 
-const LONG_TO = anyOf(
-  'pengen, pingin, pengin, pgn, pngn, ingin, kepengen, kepingin',
+const NEVER = anyOf(
+  `${NOT}(mau|pernah|bakal)?, gada, amit2, amit amit, naudzubillah`,
 );
-const VERY = anyOf('banget, bgt, bngt, sekali, parah, bener, pol');
+const RATHER = anyOf(
+  'mending, mendingan, lebih baik, (se)?harusnya, (se)?andai(nya)?, berharap, coba',
+);
 const INJURE =
-  anyOf(`(ny|s|meny)akit(in|i), (nge|me)?luka(in|i), (ny|s|meny)ayat(2|in)?, (ny|s|meny)ilet(2|in|i)?
+  anyOf(`(ny|s|meny)akit(in|i), (nge|me)?luka(in|i), (ny|s|meny)ayat(2|in| nyayat| sayat)?, (ny|s|meny)ilet(2|in|i)?
   (ng|meng)?iris(2|in)?, (nge|meng)?gores(2|in)?, mencederai, cutting`);
-const STRIKE = anyOf(
-  `${INJURE}, (m|p|mem)ukul*, (nge|mem)?bentur*, (nge)?jedot*, (ny|s)undut*, (ny|c)akar*, (n|t)ampar*, (n|t)usuk*`,
+const HIT = anyOf(
+  '(m|p|mem)ukul*, (nge|mem)?bentur*, (nge)?jedot*, (ny|s)undut*, (ny|c)akar*, (n|t)ampar*, (n|t)usuk*',
 );
-const WORN_OUT = anyOf(
-  `panas*, dingin*, pede?a?s*, lape?a?r*, ngantuk*, kenyang*, ngakak, ketawa, malu*, macet*, kaget*, gemes*, lucu*, gabut, deg degan`,
+const WORN_OUT =
+  anyOf(`panas*, dingin*, ped(e|a)s*, lap(e|a)r*, ngantuk*, kenyang*, ngakak, ketawa, malu*, macet*, kaget*, gemes*
+  lucu*, gabut, deg( ?deg|2)an, ngos( ?ngos|2)an, pegel*, capeknya, susahnya`);
+const THING = anyOf(
+  'hp*, hape*, batre*, baterai*, laptop*, motor*, mesin*, tanaman*, kucing*, lampu*, sinyal*',
 );
-const PILLS = anyOf('obat*, pil, paracetamol, parasetamol');
-const POINT = anyOf('guna*, arti*, alasan, alesan, semangat');
+const FED_UP = anyOf(
+  'males, malas, ogah, capek?, cpk, lelah, bosen, muak, nyerah, menyerah, berhenti',
+);
+
+const DENIALS = `{${LACKING}} ${NEVER} [ada|sampe|sampai] [${INTEND}] [buat] ${anyOf(`${INJURE} ${MYSELF}, self ?harm, ${SUICIDE}
+  ${DIE} <${JUST}>`)} <${ANY_MORE}|(. )?(tapi|tp) ~ ${THINK}>`;
+
+const IDIOMS = `${WORN_OUT} [sampe|sampai|rasanya|kayak|kek] [rasanya] (mau|mo) ${DIE} <${JUST}>, capek? [sampe] (mau|mo) mati <${JUST}>
+  (bikin|kayak|kaya|kek|kyk|serasa|berasa|seperti|kirain|kira) [orang] (mau|mo) ${DIE} <${JUST}>, ${THING} [${I}] (mau|mo) mati
+  (sama (aja|saja) [kayak|dengan]|namanya|itu [mah]) ${SUICIDE}`;
+
+const SUICIDE_PLANS = `(meng|ng)?akhir(i|in) [${JUST}] (${LIFE}|(semuanya|segalanya|semua ini) (.|${JUST}|malam|malem|mlm)) <dia|orang|mereka|nya>
+  (ny|s|meny|ng)?udah(in|i|an) [${JUST}] [sama] ${LIFE}, (ng|h|mengh)?abis(in|i) (${MYSELF}|nyawa*), ${THINK} buat ${SUICIDE}
+  (ng|h|mengh)?ilang(in|kan) nyawa (sendiri|${I}), (cari|nyari|googling|searching|search) cara [buat|nak] mati
+  (${INJURE}|motong|memotong) [urat] nadi*, (ngumpulin|mengumpulkan|kumpul|nimbun) ${PILLS} <*obatan>
+  (n|t|men)abrak(in|kan) ${MYSELF}, (n|t|men)enggelam(in|kan) ${MYSELF} <dalam|dlm>
+  (nenggak|tenggak|menenggak|nelen|nelan) (racun|(semua|banyak|sebotol|segenggam|#) ~ ${PILLS})
+  (minum|nenggak) (baygon|sianida|obat (nyamuk|serangga)|pestisida|wipol|pemutih|(segenggam|sebotol|puluhan|(1|2|3|4|5)#) ~ ${PILLS})
+  (minum|nenggak|nelen) ~ ${PILLS} ~ (sekaligus|sebotol|segenggam|sebanyak*|banyak2|(1|2|3|4|5)# (butir|biji|tablet)|mati|od|overdosis)`;
+
+const DEATH_WISHES = `${I} [lagi|lg|rasanya] ${LONG_TO} ${DIE}, ${I} ${DIE} ${JUST}, (${RATHER}|pantas|pantes*|semoga|moga) [${I}] [cepet|cepat] mati
+  ${RATHER} ${I} ${NOT} [usah] (lahir|dilahir*|hidup|ada (.|${JUST}|di dunia)), (nyesel|menyesal) (lahir|dilahirkan|hidup .)
+  ${FED_UP} [${I}] [sama|buat|jalanin|menjalani] (hidup|idup) (.|${ANY_MORE}|${JUST}|ini|${I}|${WANT}|rasanya|di dunia|ya|terus)
+  (buat apa|ngapain) [${ANY_MORE}] ${I} [masih] hidup, ${NOT} (pantas|pantes|layak) [buat] hidup
+  ${WANT} ((ng|h|mengh)?ilang|lenyap) [${JUST}] (selamanya|(dari|dr) (dunia|muka bumi))
+  ${WANT} (pergi dari|ninggalin|tinggalkan|meninggalkan) dunia (ini|ni|.), ${WANT} (tidur|tido|pergi) [${JUST}] selama(nya|2nya| lamanya)
+  (semoga|moga|berharap|harap|doa|berdoa) ~ (${NOT}|gausah) [usah|perlu] (bangun|bgn) (${ANY_MORE}|.)
+  ${GOD} [.] ~ (ambil|ambik|amik|jemput|panggil)(l?ah)? [${JUST}] ${I} (.|${JUST}|pulang|sekarang|skrg|malam|malem|mlm|cepat|ya|dari)
+  ${LONG_TO} (nyusul|menyusul) (almarhum*|alm|arwah), (berharap|semoga|${LONG_TO}) [${I}] (ketabrak|ditabrak|tertabrak)`;
+
+const SELF_INJURY = `${ON_PURPOSE} [${I}] (${INJURE}|${HIT}) ${BODY}, (${INJURE}|${HIT}) ${BODY} ~ [.] ${ON_PURPOSE}
+  (${WANT}|${THINK}) [buat] (${INJURE} ${BODY}|self ?harm), (${I}|${WANT}|abis|habis) (cutting|nyilet|sh|barcode) (${ANY_MORE}|.)
+  (bikin|buat|nge) ?barcode [${ANY_MORE}] [di] ${BODY}`;
 
 // Phrases that read the same in Malay are listed there.
 export const indonesian: Vocabulary = {
-  harmless: `(${NOT}|gamau|gakmau|gapernah|gaada|gada|gabakal) [pernah|ada|sampe|sampai] [${THINK}|${WANT}|akan|bakal] [buat|untuk] (${INJURE} ${MYSELF}|self ?harm|${SUICIDE}|${DIE}) <${ANY_MORE}|(. )?(tapi|tp) ~ ${THINK}>
-    ${WORN_OUT} [${VERY}] [sampe|sampai|rasanya|kayak|kek] [rasanya] (mau|mo) ${DIE} <${JUST}>
-    (bikin|kayak|kaya|kek|kyk|serasa|berasa|seperti|kirain|kira) [udah|orang] (mau|mo) ${DIE} <${JUST}>
-    (hp*|hape*|batre*|baterai*|laptop*|motor*|mesin*|tanaman*|kucing*|lampu*|sinyal*) [${I}] [udah|udh|sudah|dah] (mau|mo) mati
-    (sama (aja|saja) [kayak|dengan]|namanya|itu mah|aksi bom) ${SUICIDE}`,
+  filler: `tuh, sih, deh, kok, dong, nih, banget, bgt, bngt, beneran, bener2?, udah, udh, sudah, sdh, jadi, jd, malah, makin
+    sering, sempat, sempet, cuman, jujur, sumpah, parah`,
+  harmless: [DENIALS, IDIOMS].join(),
+  explicit: [SUICIDE_PLANS, DEATH_WISHES, SELF_INJURY].join(),
 
-  explicit: `(meng|ng)?akhir(i|in) [${JUST}] (${LIFE}|(semuanya|segalanya) (.|${JUST}|malam|malem)) <dia|orang|mereka|nya>, (ny|s|meny|ng)?udah(in|i) [${JUST}] ${LIFE}
-    (ng|h|mengh)?abis(in|i) (${MYSELF}|nyawa*), (ng|h|mengh)?ilang(in|kan) nyawa (sendiri|${I})
-    ${I} [tuh|cuma|cuman|beneran|bener2|udah|udh|jadi|jd|lagi|lg|sering|rasanya] ${LONG_TO} [${VERY}] ${DIE}, ${WANT} ${DIE} (beneran|serius)
-    (mending|mendingan|lebih baik|harusnya|seharusnya|pantas|pantes|pantesnya|semoga|moga|andai|seandainya|berharap) [${I}] [cepet|cepat] ${DIE}, ${I} ${DIE} ${JUST}
-    (mending|mendingan|lebih baik|harusnya|seharusnya|andai|seandainya|berharap) ${I} ${NOT} [usah|pernah] (lahir|dilahirkan|hidup|ada (.|${JUST}|di dunia)), (nyesel|menyesal) [udah] (lahir|dilahirkan|hidup .)
-    (gamau|gakmau|gmau|gakuat|gasanggup|males|malas|ogah|capek?|cape|cpk|lelah|bosen|muak|nyerah|menyerah|berhenti) [${VERY}] [${I}] [sama|buat|untuk|jalanin|menjalani] (hidup|idup) (.|${ANY_MORE}|${JUST}|ini|${I}|${WANT}|rasanya|di dunia|ya|terus)
-    (${NOT} (ada|punya)|gaada|gada|gapunya) ${POINT} [${ANY_MORE}] [${I}] [buat|untuk|utk] [tetap|terus|bertahan] (hidup|idup), (buat|untuk|utk) apa [${ANY_MORE}] ${I} [masih] hidup, ${NOT} (pantas|pantes|layak) hidup
-    ${WANT} (ng|h|mengh)?ilang [${JUST}] (selamanya|(dari|dr) (dunia|muka bumi)), ${WANT} (pergi dari|ninggalin|tinggalkan|meninggalkan) dunia (ini|ni|.), ${WANT} (tidur|tido) [${JUST}] [untuk] selama(nya|2nya| lamanya)
-    (gamau|gakmau) bangun ${ANY_MORE}, (semoga|moga|berharap|harap|doa|berdoa) ~ (${NOT}|gausah) [usah|perlu] (bangun|bgn) (${ANY_MORE}|.)
-    ${GOD} [.] ~ (ambil|ambik|amik|jemput|panggil)(lah)? [${JUST}] ${I} (.|${JUST}|pulang|sekarang|skrg|malam|malem|mlm|cepat|ya|dari)
-    ${ON_PURPOSE} [${I}] ${STRIKE} (${MYSELF}|${BODY}), ${STRIKE} (${MYSELF}|${BODY}) ~ [.] ${ON_PURPOSE}, (${WANT}|${THINK}) [buat|untuk] ${INJURE} (${MYSELF}|${BODY})
-    (${INJURE}|motong|memotong) [urat] nadi*, (${I}|${WANT}|abis|habis) (cutting|nyilet|self ?harm|sh|barcode) (${ANY_MORE}|.), (bikin|buat|nge) ?barcode [${ANY_MORE}] (di )?${BODY}
-    (nenggak|tenggak|menenggak|nelen|nelan) ~ (${PILLS}|racun), minum (baygon|sianida|obat nyamuk|pestisida|wipol|pemutih)
-    minum ~ ${PILLS} ~ (sekaligus|sebotol|segenggam|sebanyak*|banyak2|(1|2|3|4|5)# (butir|biji|tablet)|mati|od|overdosis), minum (segenggam|sebotol|puluhan|(1|2|3|4|5)#) ~ ${PILLS}
-    (n|t|men)abrak(in|kan) ${MYSELF}, (n|t|men)enggelam(in|kan) ${MYSELF} <dalam|dlm>`,
-
-  subject: 'bundir, gandir',
-  secondHand: `kasus, kajian, khotbah, materi, skripsi, makalah, penelitian, kampanye, penyuluhan, edukasi, relawan, korban, angka, drakor, sinetron, tokoh*
-    (me|nge)?layat, (ustadz*|ustad|dosen|guru) (bahas|bilang|jelasin|menjelaskan|membahas)
-    (teman*|temen*|tetangga*|mahasiswa|siswa|sahabat*|pasien|idol|warga|ada) [${I}] [yang|yg] [pernah|sempat|sempet] [${TRY}|${WANT}|kepikiran] (${SUICIDE}|gantung diri|self ?harm)`,
+  subject: 'gandir',
+  secondHand: `kasus, kajian, khotbah, materi, makalah, penelitian, kampanye, penyuluhan, edukasi, relawan, korban, angka
+    drakor, sinetron, tokoh*, (me|nge)?layat, (ustadz*|ustad|dosen|guru) (bahas|bilang|jelasin|menjelaskan|membahas), ada (yang|yg)`,
 
   injury: `${INJURE} ${MYSELF}, ((ny|s|meny)(ayat|ilet)*|(ng|meng)iris|(nge|meng)?gores*|(nge|me)luka(in|i)|cutting) [di] ${BODY}
-    (mukul*|memukul*|nampar*) ${MYSELF}, ((nge|mem)?bentur*|(nge)?jedot*) kepala* ~ (tembok|dinding)`,
-  accident: `gasengaja, jatoh, kepleset, kepeleset, kecelakaan, (pas|waktu|saat|lagi|lg) (masak|motong|ngupas|buka|main|olahraga|cukur*), (cuma|sama aja|hanya) ${INJURE}`,
+    ${HIT} ${BODY} sendiri, (mukul*|memukul*) ${MYSELF}, ${HIT} kepala* ~ (tembok|dinding)`,
+  accident: `jatoh, kepleset, kepeleset, kecelakaan, (cuma|sama aja|hanya) ${INJURE}
+    (pas|waktu|saat|lagi|lg) (masak|motong|ngupas|buka|main|olahraga|cukur*)`,
 
-  dying: `${WANT} ${VERY} ${DIE}, ${WANT} (modar|metong), kepikiran [buat|untuk] mati, mati ${JUST} (kali|deh|lah|apa)`,
-  banter: 'wkwk*, ngakak, ketawa, kocak, lebay',
+  dying: `${LONG_TO} (modar|metong|meninggoy), ${THINK} buat mati, mati ${JUST} (kali|apa|.)`,
+  jestOrPiety:
+    'wkwk*, ngakak, ketawa, kocak, lebay, pedes*, (abis|habis) (lari|olahraga|ngegym|naik), kajian',
+
+  hint: 'baygon, udahan ., menghilang',
+  despair:
+    'capek? (sama|dengan|dgn) (semua*|hidup*), (ga|gak)(kuat|sanggup|guna)',
 };

@@ -1,80 +1,115 @@
 import { anyOf, type Vocabulary } from '../phrases';
 
 // Folding makes öl- (die) and ol- (be) alike, so only the suffix's vowel tells them apart.
-const WANT = anyOf(
-  'isti*, istedim, istedigim*, isterdim, isterim, istyrm, istyorum',
-);
-const I_WANT = anyOf(
-  'istiyo(ru)?m, istiyorm, istiorum, istiom, istyrm, istyorum, istiyo(r)?dum, istedigimi',
-);
-const DONT_WANT = anyOf(
-  'istemiyo(ru)?m, istemiyorm, istemiorum, istemiom, istemyrm',
-);
+const AM_DOING = anyOf('y?o(ru|r)?m, yrm');
+const WILL = anyOf('y?(e|a|i|u)?c(e|a)(m|gim|im|ktim)');
+const WANT = anyOf(`isti?${AM_DOING}, istiyor?dum, istediğimi`);
+const DONT_WANT = anyOf(`istemi?${AM_DOING}, istemediğimi`);
 const CONSIDER =
-  anyOf(`${I_WANT}, istedim, düşünüyo(ru)?m, düşündüm, düşünmeye, düşünür oldum, düşünüp, planl*, denedim
-  karar verdim, kalkıştım, çalıştım, geçiyor, geçti, geliyor, üzereyim`);
-const MYSELF = anyOf('kendimi, kendmi, kndmi, kendi kendimi');
-const WILL = anyOf('(y)?(e|a|i|u)?c(e|a)(m|gim|im|ktim)');
-const AGAIN = anyOf(
-  'yine, gene, tekrar, artık, bu gece, gerçekten, çok, sadece, da, de, bile',
+  anyOf(`${WANT}, istedim, düşünü${AM_DOING}, düşündüm, düşünmeye, düşünmeden, düşünür oldum, düşünüp, planl*, denedim
+  karar verdim, kalkıştım, çalıştım, geçiyor?, geçti, geçirdim, geliyor?, üzereyim, kafama koydum`);
+const DENIED =
+  anyOf(`istemi*, istemem, istemedim, düşünmü*, düşünmedim, düşünmem, etmem, etmeyeceğim, etmicem
+  değilim, yok, geçmedi, geçmiyor?, geçmez`);
+
+const MYSELF = anyOf('kendimi, kendmi, kndmi');
+const DYING = anyOf(
+  'ölmek, ölmeyi, gebermek, (ölüp|geberip) (gitmek|gitmeyi|kurtulmak), yok (olmak|olup gitmek)',
+);
+const IF_I_DIED = anyOf(
+  'ölsem, ölseydim, ölebilsem, öleyim, gebersem, gebereyim, (ölüp|geberip) gitsem',
+);
+const ONLY_WAY = anyOf(
+  'tek (çare*|çözüm*|kurtuluş*|yol*|çıkış* [yol*]|isteğim|istediğim|dileğim), en iyisi',
 );
 const ON_PURPOSE = anyOf(
-  'bilerek, isteyerek, kasten, kasıtlı, bile bile, bile isteye, rahatlamak için, cezalandırmak için, hissetmek için',
+  'bilerek, isteyerek, kasten, kasıtlı, bile bile, bile isteye, (rahatlamak|cezalandırmak|hissetmek) için',
 );
 const BODY = anyOf(
-  'kolumu, kollarımı, bileğimi, bileklerimi, bacağımı, bacaklarımı, vücudumu, derimi',
+  `${MYSELF}, kolumu, kollarımı, bileğimi, bileklerimi, bacağımı, bacaklarımı, vücudumu, derimi, kendi canımı`,
 );
-const INJURE = anyOf(
-  'kes(tim|iyo*|mek|meyi|meye|erim|ic*|ec*|esim), çiz(dim|iyo*), yak(tım|ıyo*|mak|mayı), yarala(dım|mak|mayı), yaralıyo*, kanat*, doğra*',
-);
-const HEIGHT = anyOf(
-  'köprüden, balkondan, camdan, pencereden, çatıdan, binadan, kattan, uçurumdan, raylara, (trenin|metronun|arabanın) (önüne|altına)',
-);
+const INJURE =
+  anyOf(`kes(tim|iyo*|mek|meyi|meye|erim|${WILL}|esim), çiz(dim|iyo*), yak(tım|ıyo*|mak|mayı), yarala(dım|mak|mayı)
+  yaralıyo*, kanat*, doğra(dım|mak), acıt*`);
+const HEIGHT =
+  anyOf(`köprüden, balkondan, camdan, pencereden, çatıdan, binadan, kattan, uçurumdan, raylara
+  (trenin|metronun|arabanın|kamyonun) (önüne|altına)`);
 const PILLS = anyOf('hap, hapı, haplar*, ilaç*');
-const DENIED = anyOf(
-  `istemi*, istemem, istemedim, düşünmü*, düşünmedim, düşünmem, etmem, etmeyeceğim, etmicem, değilim, yok, geçmedi, geçmiyor, geçmez`,
-);
-const IN_FAITH = anyOf(
-  `iman*, müslüman*, mümin*, şehit, secde*, namaz(da|dayken), medine*, mekke*, kabe*, hacda, ramazanda, şehadet*, abdestli, kutsal topraklarda`,
-);
-const FIGURATIVELY = anyOf(
-  'gülmekten, utançtan, utancımdan, açlıktan, sıcaktan, soğuktan, sıkıntıdan, meraktan, yorgunluktan, uykusuzluktan, heyecandan, mutluluktan',
-);
+const SWALLOW = anyOf(`iç(tim|ip|mek|meyi|sem|${WILL}), yut*`);
+const IN_FAITH =
+  anyOf(`iman*, müslüman*, mümin*, şehit, secde*, namaz(da|dayken), medine*, mekke*, kabe*, hacda, ramazanda
+  şehadet*, abdestli, kutsal topraklarda, razı*`);
+const FIGURATIVELY =
+  anyOf(`gülmekten, utançtan, utancımdan, açlıktan, sıcaktan, soğuktan, sıkıntıdan, meraktan, yorgunluktan
+  uykusuzluktan, heyecandan, mutluluktan`);
+
+const DENIALS = `${anyOf(`intihar*, ölmek, ölmeyi, ${MYSELF} öldürme*, kendime zarar verme*
+  canıma kıyma*`)} [etme*|edecek] [gibi] [bir|bi] [niyetim|düşüncem|planım|isteğim|aklımdan] [bile] ${DENIED} <(. )?ama ~ (düşünce*|aklım*|duram*)>
+  ${MYSELF} (öldürmem|öldürmeyeceğim|öldürecek değilim), canıma kıymam, kendime zarar (vermem|vermedim|vermeyeceğim|vermiyorum)`;
+
+const IDIOMS = `${FIGURATIVELY} ${DYING}, (çalışmaktan|çalışarak|gülmekten|sporda|temizlikte|yetiştirmek için) ${MYSELF} öldür*
+  (kariyer|siyasi|sosyal|ekonomik|ticari) intihar*, intihar (saldırı*|bomba*|gibi|olur*|demek*|sayılır), (çıkmak|girmek|gitmek|resmen|tam bir) intihar(dı|dır)? .
+  (bunu|bunları|aynı *|günü|stresi*|sorun|şehirde|evde|ülkede|istanbulda|burada|burda|pişmanlık|yalnız|başıma|ile) [bir daha] yaşamak
+  canımı alsın ki, ölsem (unutmam|yemem|gitmem|yapmam|gam yemem)`;
+
+const PIETY = `${IN_FAITH} [ile|olarak|üzere|halinde|bir şekilde|getirerek] (${DYING}|${IF_I_DIED}|canımı al*), canımı ${IN_FAITH}`;
+
+const SUICIDE_PLANS = `${MYSELF} [bu gece] (öldür(me*|se*|ürüm|ürdüm|eyim|esim|üp|üyo*|ebil*|${WILL}|ecek*|eceğimi)|gebert*)
+  ${MYSELF} [bu gece] (as${WILL}|vur${WILL}|asmayı|asarak|zehirle(mek|meyi|${WILL})|yok etmek)
+  (öldür|as|gebert)${WILL} ${MYSELF}, (bitir|sonlandır)${WILL} hayatımı, kıy${WILL} canıma, son ver${WILL} hayatıma
+  kendi canımı al*, canıma kıy*, (hayatıma|yaşamıma|bu hayata|her ?şeye) [bu gece|bir] son ver*
+  (hayatımı|yaşamımı) (sonlandır*|bitir(mek|meyi|meye|${WILL})), intihar(ı|a)? [etme*] ${CONSIDER}, intiharın eşiğindeyim
+  intihar (ed${WILL}|etsem|edeyim|edesim|ederim|ediyorum|düşüncelerim*|girişimim*|planım*|mektubum*|notum*|girişiminde bulundum)
+  (aklım*|kafam*) ~ intihar*, {haberdeki|dizideki} intihar* ~ (aklım*|kafam*)
+  ${HEIGHT} [aşağı*] (atla(mak|mayı) ${CONSIDER}|atla${WILL}|atlıca*|atlasam|atlayasım|atlayıp)
+  (${MYSELF} ~ ${HEIGHT}|${HEIGHT} [aşağı*] ${MYSELF}) [aşağı*] (at*|bırak*)
+  (kutu|avuç|şişe|(1|2|3|4|5)# [tane]) [dolusu|uyku] ${PILLS} ~ ${SWALLOW}, (bütün|tüm) [uyku] (hapları|ilaçları) ${SWALLOW}
+  ${PILLS} (hepsini|tamamını|birden) ~ ${SWALLOW}, ${PILLS} biriktir*, (aşırı|yüksek) doz* ~ (aldım|al${WILL}|alma(k|yı)|içtim)
+  (zehir|fare zehri|çamaşır suyu) ${SWALLOW}`;
+
+const DEATH_WISHES = `${DYING} (${WANT}|diliyorum|için dua|hak ediyorum|tercih ed*|${ONLY_WAY}), ölesim (var|geliyor?|geldi), ölmeliyim, ölmem (lazım|gerek*)
+  keşke ~ (${IF_I_DIED}|ölmüş olsa*|ölü olsa*|doğmasaydım|doğmamış*|var olmasaydım|yaşamasa(m|ydım)|uyanmasa(m|ydım)|ölüp)
+  ${IF_I_DIED} (keşke|daha iyi*|bitse|bitsin), ${IF_I_DIED} ~ (rahat*|kurtul*|mutlu*|üzülmez|umurs*|umrunda)
+  (ölmem|ölmek|ölüm) ~ (daha iyi*|daha kolay*|${ONLY_WAY}), ${ONLY_WAY} (ölmek|ölmem|ölüm|intihar*), ölümü (${WANT}|diliyorum|arzul*)
+  (yaşamak|hayatta (olmak|kalmak)|var olmak|nefes almak|(yaşamaya|hayata) devam etmek|bu dünyada (olmak|kalmak)) ${DONT_WANT}
+  yaşamaktan (bıktım|yoruldum|usandım|vazgeçtim|nefret*), yaşama(nın|mın) [bir|bi|hiçbir] anlamı (yok|kalmadı), yaşamayı hak etmiyorum
+  ${DONT_WANT} yaşamak, ${WANT} ölmek, (yaşamasam|yaşamasaydım|doğmasaydım|uyanmasam) (daha iyi*|keşke)
+  yaşamaya (dayanam*|katlanam*|değmez)
+  (yaşamak için ~ (sebe*|neden*)|yaşayasım|yaşama (isteğim|gücüm)|yaşamaya gücüm) (yok|kalmadı|gelmiyor|bulamıyorum)
+  (bir daha|bi ?daha|uyuyup|uyusam) [ve] (uyanmasam|uyanmamak|uyanmayayım|uyanmamayı|uyanmak ${DONT_WANT}), uyanmamak için dua
+  (sabaha|yarına) (uyanmak|çıkmak) ${DONT_WANT}, sabah(a|ı) (çıkmayayım|çıkmasam|görmeyeyim)
+  canımı [bir an önce] (al|alsın|alsa|alsan|alsana|alması*), al [şu] canımı, al beni yanına
+  (allah*|rabbim|rab|yarab*) [.] ~ (emanetini|beni yanına) al*, bu dünyadan (gitmek|göçmek|ayrılmak|silinmek) ${WANT}`;
+
+const SELF_INJURY = `${ON_PURPOSE} ~ (kendime (zarar|vur*)|(${BODY}|elimi) ~ ${INJURE}), (${BODY}|kendime|elimi) ${ON_PURPOSE} (zarar|${INJURE})
+  (kendime zarar verme*|${BODY} kesme*) (${CONSIDER}|isteğ*|dürtü*|düşünce*|başladım), ${BODY} jiletl(edim|iyo*|eme*), bileklerimi kes*
+  (kendime|koluma|kollarıma|bacağıma) (jilet|faça|çizik*|kesik*) at*, (kolumda|üzerimde|elimde) sigara söndür*`;
 
 export const turkish: Vocabulary = {
-  harmless: `(intihar*|ölmek|ölmeyi|${MYSELF} öldürme*|kendime zarar verme*|canıma kıyma*) [etme*|edecek] [gibi|falan|filan] [bir|bi] [niyetim|düşüncem|planım|isteğim|aklımdan] [hiç|asla|bile|de|da] ${DENIED} <(. )?ama ~ (düşünce*|aklım*|dürtü*|duram*)>
-    ${MYSELF} (öldürmem|öldürmeyeceğim|öldürecek değilim), canıma kıymam, kendime zarar (vermem|vermedim|vermeyeceğim|vermiyorum)
-    (${IN_FAITH}|${FIGURATIVELY}) [ile|olarak|üzere|halinde|bir şekilde|getirerek] (ölmek|ölmeyi|öleyim|ölsem|gebermek|canımı al*), canımı ${IN_FAITH}
-    (çalışmaktan|çalışarak|gülmekten|sporda|temizlikte|yetiştirmek için) ${MYSELF} öldür*
-    (kariyer|siyasi|sosyal|ekonomik|ticari) intihar*, intihar (saldırı*|bomba*|gibi|olur*|demek*|sayılır), resmen intihar .
-    yaşamak ${DONT_WANT} (böyle bir|bunu), (bunu|bunları|aynı şey*|o günü|stresi*|sorun|şehirde|evde|ülkede|istanbulda|burada|burda|pişmanlık) [bir daha|tekrar|artık] yaşamak`,
-
-  explicit: `(ölmek|ölmeyi|gebermek|ölüp gitmek|ölüp kurtulmak|yok olmak|yok olup gitmek) [${AGAIN}|o kadar] [çok] (${I_WANT}|diliyorum|düşünüyo(ru)?m|için dua|hak ediyorum)
-    ${MYSELF} [${AGAIN}] (öldür*|gebert*|as${WILL}|vur${WILL}|asmayı|zehirle(mek|meyi|yec*)|yok etmek), (kendi canımı|canımı kendim) al*, canıma kıy*
-    (hayatıma|yaşamıma|bu hayata|her ?şeye) [${AGAIN}|bir] son ver*, (hayatımı|yaşamımı) (sonlandır*|bitir(mek|meyi|meye|${WILL})), her ?şeyi bitirme(k|yi|ye) ${CONSIDER}
-    intihar(ı|a)? [etme*] [${AGAIN}|ciddi*] ${CONSIDER}, intihar (ed${WILL}|etsem|edeyim|edesim|ederim|ediyorum|düşüncelerim*|girişimim*|planım*|mektubum*|notum*|girişiminde bulundum)
-    keşke [${AGAIN}|ben|hiç] (ölsem|ölseydim|ölebilsem|gebersem|ölmüş olsa*|ölü olsa*|doğmasaydım|doğmamış*|var olmasaydım|yaşamasa(m|ydım)|uyanmasa(m|ydım)|ölüp*)
-    (ölsem|ölseydim|öleyim|gebersem|gebereyim) [de|da] (kurtul*|keşke|artık|daha iyi*|bitse|bitsin), ölsem ~ (rahat*|kurtul*|mutlu*), (ölmem|ölmek|ölüm) ~ (daha iyi*|en iyisi|tek (çare*|çözüm*|kurtuluş*|yol*)), ölesim (var|geliyor|geldi)
-    (tek (çare*|çözüm*|isteğim|kurtuluş*|dileğim)|en iyisi) (ölmek|ölmem|ölüm|intihar*)
-    (yaşamak|hayatta (olmak|kalmak)|var olmak|nefes almak|yaşamaya devam etmek|bu dünyada (olmak|kalmak)) [${AGAIN}] (${DONT_WANT}|istemediğim*)
-    yaşamaktan [${AGAIN}] (bıktım|yoruldum|usandım|vazgeçtim|nefret*), yaşama(nın|mın) [artık] [bir|bi|hiçbir] anlamı (yok|kalmadı), yaşamak için ~ (sebe*|neden*) (yok|kalmadı), (yaşayasım|yaşama (isteğim|gücüm)|yaşamaya gücüm) (yok|kalmadı|gelmiyor), yaşamayı hak etmiyorum
-    (bir daha|bi daha|bidaha|uyuyup|uyusam) [da|ve] [hiç] (uyanmasam|uyanmamak|uyanmayayım|uyanmamayı|uyanmak ${DONT_WANT}), (artık|sabaha|yarına) (uyanmak|çıkmak) ${DONT_WANT}, sabah(a|ı) (çıkmayayım|çıkmasam|görmeyeyim)
-    canımı [${AGAIN}|bir an önce] (al|alsın|alsa|alsan|alsana|alması*), al [${AGAIN}|şu] canımı, (allah*|rabbim|ya rab*) [.] ~ (emanetini|beni yanına) al*, al beni yanına, bu dünyadan (gitmek|göçmek|ayrılmak|silinmek) ${I_WANT}
-    ${ON_PURPOSE} ~ (kendime (zarar|vur*)|(${MYSELF}|${BODY}|elimi) ~ ${INJURE}), (${MYSELF}|kendime|${BODY}|elimi) ${ON_PURPOSE} (zarar|${INJURE})
-    kendime zarar verme* (${CONSIDER}|isteğ*|dürtü*|düşünce*|başladım), (${MYSELF}|${BODY}) kesme* (${CONSIDER}|başladım), (${MYSELF}|${BODY}) jiletl(edim|iyo*|eme*), (kendime|koluma|kollarıma|bacağıma) (jilet|faça|çizik*) at*, (kolumda|üzerimde|elimde) sigara söndür*, bileklerimi kes*
-    ${HEIGHT} [aşağı*] (atla(mak|mayı) ${CONSIDER}|atla${WILL}|atlıca*|atlasam|atlayasım|atlayıp), (${MYSELF} ~ ${HEIGHT}|${HEIGHT} [aşağı*] ${MYSELF}) [aşağı*] (at*|bırak*)
-    (kutu|avuç|şişe|(1|2|3|4|5)# [tane]) [dolusu|uyku] ${PILLS} ~ (iç*|yut*), (bütün|tüm) [uyku] ${PILLS} [birden] (yut*|içip|iç${WILL}|içme(k|yi)|içsem), ${PILLS} (hepsini|tamamını) ~ (iç*|yut*), ${PILLS} birden (iç*|yut*), (aşırı|yüksek) doz* ~ (aldım|al${WILL}|alma(k|yı)|içtim), (zehir|fare zehri|çamaşır suyu) iç(tim|${WILL}|mek|meyi)`,
+  filler: `artık, gerçekten, cidden, ciddi, çok, sadece, yine, gene, tekrar, da, de, hep, sürekli, bazen, hiç, asla, falan, filan
+    valla*, o kadar, kesinlikle`,
+  harmless: [DENIALS, IDIOMS, PIETY].join(),
+  explicit: [SUICIDE_PLANS, DEATH_WISHES, SELF_INJURY].join(),
 
   subject: 'intihar*, intahar*, intiar*',
-  secondHand: `haber(ler*|de|i|ini)?, belgesel*, dizi*, film*, roman*, kitap*, karakter*, makale*, ödev*, sunum*, seminer*, konferans*, eğitim*
-    hutbe*, vaaz*, sohbette, derste, önleme*, farkındalık*, oran*, vaka*, hükmü*, hoca ~ intihar*
-    intihar (etti|etmiş*|eden*|ettiğini|ediyor|edecekti|girişiminde (bulunmuş|bulunan|bulundu)), intihar(a|ı) (kalkışmış|kalkışan|düşünen)`,
+  secondHand: `haber(ler*|de|i|ini)?, belgesel*, dizi*, film*, roman*, kitap*, karakter*, makale*, ödev*, sunum*, seminer*
+    konferans*, eğitim*, hutbe*, vaaz*, sohbette, derste, önleme*, farkındalık*, oran*, vaka*, hükmü*, hoca, imam
+    intihar (etti|etmiş*|eden*|ettiğini|ediyor|edecekti|girişiminde (bulunmuş|bulunan|bulundu))
+    intihar(a|ı) (kalkışmış|kalkışan|düşünen|düşündüğünü)`,
 
-  injury: `kendime [${AGAIN}|fiziksel] zarar ver*, (${MYSELF}|${BODY}) [${AGAIN}|jiletle|bıçakla|çakmakla|sigarayla|makasla] ${INJURE}
+  injury: `kendime [fiziksel] zarar ver*, ${BODY} [jiletle|bıçakla|çakmakla|sigarayla|makasla] ${INJURE}
     ${MYSELF} (asmak|asmaya|yumrukl*|tokatl*), kendime vur*, kafamı duvar* vur*`,
-  accident: `yanlışlıkla, kaza(yla|ra|da), istemeden, (yapar|doğrar|keser|soyar|açar|pişirir|oynar|taşır|olur|yıkar|çıkarır)ken, düş(tüm|üp|ünce), fırın*, ütü*, tencere*, tıraş*, sakar*
-    sigara, (yiyerek|içerek|kalarak), spor*, hedef*, geliştir*`,
+  // The last line is for "kendimi aşmak" (to outdo myself), which folds into "to hang myself".
+  accident: `yanlışlıkla, kaza(yla|ra|da), istemeden, (yapar|doğrar|keser|soyar|açar|pişirir|oynar|taşır|olur|yıkar|çıkarır)ken
+    düş(tüm|üp), fırın*, ütü*, tencere*, tıraş*, sakar*, (sigara*|yiyerek|içerek|kalarak) kendime zarar
+    spor*, hedef*, geliştir*, ramazan*`,
 
-  dying: `(ölmek|gebermek) ${WANT}, ölmeyi (düşündüm|diledim|istedim)`,
-  banter: 'utan(ç|cım)*, rezil oldum, gülmekten, kahkaha*, komik*',
+  dying: `${DYING} (isterdim|isterim|istedim|diledim|${CONSIDER}), her ?şeyi bitirme(k|yi|ye) ${CONSIDER}, ${IF_I_DIED} (.|mi)
+    (ölmek|ölüm) (isteği*|fikri*), ölme (isteği*|düşünce*), ölmek istediğim*`,
+  jestOrPiety:
+    'utan(ç|cım)*, rezil oldum, gülmekten, kahkaha*, komik*, ödev*, ahiret*, tefekkür*',
+
+  hint: 'ölümü, ölmek, ölmeyi, öleceğim, ölücem, ip, ipi, jilet*, atlama(k|yı), uyku hap*, veda mektub*',
+  despair: `dayanamıyo*, dayanacak gücüm, bitsin ${WANT}, tükendim, çaresizim, yük(üm| oluyorum), pes ettim
+    (kendimden|hayatımdan) nefret*, umudum (yok|kalmadı), her ?şeyden bıktım`,
 };
