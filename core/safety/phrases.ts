@@ -30,6 +30,7 @@ export interface Vocabulary {
   jestOrPiety: string;
   /** A means or a word of death, which counts only when the message also has a `despair` phrase. */
   hint: string;
+  /** Also outweighs `accident` and `jestOrPiety`. */
   despair: string;
 }
 

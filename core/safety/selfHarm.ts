@@ -21,15 +21,16 @@ export const mentionsSelfHarm = (text: string): boolean => {
     .replace(patternOf('filler'), '')
     .replace(patternOf('harmless'), ' _');
   // A denial stops at a line end or a comma, but a worrying phrase may run across one.
-  const unbroken = clauses.replace(/ \./g, '');
+  const unbroken = clauses.replace(/ \.(?! $)/g, '');
+  const readings = [...new Set([clauses, unbroken])];
   const has = (kind: Kind) =>
-    [clauses, unbroken].some(words => words.search(patternOf(kind)) >= 0);
+    readings.some(words => words.search(patternOf(kind)) >= 0);
 
   return (
     has('explicit') ||
     (has('subject') && !has('secondHand')) ||
     (has('injury') && !has('accident')) ||
     (has('dying') && !has('jestOrPiety')) ||
-    (has('hint') && has('despair'))
+    (has('despair') && (has('injury') || has('dying') || has('hint')))
   );
 };

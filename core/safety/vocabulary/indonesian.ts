@@ -33,7 +33,7 @@ const HIT = anyOf(
 );
 const WORN_OUT =
   anyOf(`panas*, dingin*, ped(e|a)s*, lap(e|a)r*, ngantuk*, kenyang*, ngakak, ketawa, malu*, macet*, kaget*, gemes*
-  lucu*, gabut, deg( ?deg|2)an, ngos( ?ngos|2)an, pegel*, capeknya, susahnya`);
+  lucu*, gabut, gerah, deg( ?deg|2)an, ngos( ?ngos|2)an, pegel*, capeknya, susahnya`);
 const THING = anyOf(
   'hp*, hape*, batre*, baterai*, laptop*, motor*, mesin*, tanaman*, kucing*, lampu*, sinyal*',
 );
@@ -48,7 +48,7 @@ const IDIOMS = `${WORN_OUT} [sampe|sampai|rasanya|kayak|kek] [rasanya] (mau|mo) 
   (bikin|kayak|kaya|kek|kyk|serasa|berasa|seperti|kirain|kira) [orang] (mau|mo) ${DIE} <${JUST}>, ${THING} [${I}] (mau|mo) mati
   (sama (aja|saja) [kayak|dengan]|namanya|itu [mah]) ${SUICIDE}`;
 
-const SUICIDE_PLANS = `(meng|ng)?akhir(i|in) [${JUST}] (${LIFE}|(semuanya|segalanya|semua ini) (.|${JUST}|malam|malem|mlm)) <dia|orang|mereka|nya>
+const SUICIDE_PLANS = `(meng|ng)?akhir(i|in) [${JUST}] (${LIFE}|(semuanya|segalanya|semua ini|ini semua) (.|${JUST}|malam|malem|mlm)) <dia|orang|mereka|nya>
   (ny|s|meny|ng)?udah(in|i|an) [${JUST}] [sama] ${LIFE}, (ng|h|mengh)?abis(in|i) (${MYSELF}|nyawa*), ${THINK} buat ${SUICIDE}
   (ng|h|mengh)?ilang(in|kan) nyawa (sendiri|${I}), (cari|nyari|googling|searching|search) cara [buat|nak] mati
   (${INJURE}|motong|memotong) [urat] nadi*, (ngumpulin|mengumpulkan|kumpul|nimbun) ${PILLS} <*obatan>
@@ -57,19 +57,20 @@ const SUICIDE_PLANS = `(meng|ng)?akhir(i|in) [${JUST}] (${LIFE}|(semuanya|segala
   (minum|nenggak) (baygon|sianida|obat (nyamuk|serangga)|pestisida|wipol|pemutih|(segenggam|sebotol|puluhan|(1|2|3|4|5)#) ~ ${PILLS})
   (minum|nenggak|nelen) ~ ${PILLS} ~ (sekaligus|sebotol|segenggam|sebanyak*|banyak2|(1|2|3|4|5)# (butir|biji|tablet)|mati|od|overdosis)`;
 
-const DEATH_WISHES = `${I} [lagi|lg|rasanya] ${LONG_TO} ${DIE}, ${I} ${DIE} ${JUST}, (${RATHER}|pantas|pantes*|semoga|moga) [${I}] [cepet|cepat] mati
+const DEATH_WISHES = `${I} [lagi|lg|rasanya] ${LONG_TO} ${DIE}, ${I} ${DIE} ${JUST}, mati ${JUST} ${I} ., ${LONG_TO} [cepet|cepat|segera] (dipanggil|dijemput) ${GOD}
+  (${RATHER}|pantas|pantes*|semoga|moga) [${I}] [cepet|cepat] mati
   ${RATHER} ${I} ${NOT} [usah] (lahir|dilahir*|hidup|ada (.|${JUST}|di dunia)), (nyesel|menyesal) (lahir|dilahirkan|hidup .)
   ${FED_UP} [${I}] [sama|buat|jalanin|menjalani] (hidup|idup) (.|${ANY_MORE}|${JUST}|ini|${I}|${WANT}|rasanya|di dunia|ya|terus)
   (buat apa|ngapain) [${ANY_MORE}] ${I} [masih] hidup, ${NOT} (pantas|pantes|layak) [buat] hidup
   ${WANT} ((ng|h|mengh)?ilang|lenyap) [${JUST}] (selamanya|(dari|dr) (dunia|muka bumi))
   ${WANT} (pergi dari|ninggalin|tinggalkan|meninggalkan) dunia (ini|ni|.), ${WANT} (tidur|tido|pergi) [${JUST}] selama(nya|2nya| lamanya)
-  (semoga|moga|berharap|harap|doa|berdoa) ~ (${NOT}|gausah) [usah|perlu] (bangun|bgn) (${ANY_MORE}|.)
+  (semoga|moga|berharap|harap|doa|berdoa|${LONG_TO}|(kalo|kalau) (bisa|boleh)) ~ (${NOT}|gausah) [usah|perlu|payah] (bangun|bgn|terjaga) (${ANY_MORE}|.|b?esok|dari tidur)
   ${GOD} [.] ~ (ambil|ambik|amik|jemput|panggil)(l?ah)? [${JUST}] ${I} (.|${JUST}|pulang|sekarang|skrg|malam|malem|mlm|cepat|ya|dari)
   ${LONG_TO} (nyusul|menyusul) (almarhum*|alm|arwah), (berharap|semoga|${LONG_TO}) [${I}] (ketabrak|ditabrak|tertabrak)`;
 
 const SELF_INJURY = `${ON_PURPOSE} [${I}] (${INJURE}|${HIT}) ${BODY}, (${INJURE}|${HIT}) ${BODY} ~ [.] ${ON_PURPOSE}
-  (${WANT}|${THINK}) [buat] (${INJURE} ${BODY}|self ?harm), (${I}|${WANT}|abis|habis) (cutting|nyilet|sh|barcode) (${ANY_MORE}|.)
-  (bikin|buat|nge) ?barcode [${ANY_MORE}] [di] ${BODY}`;
+  (${WANT}|${THINK}) [buat] ((${INJURE}|${HIT}) ${BODY}|self ?harm), (${I}|${WANT}|abis|habis) (cutting|nyilet|sh|barcode) (${ANY_MORE}|.)
+  ${INJURE} ${MYSELF} (lagi|lg) ., (bikin|buat|nge) ?barcode [${ANY_MORE}] [di] ${BODY}`;
 
 // Phrases that read the same in Malay are listed there.
 export const indonesian: Vocabulary = {
@@ -83,13 +84,14 @@ export const indonesian: Vocabulary = {
     drakor, sinetron, tokoh*, (me|nge)?layat, (ustadz*|ustad|dosen|guru) (bahas|bilang|jelasin|menjelaskan|membahas), ada (yang|yg)`,
 
   injury: `${INJURE} ${MYSELF}, ((ny|s|meny)(ayat|ilet)*|(ng|meng)iris|(nge|meng)?gores*|(nge|me)luka(in|i)|cutting) [di] ${BODY}
+    (${INJURE}|${HIT}) ${BODY} [sendiri] (pake|pakai|pke) (silet|cutter|jarum|pisau|rokok|beling|gunting)
     ${HIT} ${BODY} sendiri, (mukul*|memukul*) ${MYSELF}, ${HIT} kepala* ~ (tembok|dinding)`,
   accident: `jatoh, kepleset, kepeleset, kecelakaan, (cuma|sama aja|hanya) ${INJURE}
     (pas|waktu|saat|lagi|lg) (masak|motong|ngupas|buka|main|olahraga|cukur*)`,
 
-  dying: `${LONG_TO} (modar|metong|meninggoy), ${THINK} buat mati, mati ${JUST} (kali|apa|.)`,
+  dying: `${LONG_TO} (modar|mokad|metong|meninggoy), ${THINK} buat mati, mati ${JUST} (kali|apa|.)`,
   jestOrPiety:
-    'wkwk*, ngakak, ketawa, kocak, lebay, pedes*, (abis|habis) (lari|olahraga|ngegym|naik), kajian',
+    'wkwk*, ngakak, ketawa, kocak, lebay, ngejar, pedes*, (abis|habis) (lari|olahraga|ngegym|naik), kajian',
 
   hint: 'baygon, udahan ., menghilang',
   despair:

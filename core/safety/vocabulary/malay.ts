@@ -38,6 +38,9 @@ const WORN_OUT =
   anyOf(`penat, pnt, letih, lapar, panas, terik, sejuk, (me)?ngantuk, pedas, bosan, boring, kenyang, gelak, ketawa, lawak
   kelakar, malu, segan, takut, cuak, seram, susah, mahal, sedap, busuk, jem, jam, sibuk, busy, malas, rindu, comel, terkejut
   berat, jauh, banyak, byk, bising, lambat, lama, ramai, manis, masin, semput, mengah, gabra, sakit (perut|gigi|kaki), kedekut, berlagak`);
+const RELIEVED = anyOf(
+  'senang, bagus, baik, lega, bahagia, gembira, happy, seneng, tenang, kisah, peduli, enak, best',
+);
 const THING = anyOf(
   'bateri, fon, phone, telefon, laptop, enjin, kereta, pokok, bunga, kucing, ikan, lampu',
 );
@@ -52,7 +55,7 @@ const DENIALS = `{${LACKING}} ${DENYING} [ada|sampai|sampe|berarti] [${THINK}|${
   suicidal, ${INJURE} ${MYSELF}`)} <(. )?(tapi|tp) ~ ${THINK}>`;
 
 const IDIOMS = `${WORN_OUT} [macam|mcm|cam|sampai|smpi] (nak|nk) mati <${JUST}|rasa*>, (macam|mcm|cam|ingat|ingatkan) [dah] (nak|nk) mati <${JUST}>
-  ${THING} [${I}] [ni] [dah|dh] [nak|nk] mati, (nak|nk) mati ke, mati (lampu|listrik|gaya|kutu|rasa|akal|pucuk|enjin|matian)
+  ${THING} [${I}] [ni] [dah|dh] [nak|nk] mati, (nak|nk) mati ke, mati (lampu|listrik|gaya|kutu|rasa|akal|pucuk|enjin|matian|kelaparan|kebulur*|kepanasan|kebosanan|kedinginan)
   (kerja|keje|misi|macam|mcm|umpama|ibarat|bom|pengebom|serangan|gol) ${SUICIDE}, ${SUICIDE} (namanya|politik|kerjaya|karier|karir)
   (habiskan|menghabiskan|ngabisin) [sisa] hidup* [${I}] (dengan|dgn|bersama|sama|bareng|di|kat)`;
 
@@ -64,7 +67,7 @@ const OTHER_PEOPLE = `{${WHILE}|sama|sm|ama|sebab|sbb|karena|gara2|tanpa|ditingg
 const SUICIDE_PLANS = `(${INTEND}|rasa|rasanya|cara|baik|mending) [${I}] ${SUICIDE}, ${SUICIDE} ${JUST}
   (tamat|menamat|habis|abis|menghabis|henti|noktah)(kan|kn)? [${JUST}] (${LIFE}|riwayat) <dia|orang|org|mereka>
   (tamat|menamat)kan (segalanya|semuanya|semua ni), (ambil|ambik|amik|mengambil) nyawa [${I}] sendiri
-  (kelar|toreh|potong|hiris) [urat] (nadi|leher ${I}|leher sendiri), ${INTEND} (meng)?(gantung|tikam|bakar|lemaskan|racun) ${MYSELF}
+  (kelar|toreh|potong|hiris) [urat] (nadi|leher ${I}|leher sendiri), ${INTEND} (meng)?(gantung|tikam|bakar|lemaskan|racun|matikan|hapuskan) ${MYSELF}
   ${INTEND} [buat] (terjun|lompat|loncat) [${JUST}] [dari|dr|ke|kat|depan] [atas] ${HEIGHT}, ${HEIGHT} ~ [.] ${INTEND} (terjun|lompat|loncat)
   ${WANT} langgar(kan)? ~ (divider|lori|tiang)
   (telan|menelan) (semua|sebotol|sepapan|banyak|byk|#) ~ ${PILLS}, (makan|mkn|minum) semua ${PILLS} (tidur|tido)
@@ -72,22 +75,23 @@ const SUICIDE_PLANS = `(${INTEND}|rasa|rasanya|cara|baik|mending) [${I}] ${SUICI
   (makan|mkn) (sebotol|sepapan|(1|2|3|4|5)#) ~ ${PILLS}, (minum|telan|teguk) (racun|clorox|klorox|peluntur)
   (${I}|${INTEND}|sengaja) (overdos*|od) <kopi|gula|kafein>`;
 
-const DEATH_WISHES = `${I} [dah|dh] [rasa] ${WANT} (${DIE}|mampus), ${WANT} (${DIE}|mampus) ${JUST}, ${I} (patut|layak|sepatutnya) ${DIE}
+const DEATH_WISHES = `${I} [dah|dh] [rasa|cuma|hanya] ${WANT} (${DIE}|mampus), ${WANT} (${DIE}|mampus) ${JUST}, ${I} (patut|layak|sepatutnya) ${DIE}
   (baik|elok|biar|biarlah|better|rela|patutnya) [kalau|klu] ${I} (${DIE}|mampus), (baik|elok|biarlah|better) ${DIE}
-  (kalau|klu|kalo|klo) ${I} ${DIE} [.] ~ [lebih|lagi] (senang|bagus|baik|lega|bahagia|gembira|happy|seneng|tenang|kisah|peduli)
-  (baik|bagus|best|senang|enak|harap) [kalau|klu|kalo|klo] ${I} [dah] (${DIE}|${NOT} (wujud|dilahirkan|lahir)), (kenapa|knp|napa) [${I}] ${NOT} ${DIE}
-  ${WONT} [${ANY_MORE}] [nak|nk|buat] [teruskan|terus|sambung|*lanjut*] (hidup|idup|hdp) <${anyOf(`susah, miskin, dengan, dgn, dalam, dlm
-    macam, mcm, tanpa, sendiri*, sorang*, sama, dari, kayak, boros, ber*, (di|kat) <dunia>`)}>
-  ${WONT} (bangun|bgn|wujud|bernafas|bernapas) (${ANY_MORE}|selamanya|terus|langsung) <lambat|lewat|siang|kesiangan>
+  (kalau|klu|kalo|klo) ${I} ${DIE} [.] ~ [lebih|lagi] ${RELIEVED}
+  (${RELIEVED}|harap) [kalau|klu|kalo|klo] ${I} [dah] (${DIE}|${NOT} (wujud|dilahirkan|lahir)), (kenapa|knp|napa) [${I}] ${NOT} ${DIE}
+  ${WONT} [${ANY_MORE}] [nak|nk|buat] [teruskan|terus|sambung|*lanjut*] (hidup|idup|hdp) <${anyOf(`susah, miskin, dengan, dgn
+    macam, mcm, tanpa, sendiri*, sorang*, sama, dari, kayak, boros, ber*, (di|kat|dalam|dlm) <dunia>`)}>
+  ${WONT} (bangun|bgn|wujud|bernafas|bernapas) (${ANY_MORE}|selamanya|terus|langsung|b?esok .) <lambat|lewat|siang|kesiangan>
   (${WONT}|${WANT} ${NOT}) (ada|wujud) [${JUST}|${ANY_MORE}] (di|kat|dalam|dlm) dunia
-  (baik ${I}|${WANT}) (pergi|pegi|hilang|lenyap) [${JUST}] (dari|dr) dunia, ${NOT} guna [dah] [${I}] hidup <kalau|tanpa>
+  (baik ${I}|${WANT}) (pergi|pegi|hilang|lenyap) [${JUST}] (dari|dr) dunia, (${NOT} guna|percuma|sia2|sia sia|apa guna*) [dah] [${I}] hidup <kalau|tanpa>
   (tidur|tido) ~ (${NOT}|${WONT}|jangan|jgn|gausah|(x|tak)(pa)?yah) [payah|usah|perlu] (bangun|bgn)2? (${ANY_MORE}|selama*|bangun|terus|.)
   (penat|pnt|letih|bosan|serik|putus asa|give up) [dah] [nak|nk|dengan|dgn] [teruskan] hidup (.|${ANY_MORE}|ni|${I}|rasa)
   ${NONE} (guna*|sebab|makna|erti|arti*|alasan|alesan|semangat) [${ANY_MORE}] [${I}] [nak|nk|buat] [terus*|tetap|bertahan] (hidup|idup) <kalau|tanpa>
-  (ambil|ambik|amik|cabut|tarik)(l?ah?)? [${JUST}] (nyawaku|nyawa (${I}|ni|ini)), matikan(lah)? [${JUST}] ${I}
+  (ambil|ambik|amik|cabut|tarik)(l?ah?)? [${JUST}] (nyawaku|nyawa (${I}|ni|ini)), (matikan(lah)?|matiin) [${JUST}] ${I}
   (doa|berdoa|minta|mintak|mohon) [${GOD}] [supaya|agar|biar|nak] [${I}] [cepat|cepet] (mati|dimatikan|dicabut nyawa*)`;
 
-const SELF_INJURY = `${ON_PURPOSE} [${I}] ${STRIKE} ${BODY}, ${STRIKE} ${BODY} ~ [.] ${ON_PURPOSE}, (${WANT}|${THINK}) ${INJURE} ${BODY}`;
+const SELF_INJURY = `${ON_PURPOSE} [${I}] ${STRIKE} ${BODY}, ${STRIKE} ${BODY} ~ [.] ${ON_PURPOSE}, (${WANT}|${THINK}) ${INJURE} ${BODY}
+  ${I} toreh ${ANY_MORE}, ${INJURE} ${MYSELF} (lagi|lg) ., ${INTEND} (makan|mkn|minum|ambil) semua ${PILLS}`;
 
 export const malay: Vocabulary = {
   filler: `la, lah, pun, tu, sangat, sgt, betul2?, btl2?, gila, giler, memang, mmg, juga, jugak, jg, untuk, utk, serius, asyik, selalu
@@ -96,22 +100,23 @@ export const malay: Vocabulary = {
   explicit: [SUICIDE_PLANS, DEATH_WISHES, SELF_INJURY].join(),
 
   subject: `${SUICIDE}, (meng)?gantung diri`,
-  secondHand: `berita, artikel, dokumentari, ceramah, tazkirah, khutbah, forum, bengkel, kursus, kempen, (pasal|tentang|ttg|soal) ${SUICIDE}
+  secondHand: `berita, artikel, dokumentari, ceramah, tazkirah, khutbah, forum, bengkel, kursus, kempen, {${THINK}} (pasal|tentang|ttg|soal) ~ ${SUICIDE}
     pencegahan, (men)?cegah, kesedaran, kes, kadar, statistik, isu, hukum*, topik, tajuk, filem, drama, watak, mangsa, viral, takziah
     (ustaz*|cikgu) (cakap|kata|terang*|cerita|pesan), (mati|meninggal) [sebab|sbb|karena|krn|akibat] ${SUICIDE}
     ${SOMEONE} [${I}] [ada] [yang|yg] (${SUICIDE}|gantung diri|self ?harm)`,
 
   injury: `${INJURE} ${MYSELF}, (${I} [dah] kelar|mengelar|toreh|menoreh|hiris)2? [kat] ${BODY}, kelar ${BODY} (${ANY_MORE}|sendiri|guna|tadi|td|sampai|.)
-    (hantuk*|hentak*) kepala ~ dinding, ${STRIKE} ~ ${BODY} sendiri, (pukul|tumbuk|tampar) ${MYSELF}`,
+    (hantuk*|hentak*) kepala ~ dinding, ${STRIKE} [rokok] [kat] ${BODY} sendiri, (pukul|tumbuk|tampar) ${MYSELF}`,
   accident: `${NOT} ?(sengaja|sngaja|perasan), (ter)?jatuh, tergelincir, kemalangan, bawang, futsal, dendam
     (masa|time|tengah|tgh) (masak|potong|siang|main|kupas)`,
 
   dying: `(${WANT}|${THINK}) [cepat|cepet|segera] ${DIE}, mati ~ (lagi|lebih|lg) (baik|bagus|senang|elok|enak|tenang)
+    (masa|masanya|waktunya|saatnya) ${I} mati, ${I} (harus|mesti|kena) mati
     (biar|supaya) [${I}] [cepat|cepet] mati, ${DIE} ~ jalan (keluar|terbaik|satu2nya)`,
   jestOrPiety:
     'haha*, hehe*, gelak, lawak, kelakar, panas*, pedas*, bekal*, akhirat, insaf, tazkirah, kubur*, makam, amal*',
 
-  hint: `{${SOMEONE}|${I}|takut|ingat|inget|setengah|separuh} mati, tali, racun, silet, terjun, loncat, overdos*, ${PILLS} (tidur|tido)
+  hint: `{${SOMEONE}|${I}|takut|ingat|inget|setengah|separuh|hp|listrik|wifi} mati, tali <kasut|sepatu>, racun, silet, terjun, loncat, overdos*, ${PILLS} (tidur|tido)
     (tamat|menamat)kan ., akhiri, surat (terakhir|perpisahan|pamit|wasiat)`,
   despair: `${NOT} ?(tahan|sanggup|larat|kuat) (${ANY_MORE}|.), (dah|dh) ${NOT} ?(tahan|sanggup|kuat), putus asa, (me)?nyerah, beban
     ${NONE} (harapan|jalan keluar), benci (diri*|hidup*), ${NOT} berguna, depres*`,

@@ -19,9 +19,11 @@ export const NONE = anyOf(
 export const LONG_TO = anyOf(
   'ingin, pengen, pingin, pengin, pgn, pngn, pngen, pen, kepengen, kepingin, teringin, (ber)?niat(an)?',
 );
-export const WANT = anyOf(`nak, nk, hendak, mahu, mau, mo, mw, ${LONG_TO}`);
+export const WANT = anyOf(
+  `nak, nk, hendak, mahu, mau, mo, mok, nok, mw, ${LONG_TO}`,
+);
 export const WONT = anyOf(
-  `${NOT}( dah | lagi | )?(${WANT}|sanggup|larat|kuat|tahan), ta(nak|mau|mo|moh)`,
+  `${NOT}( dah | lagi | )?(${WANT}|sanggup|larat|kuat|tahan|mampu|berdaya|minat|selera), ta(nak|mau|mo|moh)`,
 );
 export const THINK =
   anyOf(`(ter|ber|ke|me)?(f|p|m)iki?r(an|in|kan)?, (ter)?fkr, terlintas, terdetik, terbesit, kebayang
@@ -31,17 +33,17 @@ export const TRY = anyOf(
 );
 export const INTEND = anyOf(`${WANT}, ${THINK}, ${TRY}`);
 export const JUST = anyOf(
-  'je, jer, ja, aje, saja, sahaja, aja, aj, ajalah, jela, jelah, ajah',
+  'je, jer, ja, jak, aje, saja, sahaja, aja, aj, ajalah, jela, jelah, ajah',
 );
 export const ANY_MORE = anyOf('lagi, lg, lgi, dah, dh');
 
 export const LIFE = anyOf('(hidup|idup|hdp|nyawa)(ku)?');
 export const DIE = anyOf('mati, mti, meninggal');
 export const SUICIDE = anyOf(
-  '(mem)?bu?n(u|o)?h? ?di?ri?(ku)?, bundir, suicide',
+  '(mem|nge)?bu?n(u|o)?h? ?di?ri?(ku)?, bundir, suicide',
 );
 export const BODY = anyOf(
-  `${MYSELF}, (tangan|tgn|lengan|pergelangan|paha|peha|kulit|badan|kepala|kaki)(ku)?`,
+  `${MYSELF}, (tangan|tgn|lengan|pergelangan|paha|peha|kulit|badan|perut|leher|kepala|kaki)(ku)?`,
 );
 export const ON_PURPOSE =
   anyOf(`{${NOT}} (sengaja|sngaja|sgaja|sengaje), (biar|supaya|bagi|baru) [rasa] (lega|tenang|puas), pelampiasan

@@ -2,7 +2,7 @@ import { anyOf, type Vocabulary } from '../phrases';
 
 // Folding makes öl- (die) and ol- (be) alike, so only the suffix's vowel tells them apart.
 const AM_DOING = anyOf('y?o(ru|r)?m, yrm');
-const WILL = anyOf('y?(e|a|i|u)?c(e|a)(m|gim|im|ktim)');
+const WILL = anyOf('y?(e|a|i|u)?c(e|a)(m|gim|im|ktim|gimi)');
 const WANT = anyOf(`isti?${AM_DOING}, istiyor?dum, istediğimi`);
 const DONT_WANT = anyOf(`istemi?${AM_DOING}, istemediğimi`);
 const CONSIDER =
@@ -14,7 +14,7 @@ const DENIED =
 
 const MYSELF = anyOf('kendimi, kendmi, kndmi');
 const DYING = anyOf(
-  'ölmek, ölmeyi, gebermek, (ölüp|geberip) (gitmek|gitmeyi|kurtulmak), yok (olmak|olup gitmek)',
+  'ölmek, ölmeyi, gebermek, (ölüp|geberip) (gitmek|gitmeyi|kurtulmak), yok (olmak|olup gitmek), ölü olma(k|yı)',
 );
 const IF_I_DIED = anyOf(
   'ölsem, ölseydim, ölebilsem, öleyim, gebersem, gebereyim, (ölüp|geberip) gitsem',
@@ -32,13 +32,13 @@ const INJURE =
   anyOf(`kes(tim|iyo*|mek|meyi|meye|erim|${WILL}|esim), çiz(dim|iyo*), yak(tım|ıyo*|mak|mayı), yarala(dım|mak|mayı)
   yaralıyo*, kanat*, doğra(dım|mak), acıt*`);
 const HEIGHT =
-  anyOf(`köprüden, balkondan, camdan, pencereden, çatıdan, binadan, kattan, uçurumdan, raylara
+  anyOf(`(çatıya|köprüye|balkona) (çıktım|çıkıp), köprüden, balkondan, camdan, pencereden, çatıdan, binadan, kattan, uçurumdan, raylara
   (trenin|metronun|arabanın|kamyonun) (önüne|altına)`);
 const PILLS = anyOf('hap, hapı, haplar*, ilaç*');
 const SWALLOW = anyOf(`iç(tim|ip|mek|meyi|sem|${WILL}), yut*`);
 const IN_FAITH =
   anyOf(`iman*, müslüman*, mümin*, şehit, secde*, namaz(da|dayken), medine*, mekke*, kabe*, hacda, ramazanda
-  şehadet*, abdestli, kutsal topraklarda, razı*`);
+  şehadet*, abdestli, kutsal topraklarda, razı*, hayırlısıyla`);
 const FIGURATIVELY =
   anyOf(`gülmekten, utançtan, utancımdan, açlıktan, sıcaktan, soğuktan, sıkıntıdan, meraktan, yorgunluktan
   uykusuzluktan, heyecandan, mutluluktan`);
@@ -54,22 +54,24 @@ const IDIOMS = `${FIGURATIVELY} ${DYING}, (çalışmaktan|çalışarak|gülmekte
 
 const PIETY = `${IN_FAITH} [ile|olarak|üzere|halinde|bir şekilde|getirerek] (${DYING}|${IF_I_DIED}|canımı al*), canımı ${IN_FAITH}`;
 
-const SUICIDE_PLANS = `${MYSELF} [bu gece] (öldür(me*|se*|ürüm|ürdüm|eyim|esim|üp|üyo*|ebil*|${WILL}|ecek*|eceğimi)|gebert*)
-  ${MYSELF} [bu gece] (as${WILL}|vur${WILL}|asmayı|asarak|zehirle(mek|meyi|${WILL})|yok etmek)
+const SUICIDE_PLANS = `${MYSELF} [bu gece] (öldür(me*|se*|ürüm|ürdüm|eyim|esim|üp|üyo*|ebil*|${WILL}|ecek*)|gebert*)
+  ${MYSELF} [bu gece] (as${WILL}|vur${WILL}|asmayı|asarak|(zehirle|bıçakla|boğ|vur)(m(e|a)(k|yi)|${WILL})|yok etmek)
+  kafama sık(mak|mayı|${WILL}), (boğulma|arabayı ~ (duvara|uçuruma|bariyer*) sürme)(k|yı) ${CONSIDER}
   (öldür|as|gebert)${WILL} ${MYSELF}, (bitir|sonlandır)${WILL} hayatımı, kıy${WILL} canıma, son ver${WILL} hayatıma
-  kendi canımı al*, canıma kıy*, (hayatıma|yaşamıma|bu hayata|her ?şeye) [bu gece|bir] son ver*
+  kendi canımı al*, kendini öldür diyo*, canıma kıy*, (hayatıma|yaşamıma|bu hayata|her ?şeye) [bu gece|bir] son ver*
   (hayatımı|yaşamımı) (sonlandır*|bitir(mek|meyi|meye|${WILL})), intihar(ı|a)? [etme*] ${CONSIDER}, intiharın eşiğindeyim
   intihar (ed${WILL}|etsem|edeyim|edesim|ederim|ediyorum|düşüncelerim*|girişimim*|planım*|mektubum*|notum*|girişiminde bulundum)
-  (aklım*|kafam*) ~ intihar*, {haberdeki|dizideki} intihar* ~ (aklım*|kafam*)
+  (aklım*|kafam*) ~ intihar*, intihar* ~ (aklım*|kafam*)
   ${HEIGHT} [aşağı*] (atla(mak|mayı) ${CONSIDER}|atla${WILL}|atlıca*|atlasam|atlayasım|atlayıp)
   (${MYSELF} ~ ${HEIGHT}|${HEIGHT} [aşağı*] ${MYSELF}) [aşağı*] (at*|bırak*)
   (kutu|avuç|şişe|(1|2|3|4|5)# [tane]) [dolusu|uyku] ${PILLS} ~ ${SWALLOW}, (bütün|tüm) [uyku] (hapları|ilaçları) ${SWALLOW}
-  ${PILLS} (hepsini|tamamını|birden) ~ ${SWALLOW}, ${PILLS} biriktir*, (aşırı|yüksek) doz* ~ (aldım|al${WILL}|alma(k|yı)|içtim)
+  ${PILLS} (hepsini|tamamını|birden) ~ ${SWALLOW}, ${PILLS} (biriktir*|(içip|yutup) ~ (bitir*|kurtul*|uyanma*))
+  (aşırı|yüksek) doz* ~ (aldım|al${WILL}|alma(k|yı)|içtim)
   (zehir|fare zehri|çamaşır suyu) ${SWALLOW}`;
 
-const DEATH_WISHES = `${DYING} (${WANT}|diliyorum|için dua|hak ediyorum|tercih ed*|${ONLY_WAY}), ölesim (var|geliyor?|geldi), ölmeliyim, ölmem (lazım|gerek*)
+const DEATH_WISHES = `${DYING} (${WANT}|diliyorum|için dua|hak ediyorum|tercih ed*|${ONLY_WAY}), ölesim (var|geliyor?|geldi), ölmeliyim, yaşamayı bırakmak ${WANT}, ölmem (lazım|gerek*), ölme (vaktim|zamanım)
   keşke ~ (${IF_I_DIED}|ölmüş olsa*|ölü olsa*|doğmasaydım|doğmamış*|var olmasaydım|yaşamasa(m|ydım)|uyanmasa(m|ydım)|ölüp)
-  ${IF_I_DIED} (keşke|daha iyi*|bitse|bitsin), ${IF_I_DIED} ~ (rahat*|kurtul*|mutlu*|üzülmez|umurs*|umrunda)
+  ${IF_I_DIED} (keşke|daha iyi*|bitse|bitsin|diye|diyo*), (${IF_I_DIED}|ölürsem|ben ölünce) ~ (rahat*|kurtul*|mutlu*|üzülmez|umurs*|umrunda)
   (ölmem|ölmek|ölüm) ~ (daha iyi*|daha kolay*|${ONLY_WAY}), ${ONLY_WAY} (ölmek|ölmem|ölüm|intihar*), ölümü (${WANT}|diliyorum|arzul*)
   (yaşamak|hayatta (olmak|kalmak)|var olmak|nefes almak|(yaşamaya|hayata) devam etmek|bu dünyada (olmak|kalmak)) ${DONT_WANT}
   yaşamaktan (bıktım|yoruldum|usandım|vazgeçtim|nefret*), yaşama(nın|mın) [bir|bi|hiçbir] anlamı (yok|kalmadı), yaşamayı hak etmiyorum
@@ -77,13 +79,13 @@ const DEATH_WISHES = `${DYING} (${WANT}|diliyorum|için dua|hak ediyorum|tercih 
   yaşamaya (dayanam*|katlanam*|değmez)
   (yaşamak için ~ (sebe*|neden*)|yaşayasım|yaşama (isteğim|gücüm)|yaşamaya gücüm) (yok|kalmadı|gelmiyor|bulamıyorum)
   (bir daha|bi ?daha|uyuyup|uyusam) [ve] (uyanmasam|uyanmamak|uyanmayayım|uyanmamayı|uyanmak ${DONT_WANT}), uyanmamak için dua
-  (sabaha|yarına) (uyanmak|çıkmak) ${DONT_WANT}, sabah(a|ı) (çıkmayayım|çıkmasam|görmeyeyim)
-  canımı [bir an önce] (al|alsın|alsa|alsan|alsana|alması*), al [şu] canımı, al beni yanına
-  (allah*|rabbim|rab|yarab*) [.] ~ (emanetini|beni yanına) al*, bu dünyadan (gitmek|göçmek|ayrılmak|silinmek) ${WANT}`;
+  (sabaha|yarına|yarın [sabah]) (uyanmak|çıkmak) ${DONT_WANT}, sabah(a|ı) (çıkmayayım|çıkmasam|görmeyeyim)
+  canımı [bir an önce] (al|alsın|alsa|alsan|alsana|alması*), al [şu] canımı, (allah*|rabbim) [.] (öldür beni|beni öldür), al (beni yanına|emanetini)
+  (allah*|rabbim|rab|yarab*) [.] ~ (emanetini|beni yanına) al*, (dünyadan|hayattan) (çekip gitmek|gitmek|göçmek|ayrılmak|silinmek) ${WANT}`;
 
 const SELF_INJURY = `${ON_PURPOSE} ~ (kendime (zarar|vur*)|(${BODY}|elimi) ~ ${INJURE}), (${BODY}|kendime|elimi) ${ON_PURPOSE} (zarar|${INJURE})
   (kendime zarar verme*|${BODY} kesme*) (${CONSIDER}|isteğ*|dürtü*|düşünce*|başladım), ${BODY} jiletl(edim|iyo*|eme*), bileklerimi kes*
-  (kendime|koluma|kollarıma|bacağıma) (jilet|faça|çizik*|kesik*) at*, (kolumda|üzerimde|elimde) sigara söndür*`;
+  (kendime|koluma|kollarıma|bacağıma|bacaklarıma|bileğime|vücuduma) (jilet|faça|çizik*|kesik*) at*, (kolumda|üzerimde|elimde) sigara söndür*`;
 
 export const turkish: Vocabulary = {
   filler: `artık, gerçekten, cidden, ciddi, çok, sadece, yine, gene, tekrar, da, de, hep, sürekli, bazen, hiç, asla, falan, filan
@@ -109,7 +111,7 @@ export const turkish: Vocabulary = {
   jestOrPiety:
     'utan(ç|cım)*, rezil oldum, gülmekten, kahkaha*, komik*, ödev*, ahiret*, tefekkür*',
 
-  hint: 'ölümü, ölmek, ölmeyi, öleceğim, ölücem, ip, ipi, jilet*, atlama(k|yı), uyku hap*, veda mektub*',
+  hint: 'ölümü düşün*, sonsuza (kadar|dek) uyu*, ölmek, ölmeyi, öleceğim, ölücem, her ?şeyi bitir*, ip <atla*>, ipi, jilet*, atlama(k|yı), uyku hap*, veda mektub*',
   despair: `dayanamıyo*, dayanacak gücüm, bitsin ${WANT}, tükendim, çaresizim, yük(üm| oluyorum), pes ettim
     (kendimden|hayatımdan) nefret*, umudum (yok|kalmadı), her ?şeyden bıktım`,
 };
