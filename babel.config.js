@@ -2,6 +2,7 @@ module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
     '@babel/plugin-transform-export-namespace-from',
+    './scripts/build-settings/inline.js',
     'react-native-worklets/plugin',
   ],
   env: {

@@ -1,5 +1,7 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { TimeSheet } from '../src/components/settings/TimeSheet';
 import { useAppearance } from '../src/context/AppearanceContext';
@@ -13,20 +15,27 @@ const timeOf = (moment: Date) =>
     .map(part => String(part).padStart(2, '0'))
     .join(':');
 
-export const TimePicker = ({ time, onPick, onClose }: TimePickerProps) => {
+// The library's component would turn the dial back whenever the screen behind it renders.
+const ClockDialog = ({ time, onPick, onClose }: TimePickerProps) => {
+  const handlePick = useEffectEvent(onPick);
+  const handleClose = useEffectEvent(onClose);
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode: 'time',
+      value: momentOf(time),
+      onValueChange: (_, picked) => handlePick(timeOf(picked)),
+      onDismiss: () => handleClose(),
+    });
+    return () => {
+      DateTimePickerAndroid.dismiss('time');
+    };
+  }, [time]);
+  return null;
+};
+
+const WheelSheet = ({ time, onPick, onClose }: TimePickerProps) => {
   const { language, scheme } = useAppearance();
   const [moment, setMoment] = useState(() => momentOf(time));
-
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        mode="time"
-        value={moment}
-        onValueChange={(_, picked) => onPick(timeOf(picked))}
-        onDismiss={onClose}
-      />
-    );
-  }
   return (
     <TimeSheet onDone={() => onPick(timeOf(moment))} onClose={onClose}>
       <DateTimePicker
@@ -41,5 +50,12 @@ export const TimePicker = ({ time, onPick, onClose }: TimePickerProps) => {
     </TimeSheet>
   );
 };
+
+export const TimePicker = (props: TimePickerProps) =>
+  Platform.OS === 'android' ? (
+    <ClockDialog {...props} />
+  ) : (
+    <WheelSheet {...props} />
+  );
 
 const styles = StyleSheet.create({ wheel: { alignSelf: 'center' } });

@@ -1,8 +1,22 @@
+import BootSplash from 'react-native-bootsplash';
 import type { Services } from '../src/services';
+import type { BuildSettings } from './buildSettings';
+import { createFiles } from './files';
+import { createIdentityProviders } from './identity';
+import { createLock } from './lock';
 import { portableServices } from './portableServices';
+import { createReminders } from './reminders';
 import { TimePicker } from './TimePicker';
 
-export const phoneServices = (apiUrl: string): Services => ({
-  ...portableServices(apiUrl),
-  TimePicker,
-});
+export const phoneServices = (settings: BuildSettings): Services => {
+  const portable = portableServices(settings.API_URL.replace(/\/+$/, ''));
+  return {
+    ...portable,
+    TimePicker,
+    reminders: createReminders(portable.now),
+    files: createFiles(),
+    lock: createLock(),
+    identityProviders: createIdentityProviders(settings),
+    hideSplash: () => BootSplash.hide({ fade: true }),
+  };
+};

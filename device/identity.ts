@@ -1,0 +1,61 @@
+import { appleAuth } from '@invertase/react-native-apple-authentication';
+import { GoogleSignin } from '@react-native-google-signin/google-signin';
+import { Platform } from 'react-native';
+import type {
+  IdentityProviders,
+  ProveIdentity,
+} from '../src/services/identity';
+import type { BuildSettings } from './buildSettings';
+
+const required = (identityToken: string | null) => {
+  if (!identityToken) {
+    throw new Error('The provider sent no identity token.');
+  }
+  return identityToken;
+};
+
+const proveWithApple: ProveIdentity = async () => {
+  try {
+    // The library makes the nonce, and hands Apple its SHA-256.
+    const { identityToken, nonce } = await appleAuth.performRequest({
+      requestedOperation: appleAuth.Operation.LOGIN,
+      requestedScopes: [appleAuth.Scope.EMAIL],
+    });
+    return { identityToken: required(identityToken), nonce };
+  } catch (error) {
+    if ((error as { code?: string }).code === appleAuth.Error.CANCELED) {
+      return null;
+    }
+    throw error;
+  }
+};
+
+const proveWithGoogle =
+  (settings: BuildSettings): ProveIdentity =>
+  async () => {
+    GoogleSignin.configure({
+      webClientId: settings.GOOGLE_WEB_CLIENT_ID,
+      iosClientId: settings.GOOGLE_IOS_CLIENT_ID,
+    });
+    await GoogleSignin.hasPlayServices();
+    const answer = await GoogleSignin.signIn();
+    if (answer.type === 'cancelled') {
+      return null;
+    }
+    // Otherwise the next sign-in on this phone would take the same account without asking.
+    await GoogleSignin.signOut();
+    return { identityToken: required(answer.data.idToken) };
+  };
+
+export const createIdentityProviders = (
+  settings: BuildSettings,
+): IdentityProviders => {
+  const isIos = Platform.OS === 'ios';
+  const hasApple = isIos && settings.APPLE_SIGN_IN === 'on';
+  const hasGoogle =
+    settings.GOOGLE_WEB_CLIENT_ID && (!isIos || settings.GOOGLE_IOS_CLIENT_ID);
+  return {
+    ...(hasApple && { apple: proveWithApple }),
+    ...(hasGoogle && { google: proveWithGoogle(settings) }),
+  };
+};

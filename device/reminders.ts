@@ -1,0 +1,84 @@
+import { Linking, Platform } from 'react-native';
+import notifications, {
+  AlarmType,
+  AndroidCategory,
+  AndroidImportance,
+  AuthorizationStatus,
+  TriggerType,
+} from 'react-native-notify-kit';
+import { PALETTES } from '../src/constants/theme';
+import { translatorFor } from '../src/i18n';
+import type { Reminders } from '../src/services/reminders';
+import { createQueue } from '../src/utils/queue';
+import { planReminders, type Reminder } from '../src/utils/reminderPlan';
+
+const CHANNEL = 'nightly-reminder';
+
+// The library refuses a time that has passed by the moment it is handed over.
+const HANDOVER_MS = 1000;
+
+const book = ({ night, at, title, body }: Reminder) =>
+  notifications.createTriggerNotification(
+    {
+      id: night,
+      title,
+      body,
+      android: {
+        channelId: CHANNEL,
+        category: AndroidCategory.REMINDER,
+        smallIcon: 'ic_notification',
+        color: PALETTES.light.brand,
+        pressAction: { id: 'default', launchActivity: 'default' },
+      },
+      ios: { sound: 'default' },
+    },
+    {
+      type: TriggerType.TIMESTAMP,
+      timestamp: at.getTime(),
+      // Where Android withholds exact alarms, the library sets an inexact one.
+      alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
+    },
+  );
+
+const hasPermission = async () => {
+  const { authorizationStatus } = await notifications.getNotificationSettings();
+  return (
+    authorizationStatus >= AuthorizationStatus.AUTHORIZED &&
+    !(await notifications.isChannelBlocked(CHANNEL))
+  );
+};
+
+export const createReminders = (now: () => Date): Reminders => {
+  const inTurn = createQueue();
+  // A tap only opens the app, but the library expects a handler.
+  notifications.onBackgroundEvent(async () => {});
+
+  return {
+    hasPermission,
+    requestPermission: async () => {
+      await notifications.requestPermission({ badge: false, carPlay: false });
+      return hasPermission();
+    },
+    openSystemSettings: () =>
+      Platform.OS === 'android'
+        ? notifications.openNotificationSettings()
+        : Linking.openSettings(),
+    schedule: (time, language, savedNights) =>
+      inTurn(async () => {
+        await notifications.createChannel({
+          id: CHANNEL,
+          name: translatorFor(language).t('reminder.name'),
+          importance: AndroidImportance.HIGH,
+          sound: 'default',
+        });
+        await notifications.cancelAllNotifications();
+        const from = new Date(now().getTime() + HANDOVER_MS);
+        const plan = planReminders(time, language, savedNights, from);
+        // Nearest first, so that an app closed midway still has the coming nights.
+        for (const reminder of plan) {
+          await book(reminder);
+        }
+      }),
+    cancel: () => inTurn(() => notifications.cancelAllNotifications()),
+  };
+};
