@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">MuhasabahDiary</string>
+    <string name="app_name">Muhasabah Diary</string>
 </resources>
