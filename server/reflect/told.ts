@@ -1,7 +1,7 @@
 import type { Chat, DeedCategory } from '@muhasabah/core';
 import { claimsIn, clausesOf, hasNegator } from './words/claims';
 import { categoriesIn } from './words/deedWords';
-import { contentWordsOf } from './words/overlap';
+import { wordTest } from './words/overlap';
 import { DECLINE, NO, YES } from './words/phrases';
 import { type Prayer, prayersIn } from './words/prayers';
 import { isQuestion, plain, sentencesOf } from './words/words';
@@ -11,9 +11,10 @@ export interface Told {
   reply: string;
   /** The reply and its question as plain text, whether claimed or denied. */
   mentioned: string;
+  mentions: (word: string) => boolean;
   /** The reply without what it denies. A "yes" adds the question's words. */
   claimed: string;
-  claimedWords: string[];
+  claims: (word: string) => boolean;
   /** The categories that `claimed` names. */
   named: DeedCategory[];
   /** The categories asked about, unless the answer was no. */
@@ -44,13 +45,15 @@ const readReply = (reply: string, question: string): Told => {
   const agreed =
     !isNo && YES.test(opening) && !hasNegator(opening) ? question : '';
   const claimed = `${claims} ${agreed}`.trim();
+  const mentioned = `${plain(reply)} ${question}`;
   const named = categoriesIn(claimed);
   const answered = isNo ? [] : asked;
   return {
     reply,
-    mentioned: `${plain(reply)} ${question}`,
+    mentioned,
+    mentions: wordTest(mentioned),
     claimed,
-    claimedWords: contentWordsOf(claimed),
+    claims: wordTest(claimed),
     named,
     answered,
     prayers: [...named, ...answered].includes('salah')

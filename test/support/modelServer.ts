@@ -39,3 +39,19 @@ export const startModelServer = async (env = {}) => {
     stop: () => server.close().closeAllConnections(),
   });
 };
+
+/** A call to a model that gives this answer, whatever it is asked. */
+export const callAnswering = answer => ({
+  companion: companionOn(async () => JSON.stringify(answer)),
+  admit: async () => {},
+  signal: new AbortController().signal,
+});
+
+/** Texts in turn, the user's first. */
+export const dialogue = (language, ...texts) => ({
+  language,
+  messages: texts.map((text, index) => ({
+    role: index % 2 ? 'ai' : 'user',
+    text,
+  })),
+});

@@ -10,18 +10,14 @@ import { OWN_TEXTS } from '../ownTexts';
 import type { Told } from '../told';
 import { claimsIn, clausesOf } from '../words/claims';
 import { isAbout } from '../words/deedWords';
-import { contentWordsOf, isAmong } from '../words/overlap';
-import { isVoluntary, namedPrayersIn, prayersIn } from '../words/prayers';
+import { contentWordsOf, wordTest } from '../words/overlap';
+import { isVoluntary, prayersIn } from '../words/prayers';
 import { plain } from '../words/words';
 import { looseSourceOf, sourceOf, type Suggestion } from './evidence';
 
 const dailyPrayersOf = ({ category, description }: Suggestion) => {
   const claims = claimsIn(description);
-  if (category !== 'salah' || isVoluntary(claims)) {
-    return [];
-  }
-  const named = namedPrayersIn(claims);
-  return named.length > 0 ? named : prayersIn(claims);
+  return category === 'salah' && !isVoluntary(claims) ? prayersIn(claims) : [];
 };
 
 const onePerPrayer = (deed: Suggestion, language: Language): Suggestion[] => {
@@ -34,12 +30,10 @@ const onePerPrayer = (deed: Suggestion, language: Language): Suggestion[] => {
     : [deed];
 };
 
-const isWithin = (part: Suggestion, whole: Suggestion) => {
-  const words = contentWordsOf(plain(whole.description));
-  return contentWordsOf(plain(part.description)).every(word =>
-    isAmong(words, word),
+const isWithin = (part: Suggestion, whole: Suggestion) =>
+  contentWordsOf(plain(part.description)).every(
+    wordTest(plain(whole.description)),
   );
-};
 
 const isSameDeed = (a: Suggestion, b: Suggestion): boolean => {
   if (

@@ -9,8 +9,8 @@ import type { Told } from '../told';
 import { hasNegator } from '../words/claims';
 import { categoriesIn } from '../words/deedWords';
 import { fitsLanguage } from '../words/language';
-import { contentWordsOf, isAmong, shareOf } from '../words/overlap';
-import { NO, YES } from '../words/phrases';
+import { contentWordsOf, shareOf, wordTest } from '../words/overlap';
+import { isBareAnswer } from '../words/phrases';
 import { anyOf, plain, sentencesOf } from '../words/words';
 import { inventionTest, preaches } from './sentences';
 
@@ -24,9 +24,6 @@ const GENTLE_WORDS = anyOf(
   'يومي, ليلة, هادئ*, عادي*, بسيط*, خير, بأس, راحة, أرتاح, غدا?, بكر[ةا], جديد, أرجو, أتمنى, حمد, لله, الله, شاء, ممتن*, أشعر, قلبي',
   'gün, gün[dü]*, gece, sakin*, huzur*, sıradan, küçük, iyi, güzel, yeter*, dinlen*, yarın*, yeni, umarım, şük*, hisse*, kalbim',
 );
-
-const isBareAnswer = (words: string) =>
-  !words.includes(' ') && (YES.test(words) || NO.test(words));
 
 /** The replies as the user wrote them, less those that mean nothing without their question. */
 export const ownEntry = (told: readonly Told[], language: Language): string => {
@@ -50,14 +47,14 @@ export const checkedDiary = (
     told,
     deeds.map(deed => deed.category),
   );
-  const said = contentWordsOf(
+  const wasSaid = wordTest(
     told.map(({ reply, claimed }) => `${plain(reply)} ${claimed}`).join(' '),
   );
   const isKnown = (word: string) =>
     GENTLE_WORDS.test(word) ||
     hasNegator(word) ||
     categoriesIn(word).length > 0 ||
-    isAmong(said, word);
+    wasSaid(word);
   const userMixesLanguages = told.some(({ reply }) =>
     sentencesOf(reply).some(sentence => !fitsLanguage(sentence, language)),
   );

@@ -1,8 +1,9 @@
 import type { DeedCategory } from '@muhasabah/core';
 import type { Told } from '../told';
 import { claimsIn } from '../words/claims';
-import { categoriesIn, isAbout, WORSHIP } from '../words/deedWords';
-import { contentWordsOf, isAmong, shareOf } from '../words/overlap';
+import { categoryOfWord, isAbout, WORSHIP } from '../words/deedWords';
+import { contentWordsOf, shareOf } from '../words/overlap';
+import { isBareAnswer } from '../words/phrases';
 import { namedPrayersIn } from '../words/prayers';
 import { plain } from '../words/words';
 import { inventionTest, preaches } from './sentences';
@@ -17,24 +18,19 @@ export interface Suggestion {
 // Models mend spelling as they copy.
 const MIN_QUOTE_SHARE = 0.6;
 
-const isQuotedFrom = ({ mentioned }: Told, { quote = '' }: Suggestion) => {
-  const words = contentWordsOf(mentioned);
-  return (
-    shareOf(contentWordsOf(plain(quote)), word => isAmong(words, word)) >=
-    MIN_QUOTE_SHARE
-  );
-};
+const isQuotedFrom = ({ mentions }: Told, { quote = '' }: Suggestion) =>
+  shareOf(contentWordsOf(plain(quote)), mentions) >= MIN_QUOTE_SHARE;
 
 const isWordedFrom = (source: Told, { category, description }: Suggestion) => {
   const words = contentWordsOf(claimsIn(description));
-  const shared = words.filter(word => isAmong(source.claimedWords, word));
-  const namesCategory = (word: string) =>
-    isAbout(category, word) ||
-    (category === 'salah' && namedPrayersIn(word).length > 0);
-  if (
-    words.length === 0 ||
-    shareOf(words, word => shared.includes(word) || namesCategory(word)) <= 0.5
-  ) {
+  const shared = words.filter(source.claims);
+  const sharedDetails = shared.filter(word => !categoryOfWord(word));
+  const isSpecific = sharedDetails.length >= Math.min(2, words.length);
+  const share = shareOf(
+    words,
+    word => source.claims(word) || categoryOfWord(word) === category,
+  );
+  if (words.length === 0 || share < 0.5 || (share === 0.5 && !isSpecific)) {
     return false;
   }
   if (source.named.includes(category)) {
@@ -46,10 +42,7 @@ const isWordedFrom = (source: Told, { category, description }: Suggestion) => {
     );
   }
   // A deed that the user told without seeing it as one.
-  return (
-    !WORSHIP.includes(category) &&
-    shared.filter(word => categoriesIn(word).length === 0).length >= 2
-  );
+  return isSpecific && !WORSHIP.includes(category);
 };
 
 /** The reply that bears a deed out as the model worded it. */
@@ -64,6 +57,7 @@ export const sourceOf = (
     isAbout(category, words) && !isAbout(category, claimsIn(description));
   if (
     isDenial ||
+    isBareAnswer(words) ||
     preaches(description, told) ||
     inventionTest(told, [category])(description)
   ) {
@@ -89,7 +83,6 @@ export const looseSourceOf = (
       (WORSHIP.includes(deed.category) ||
         source.answered.includes(deed.category) ||
         contentWordsOf(plain(`${deed.description} ${deed.quote ?? ''}`)).some(
-          word =>
-            isAbout(deed.category, word) && isAmong(source.claimedWords, word),
+          word => isAbout(deed.category, word) && source.claims(word),
         )),
   );

@@ -1,13 +1,19 @@
-import { categoriesIn } from './deedWords';
+import { categoryOfWord } from './deedWords';
 import { isSmallWord } from './language';
-import { namedPrayersIn } from './prayers';
+import { EXCEPT } from './phrases';
 import { anyOf, plain } from './words';
 
+const MISSING =
+  'missed, skipped, forgot, terlepas, tertinggal, terlewat, kelewat, lupa, فات(ت)?ني, نسيت, kaçırdım, kaçtı, unuttum';
+
+const MISSED = anyOf(MISSING);
+
 const NEGATOR = anyOf(
-  'no, not, never, (did|could|have|had|was|do|ca)nt, missed, skipped, forgot',
-  'tidak, tak, x, takde, xde, tiada, belum, blm, e?n?g?gak?, terlepas, tertinggal, terlewat, kelewat, lupa',
-  'ما, لم, لا, مش, فات(ت)?ني, نسيت, م*تش',
-  '*m[ae]d[ıu]m, kaçırdım, kaçtı, unuttum, yok',
+  MISSING,
+  'no, not, never, (did|could|have|had|was|do|ca)nt',
+  'tidak, tak, x, takde, xde, tiada, belum, blm, e?n?g?gak?',
+  'ما, لم, لا, مش, م*تش',
+  '(?!kaçırma)*m[ae]d[ıu]m, yok',
 );
 
 // What stands between a negator and its deed in "didn't get a chance to read the Quran".
@@ -17,9 +23,15 @@ const BRIDGE = anyOf(
   'أقرأ, قرأت, قريت, قلت, أستطع, أتمكن, قدرت, لحقت',
 );
 
+// These begin a new claim in "missed Fajr and prayed Isha".
+const DONE = anyOf('prayed, did, managed, gave, helped, sempat, صليت');
+
+// "بعد ما صليت" is "after I prayed".
+const CONJUNCTION_WITH_MA = /(بعد|قبل|اول|مثل|زي) ما /g;
+
 // A Turkish clause ends with its verb, often with no comma after it.
 const CLAUSE_END =
-  /[.!?؟,،;؛…]+(?!\d)|\n|\s(?:but|except|only|tapi|tetapi|tp|cuma|hanya|kecuali|ama|fakat|sadece|و?لكن\S*|بس|غير|[إا]لا)\s|(?<=[dt][ıiuü]m)(?<!yard[ıi]m|yatim)\s/iu;
+  /[.!?؟,،;؛…]+(?!\d)|\n|\s(?:(?<!all )but|only|tapi|tetapi|tp|cuma|hanya|ama|fakat|sadece|و?لكن\S*|بس)\s|(?<=[dt][ıiuü]m)(?<!yard[ıi]m|yatim)\s/iu;
 
 export const clausesOf = (text: string): string[] =>
   text
@@ -30,19 +42,22 @@ export const clausesOf = (text: string): string[] =>
 export const hasNegator = (plainText: string): boolean =>
   NEGATOR.test(plainText);
 
-const categoryOf = (word = '') =>
-  categoriesIn(word)[0] ??
-  (namedPrayersIn(word).length > 0 ? 'salah' : undefined);
+const isFiller = (word: string) => isSmallWord(word) || BRIDGE.test(word);
 
-/** How many of the words beside a negator it denies: none unless a deed comes first, then up to another deed. */
+/** How many of the words beside a negator it denies: the nearest, and if that names a deed, all up to the next claim. */
 const reachOver = (words: string[]): number => {
-  const first = words.find(word => !isSmallWord(word) && !BRIDGE.test(word));
-  const denied = first === 'fast' ? 'other' : categoryOf(first);
+  const start = words.findIndex(word => !isFiller(word));
+  const first = words[start] ?? '';
+  const denied = first === 'fast' ? 'other' : categoryOfWord(first);
   if (!denied) {
-    return 0;
+    return start + 1;
   }
-  const next = words.findIndex(word => (categoryOf(word) ?? denied) !== denied);
-  return next < 0 ? words.length : next;
+  const end = words.findIndex(
+    (word, index) =>
+      index > start &&
+      (DONE.test(word) || (categoryOfWord(word) ?? denied) !== denied),
+  );
+  return end < 0 ? words.length : end;
 };
 
 const withoutDenials = (words: string[]): string[] => {
@@ -50,19 +65,22 @@ const withoutDenials = (words: string[]): string[] => {
   if (at < 0) {
     return words;
   }
+  const before = words.slice(0, at);
   const after = words.slice(at + 1);
-  if (after.every(word => isSmallWord(word) || BRIDGE.test(word))) {
-    const before = words.slice(0, at);
+  if (after.every(isFiller)) {
     return before.slice(0, at - reachOver(before.toReversed()));
   }
-  // "Never missed Fajr" denies nothing.
-  const reach = hasNegator(after[0] ?? '') ? 1 : reachOver(after);
-  return [...words.slice(0, at), ...withoutDenials(after.slice(reach))];
+  // "Never missed Fajr" and "didn't pray except Isha" both claim a prayer.
+  if (MISSED.test(after[0] ?? '') || EXCEPT.test(after.join(' '))) {
+    return words.filter(word => !hasNegator(word) || categoryOfWord(word));
+  }
+  return [...before, ...withoutDenials(after.slice(reachOver(after)))];
 };
 
 /** The plain text without its negators and the deeds that they plainly deny. Subtler denials are the model's to see. */
 export const claimsIn = (text: string): string =>
   clausesOf(text)
-    .flatMap(clause => withoutDenials(plain(clause).split(' ')))
+    .map(clause => plain(clause).replace(CONJUNCTION_WITH_MA, '$1 '))
+    .flatMap(clause => withoutDenials(clause.split(' ')))
     .filter(Boolean)
     .join(' ');

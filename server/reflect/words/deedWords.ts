@@ -1,4 +1,5 @@
 import { DEED_CATEGORIES, type DeedCategory } from '@muhasabah/core';
+import { namedPrayersIn } from './prayers';
 import { anyOf } from './words';
 
 // People mix languages, so every list is read whatever the chat's language is.
@@ -9,7 +10,7 @@ export const FASTING = anyOf(
 
 const CATEGORY_WORDS: Record<DeedCategory, RegExp> = {
   salah: anyOf(
-    'pray*, (my|your|the) salah, salaah, fajr, dh?uhr, zuhr, asr, magh?rib, ishaa?, jumm?u?ah, tahajj?ud, witi?r, dh?uha, taraweeh, rakaa?[th]*',
+    'pray*, (my|your|the|for|did|made|offered|performed) salah, salaah, fajr, dh?uhr, zuhr, asr, magh?rib, ishaa?, jumm?u?ah, tahajj?ud, witi?r, dh?uha, taraweeh, rakaa?[th]*',
     '(ber)?sh?[oa]lat(mu|ku|nya)?, se?mb?ah?yang*, sh?ubuh, d?z[ou]h[oua]r, ash?ar, isyak?, t[ae]rawih, jumatan',
     'صلا[ةت]*, صلوات*, م?صلي?ت*, صلينا, [أتن]صل(ي|ين)?, ركع*, فجر, تهجد*, تراويح, وتر, (قيام|قمت) الليل, sall?[ae]y?i?t',
     'namaz*, kıl(dı|ıp|ama|ma|abil)*, yatsı*, teravih*, teheccüd*, rekat*',
@@ -17,7 +18,7 @@ const CATEGORY_WORDS: Record<DeedCategory, RegExp> = {
   quran: anyOf(
     'quran*, koran, surah?, juz, ayahs?, verses?, mushaf, recit*, khata?m*, tilawa*, hifz, ya ?s(i|ee)n*, kahfi?, mulk, waqiah?, baqarah?',
     'alquran*, (me)?ngaji, tadarus*, juzuk, ayat, murott?al, murojaah',
-    'قرآن*, سور[ةت]*, مصحف, ورد[يك], تلاو*, تلوت, آي(ة|ات), ختم[ةت], كهف, (قرأت|قريت|حفظت) (جزء|حزب)*',
+    'قرآن*, سور[ةت]*, مصحف, ورد[يك], تلاو*, تلوت, آي(ة|ات), ختم[ةت], كهف, البقرة, الواقعة, يس, (قرأت|قريت|حفظت) (جزء|حزب)*',
     'kuran*, sure(si*|yi|sini), ayet*, hatim*, hatmi*, cüz, mukabele*',
   ),
   dhikr: anyOf(
@@ -51,3 +52,8 @@ export const isAbout = (category: DeedCategory, plainText: string): boolean =>
 
 export const categoriesIn = (plainText: string): DeedCategory[] =>
   DEED_CATEGORIES.filter(category => isAbout(category, plainText));
+
+/** Beside a deed, "öğle" and "العصر" name a prayer. Alone they may be only a time of day. */
+export const categoryOfWord = (word: string): DeedCategory | undefined =>
+  categoriesIn(word)[0] ??
+  (namedPrayersIn(word).length > 0 ? 'salah' : undefined);

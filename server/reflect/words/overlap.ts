@@ -5,21 +5,21 @@ const ARABIC_STEM = new RegExp(`^${ARABIC_PREFIX}(\\p{sc=Arabic}{3})`, 'u');
 const STEM_LENGTH = 4;
 
 // Crude, but it sees through affixes in all five languages: "bantuin" and "membantu" share "bant".
-const holdsStemOf = (word: string, other: string) => {
-  const stem = ARABIC_STEM.exec(other)?.[1];
-  if (stem) {
-    return word.includes(stem);
-  }
-  return other.length < STEM_LENGTH
-    ? word === other
-    : word.includes(other.slice(0, STEM_LENGTH));
-};
+const stemOf = (word: string) =>
+  ARABIC_STEM.exec(word)?.[1] ??
+  (word.length < STEM_LENGTH ? ` ${word} ` : word.slice(0, STEM_LENGTH));
 
 export const contentWordsOf = (plainText: string): string[] =>
   [...new Set(plainText.split(' '))].filter(word => word && !isSmallWord(word));
 
-export const isAmong = (words: readonly string[], word: string): boolean =>
-  words.some(other => holdsStemOf(word, other) || holdsStemOf(other, word));
+/** Gives a test for a word that the text holds in some form. */
+export const wordTest = (plainText: string) => {
+  const words = contentWordsOf(plainText);
+  const spaced = ` ${words.join(' ')} `;
+  const stems = words.map(stemOf);
+  return (word: string): boolean =>
+    spaced.includes(stemOf(word)) || stems.some(stem => word.includes(stem));
+};
 
 /** The share of the words that pass, or 1 when there are none. */
 export const shareOf = (

@@ -21,6 +21,11 @@ export const NO = anyOf(
   '^(no|nope|nah|not|none|tidak|tak|x|takde|xde|tiada|belum|blm|e?n?g?gak?|لا|لأ|كلا|ليس|hayır|yok|maalesef)',
 );
 
+export const isBareAnswer = (plainText: string): boolean =>
+  !plainText.includes(' ') && (YES.test(plainText) || NO.test(plainText));
+
+export const EXCEPT = anyOf('except, but, kecuali, selain, إلا, غير, عدا');
+
 export const GOODBYE = anyOf(
   'good ?night, bye, thats (all|it|everything), im done, stop, sleepy, (to|in) (bed|sleep)',
   'selamat malam, i?tu (sa[h]?aja|saja|aja|je), (nak|mau) tid(ur|o), (me)?ngantuk',

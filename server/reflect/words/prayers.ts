@@ -1,3 +1,4 @@
+import { EXCEPT } from './phrases';
 import { anyOf } from './words';
 
 const PRAYERS = ['fajr', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
@@ -12,7 +13,7 @@ const NAMES: Record<Prayer, RegExp> = {
 };
 
 const ALL_FIVE = anyOf(
-  'all (five|5|of them|except), all (of )?(my |the |your )?(prayers|salah|salat), (five|5) (daily )?(prayers|times), every prayer, them all, ^all$',
+  'all (five|5|of them|except|but), all (of )?(my |the |your )?(prayers|salah|salat), (five|5) (daily )?(prayers|times), every prayer, them all, ^all$',
   '(lima|5) (waktu|wkt), ^(semua*|cukup|lengkap|penuh|full), sh?[oa]lat* (semua*|cukup|lengkap|penuh|full), semua sh?[oa]lat*',
   'صلوات* الخمس*, خمس* (صلوات|فروض), (كل|جميع) (الصلوات|صلواتي|الفروض|فروضي), (صلوات|فروض|صليت)* كلها, ^(كلها|كلهم|الخمس*)',
   '(beş|5) vak*, (tüm|bütün) namaz*, ^hepsi*, hepsini kıl*',
@@ -29,5 +30,10 @@ export const isVoluntary = (plainText: string): boolean =>
 export const namedPrayersIn = (plainText: string): Prayer[] =>
   PRAYERS.filter(prayer => NAMES[prayer].test(plainText));
 
-export const prayersIn = (plainText: string): readonly Prayer[] =>
-  ALL_FIVE.test(plainText) ? PRAYERS : namedPrayersIn(plainText);
+export const prayersIn = (plainText: string): Prayer[] => {
+  if (!ALL_FIVE.test(plainText)) {
+    return namedPrayersIn(plainText);
+  }
+  const excepted = namedPrayersIn(plainText.split(EXCEPT)[1] ?? '');
+  return PRAYERS.filter(prayer => !excepted.includes(prayer));
+};

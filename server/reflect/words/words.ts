@@ -3,11 +3,14 @@ import { foldText } from '@muhasabah/core';
 // "And", "so", "with", "for" and "the" are written onto the next word.
 export const ARABIC_PREFIX = '[وف]?(?:[بع]?ال|لل|[بل])?';
 
+// Left alone, the sign in "33x" would read as the Malay shorthand for "not".
+const UNSPOKEN = /'|(?<=\d)x\b/g;
+
 /** Folded words with one space between them: the form that every pattern here reads. */
 export const plain = (text: string): string =>
   (
     foldText(text)
-      .replaceAll("'", '')
+      .replace(UNSPOKEN, '')
       .match(/\p{L}[\p{L}\d]*|\d+/gu) ?? []
   ).join(' ');
 
