@@ -1,6 +1,7 @@
 import { hijriToGregorian } from '@tabby_ai/hijri-converter';
-import { dayNumberOf } from '../dates';
 import { MEAN_MONTH_DAYS, monthNumberOf, monthOfNumber } from './months';
+
+const DAY_MS = 86_400_000;
 
 // The converter ends with 1500, and has months of 28 and 31 days before 1365.
 const FIRST_MONTH = monthNumberOf({ year: 1365, month: 1 });
@@ -13,8 +14,6 @@ export const ummAlQuraMonthStart = (monthNumber: number): number => {
     ...monthOfNumber(known),
     day: 1,
   });
-  const firstDay = new Date(Date.UTC(year, month - 1, day)).toISOString();
-  return (
-    dayNumberOf(firstDay) + Math.round((monthNumber - known) * MEAN_MONTH_DAYS)
-  );
+  const firstDay = Date.UTC(year, month - 1, day) / DAY_MS;
+  return firstDay + Math.round((monthNumber - known) * MEAN_MONTH_DAYS);
 };
