@@ -17,7 +17,9 @@ const DateCard = ({ date }: { date: SacredDate }) => {
       <Row
         {...SACRED_DATE_ICONS[date.key]}
         title={name}
-        detail={begins(format.weekdayAndDate)}
+        detail={begins(
+          date.isNight ? format.dayAndMonth : format.weekdayAndDate,
+        )}
         end={<CountdownPill text={countdown} />}
         onPress={() => setOpen(true)}
       />

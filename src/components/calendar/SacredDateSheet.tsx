@@ -1,5 +1,7 @@
 import type { SacredDate } from '@muhasabah/core';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useHijri } from '../../hooks/useHijri';
 import { Sheet, Text } from '../common';
@@ -19,7 +21,8 @@ const Description = ({
   const hijri = useHijri();
   const { name, countdown, begins } = useSacredDateTexts(date);
   return (
-    <>
+    // Focusable, so that a keyboard can scroll a sheet of nothing but text.
+    <View tabIndex={0} style={styles.description}>
       {isNamed && (
         <Text role="heading" size="heading" weight="bold">
           {name}
@@ -31,7 +34,7 @@ const Description = ({
         detail={begins(format.fullDate)}
       />
       <Text>{t(`calendar.about.${date.key}`)}</Text>
-    </>
+    </View>
   );
 };
 
@@ -55,3 +58,5 @@ export const SacredDateSheet = ({ dates, onClose }: SacredDateSheetProps) => {
     )
   );
 };
+
+const styles = StyleSheet.create({ description: { gap: SPACE.md } });

@@ -22,7 +22,7 @@ export const useSacredDateTexts = ({
       return t('calendar.inDays', { count: daysLeft });
     }
     if (daysLeft === 1) {
-      return t(isNight ? 'calendar.tomorrowNight' : 'calendar.tomorrow');
+      return t('calendar.tomorrow');
     }
     if (!isNight) {
       return t('calendar.today');

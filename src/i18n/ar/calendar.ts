@@ -20,7 +20,6 @@ export const calendar: Translation<typeof english, 'ar'> = {
   tonight: 'الليلة',
   afterSunset: 'بعد الغروب',
   tomorrow: 'غدًا',
-  tomorrowNight: 'مساء الغد',
   inDays_zero: 'اليوم',
   inDays_one: 'بعد يوم',
   inDays_two: 'بعد يومين',
@@ -47,7 +46,7 @@ export const calendar: Translation<typeof english, 'ar'> = {
   nextMonth: 'الشهر التالي',
   thisMonth: 'العودة إلى الشهر الحالي',
   emptyMonth: 'لا مناسبات في هذا الشهر.',
-  sighting: '{{calendar}}. قد يتقدم التاريخ أو يتأخر يومًا بحسب رؤية الهلال.',
+  sighting: '{{calendar}}\nقد يتقدم التاريخ أو يتأخر يومًا بحسب رؤية الهلال.',
   corrected: '{{calendar}}، مع {{correction}}',
   inUse: {
     MY: 'تقويم ماليزيا (جاكيم)',

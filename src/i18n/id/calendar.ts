@@ -20,7 +20,6 @@ export const calendar: Translation<typeof english, 'id'> = {
   tonight: 'Malam ini',
   afterSunset: 'Setelah Magrib',
   tomorrow: 'Besok',
-  tomorrowNight: 'Besok malam',
   inDays_other: '{{count, number}} hari lagi',
   daysAgo_other: '{{count, number}} hari lalu',
   dayUnit_other: 'hari',
@@ -33,7 +32,7 @@ export const calendar: Translation<typeof english, 'id'> = {
   thisMonth: 'Kembali ke bulan ini',
   emptyMonth: 'Tidak ada hari besar Islam di bulan ini.',
   sighting:
-    '{{calendar}}. Tanggal bisa bergeser ±1 hari sesuai rukyatul hilal.',
+    '{{calendar}}\nTanggal bisa bergeser ±1 hari sesuai rukyatul hilal.',
   corrected: '{{calendar}}, {{correction}}',
   inUse: {
     MY: 'Kalender Malaysia (JAKIM)',

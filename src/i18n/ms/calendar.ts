@@ -20,11 +20,10 @@ export const calendar: Translation<typeof english, 'ms'> = {
   tonight: 'Malam ini',
   afterSunset: 'Selepas Maghrib',
   tomorrow: 'Esok',
-  tomorrowNight: 'Malam esok',
   inDays_other: '{{count, number}} hari lagi',
   daysAgo_other: '{{count, number}} hari lalu',
   dayUnit_other: 'hari',
-  eveningOf: 'malam {{date}}',
+  eveningOf: '{{date}}, selepas Maghrib',
   bothDates: '{{hijri}} · {{gregorian}}',
   upcoming: 'Tarikh akan datang',
   monthView: 'Paparan bulan',
@@ -33,7 +32,7 @@ export const calendar: Translation<typeof english, 'ms'> = {
   thisMonth: 'Kembali ke bulan ini',
   emptyMonth: 'Tiada tarikh penting Islam dalam bulan ini.',
   sighting:
-    '{{calendar}}. Tarikh boleh berubah ±1 hari mengikut cerapan anak bulan.',
+    '{{calendar}}\nTarikh boleh berubah ±1 hari mengikut cerapan anak bulan.',
   corrected: '{{calendar}}, {{correction}}',
   inUse: {
     MY: 'Takwim Malaysia (JAKIM)',

@@ -20,7 +20,6 @@ export const calendar: Translation<typeof english, 'tr'> = {
   tonight: 'Bu gece',
   afterSunset: 'Bu akşam',
   tomorrow: 'Yarın',
-  tomorrowNight: 'Yarın gece',
   inDays_one: '{{count, number}} gün kaldı',
   inDays_other: '{{count, number}} gün kaldı',
   daysAgo_one: 'Dün',
@@ -36,7 +35,7 @@ export const calendar: Translation<typeof english, 'tr'> = {
   thisMonth: 'Bu aya dön',
   emptyMonth: 'Bu ayda dinî gün veya gece yok.',
   sighting:
-    '{{calendar}}. Hilalin görülmesine göre tarihler ±1 gün değişebilir.',
+    '{{calendar}}\nHilalin görülmesine göre tarihler ±1 gün değişebilir.',
   corrected: '{{calendar}}, {{correction}}',
   inUse: {
     MY: 'Malezya takvimi (JAKIM)',
