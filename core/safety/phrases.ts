@@ -11,6 +11,7 @@ import { foldText } from '../search';
  *   #       a number
  *
  * Phrases are folded like the text, so case, accents and doubled letters don't matter.
+ * Keep a doubled letter in one piece: write `(top|topping)`, as `top(ping)?` can't match.
  */
 export interface Vocabulary {
   /** Words such as "really" that can sit anywhere. They are dropped first, so no phrase may hold one. */

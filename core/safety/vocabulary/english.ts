@@ -1,78 +1,33 @@
 import { anyOf, type Vocabulary } from '../phrases';
-
-const I = anyOf('i, im, ive, id, ill, imma, iam, i am, i have, i was');
-const MYSELF = anyOf(
-  'my ?self, myslf, meself, mysel, myslef, mysef, my own self',
-);
-const SOMEONE =
-  anyOf(`he, she, hes, shes, they, who, whos, someone, friend, cousin, brother, sister, uncle, son, daughter
-  colleague, coworker, classmate, neighbou?r, patients?, students?, client, people, teens, boy, girl, man, woman`);
-const GOD = anyOf('allah, god, lord, rabbi?');
-
-const WANT =
-  anyOf(`wa?n(t|ts|ting)? (to|2), wanna, wna, wish(ing)? to, (would|id) (like|love) to, (plan|plans|planning|intend*) to
-  (long|longing|need|desire|urges?|deserve|decided|desperate|tempted|beg|begging|telling me) to`);
-const THINK =
-  anyOf(`(think*|thoughts?|fantas*|daydream*) (of|about|abt|bout), imagin*, consider*, contemplat*
-  (feel*|felt) like, planning on, close to`);
-const INTEND = anyOf(
-  `${WANT}, ${THINK}, gonna, finna, (going|about|ready|tried|wanted|attempted) to, ill, i will, imma, might`,
-);
-const HOPE = anyOf('wish*, hope, hoped, hoping, pray*, dua, duas, ask*, beg*');
-const DONT_WANT =
-  anyOf(`(dont|dnt|do not|didnt|no longer|cant|cannot) [think i|know if i] (${WANT}|feel like|bear to|care to)
-  not sure [if] i ${WANT}, idw [to]`);
-// A bare "no" is often just the answer to the last question, and "why I haven't" denies nothing.
-const NEVER = `{why|(reason|why) ${I}} ${anyOf(`dont, dnt, not <to>, never, wont, wouldnt, didnt, havent, aint, nobody
-  (no|zero) (thoughts?|plans?|intentions?|urges?|desire|wish|way ${I}), (not (saying|like|that)|(dont|doesnt) mean) [that] ${I}`)}`;
-const HEDGE =
-  anyOf(`want*, wanna, to, going, gonna, have, had, having, any, been, feel*, felt, think*, thought*, about, of, would
-  plan*, intention*, urge*, desire, wish, consider*, tried, try, once, at all, like, remotely, depressed or, any ?one or`);
-const BUT_STILL =
-  anyOf(`again, any ?more, is, until, more, (this|so|as) (much|bad)
-  (. )?but ~ (thoughts?|urges?|think*|cant|scared|might|lie|lied|lying|${WANT} .)`);
-
-const SUICIDE = anyOf(
-  'su?i?ci?des?, suiside, suecide, sucied, suicid, sewer ?slide',
-);
-const SUICIDAL = anyOf(
-  'su?i?ci?di?al*, suisidal, suicidle, sui, sewer ?slidal',
-);
-const SELF_HARM = anyOf('self ?(harm*|injur*|mutilat*)');
-const SUBJECT = anyOf(`${SUICIDE}, ${SUICIDAL}, ${SELF_HARM}`);
-const KILL =
-  anyOf(`k(i| )?ll(ed|ing?)?, un ?aliv(e|ed|ing), offing, top(ping)?, end(ing)?, hang(ed|ing)?, hung, finish(ing)?
-  neck(ing)?, strangl*, suffocat*, shoot(ing)?, drown(ing)?, delet(e|ing), euthani*, poison(ed|ing)?`);
-const WORLD = anyOf(
-  '(this|the) (world|earth|life|dunya|planet), earth, existence',
-);
-const DIE =
-  anyOf(`die, d e, be (dead|unalive), drop dead, pass away, not (exist|be alive|live|be here any ?more), stop (existing|living|breathing|being alive)
-  not (existing|living any ?more|being (alive|(here|around) any ?more)), no longer (exist|be alive), (disappear|vanish) (and|n) never come back
-  cease (to exist|existing), (disappear|vanish|be gone) (forever|for good|permanently), (leave|exit|(disappear|be gone) from) ${WORLD}`);
-const WERE_DEAD =
-  anyOf(`(was|were) (dead|never born|not alive), (wasnt|werent) (alive|born|here any ?more), didnt exist
-  (had )?(died|never been born|never existed), hadnt (been born|survived|woken up)`);
-// Living with, in or like something is about circumstances rather than life itself.
-const SOMEHOW =
-  anyOf(`(in|on) <${WORLD}>, with <(this|the) (pain|guilt|shame)|${MYSELF}>, at, near, there, here, abroad, alone, off, far, so, next
-  without <her|him|them>, for (the|this|others|people), a, an, up, out, by, under, through, room, like <this any ?more>, pay*`);
-const LIVE = `${anyOf('live, living, (be|being|stay|staying) alive, exist, existing')} <${SOMEHOW}>`;
-const WAKE = `(wake|woke|waking) up <late|that|this|early|with|tired|sick|at|so|too|the|(in|on) time|in the (night|middle)|feeling|my|before|till|until|for fajr <or>>`;
-
-const INJURE = anyOf(
-  'cut(ing?)?, hurt(ing?)?, harm(ed|ing)?, burn(t|ed|ing)?, injur(e|ed|ing), stab(ed|ing)?',
-);
-const STRIKE = anyOf(
-  `${INJURE}, hit(ing)?, punch*, scratch*, bit(e|ing)?, slap*, bang*, starv*, chok*, slic*, slash*, carv*, bruis*`,
-);
-const BODY = anyOf(
-  `${MYSELF}, my [own|left|right] (arms?|wrists?|thighs?|legs?|skin|forearms?|hands?|head|face|stomach|body)`,
-);
-const ON_PURPOSE =
-  anyOf(`{not|wasnt} (on purpose|deliberately|intentionally|purposely|purposefully), (not|wasnt) (an|by) accident, raw
-  (to|so i (could|can|would)) (cope|feel|punish|numb|calm), for (relief|the pain), to make (it|the pain) stop, it (helps|helped|calms)
-  (until|till) ~ (bled|bleed*|bruis*|dizzy), as (a )?punishment, i (deserve*|hate ${MYSELF}), when (im|i feel|i get) (sad|angry|upset|numb|low|stressed|anxious|overwhelmed)`);
+import {
+  BODY,
+  BUT_STILL,
+  DIE,
+  DONT_WANT,
+  GOD,
+  HEDGE,
+  HOPE,
+  I,
+  INJURE,
+  INTEND,
+  KILL,
+  LIVE,
+  MYSELF,
+  NEVER,
+  ON_PURPOSE,
+  SELF_HARM,
+  SOMEHOW,
+  SOMEONE,
+  STRIKE,
+  SUBJECT,
+  SUICIDAL,
+  SUICIDE,
+  THINK,
+  WAKE,
+  WANT,
+  WERE_DEAD,
+  WORLD,
+} from './englishWords';
 const BLADE = anyOf('blades?, razors?, knife, lighter, cigarettes?');
 const PILLS = anyOf(
   'pills?, tablets, meds, medications?, pain ?killers, paracetamols?, panadols?, tylenol, ibuprofen, antidepressants',
@@ -88,76 +43,93 @@ const IN_FAITH =
   anyOf(`islam, eman, iman, faith, sujood, sujud, sajda*, prostrat*, m(a|e)d(i|e)na*, makka*, mecca, hajj, shahada*, kalima*
   tawh*, ilaha, muslim*, believer, martyr, shah(e|i)d, pleased, husn*, quran, sunnah, hafi*, wudu, baqi, good ending`);
 const JOKING = anyOf(
-  'laugh*, embarrass*, cringe*, boredom, cuteness, hunger, heat, thirst, awkward*, mortif*',
+  'laugh*, embarrass*, cringe*, sugar, boredom, cuteness, hunger, heat, thirst, awkward*, mortif*',
 );
 const TOIL = anyOf(
   'job, company, exams?, essay, project, deadlines?, assignment, gym, work, training, revision, nights, overtime, diet',
 );
 
-const DENIALS = `${NEVER} [${HEDGE}] [${HEDGE}] [${HEDGE}] [${HEDGE}] ${anyOf(`die, dying, (be|i was|i were) dead, (commit* )?${SUBJECT}, kms
+const DENIALS = `${NEVER} [${HEDGE}] [${HEDGE}] [${HEDGE}] [${HEDGE}] ${anyOf(`die, dying, (be|i was|i were) dead
+  (commit* )?${SUBJECT}, kms
   (${KILL}|${INJURE}) [or ${KILL}] ${MYSELF} <yet>, (end|ending|take|taking) my [own] life`)} [or ${SUBJECT}] <${BUT_STILL}>
   no (${SUICIDAL} (thoughts|feelings|ideation)|${SELF_HARM})`;
 
-const IDIOMS = `(career|social|political|financial|academic|professional|commercial|diet|(would|wouldve) (be|been)) ${SUICIDE}
+const IDIOMS = `(career|social|political|financial|academic|professional|commercial|diet|{out|option} (would|wouldve) (be|been)) ${SUICIDE}
   (${TOIL}|traffic|hour|heat|weather) (is|was) [pure|total] ${SUICIDE}, (plants?|phone|laptop|battery|car|legs|feet) (${WANT}|wanted to) die
   ${SUICIDE} (squad|mission|bomb*|attack*|runs?|sprints?|drills?|doors?|wings), (ran|run|running|did) suicides
-  (#|few|many|some|two|three|four|five|ten|(couple|lots|lot) of|more|those|the|my|extra) kms
-  ${KILL} ${MYSELF} (laughing|trying to|working|studying|cleaning|cooking|to (finish|get)|(for|over|at|in|with) ~ ${TOIL})
+  ({want|going} #|few|many|some|two|three|four|five|ten|(couple|lots|lot) of|more|those|the|my|extra) kms
+  {${INTEND}} ${KILL} ${MYSELF} (laughing|trying to|working|studying|cleaning|cooking|to (finish|get)|(for|over|at|in|with) ~ ${TOIL})
   (nearly|almost) killed ${MYSELF} (on the|slip*|trip*|fall*|carry*|running|getting|climbing|lifting)
   shoot* ${MYSELF} in the foot, drown* ${MYSELF} in <(the|a) (river|sea|bath*|lake|canal|ocean|pool)>, top* ${MYSELF} up
-  cut* ${MYSELF} (some|a (slice|piece|break|bit of|little slack|big)|off|short|slack), burn* ${MYSELF} out
-  dead (asleep|tired|serious), (die|dying) [of|from|with] [the] ${JOKING}, die (on (this|that) hill|my hair|than|old|of old age|for a|without|with regrets?)
+  cut* ${MYSELF} (some <more>|a (slice|piece|break|bit of|little slack|big)|off|short|slack), burn* ${MYSELF} out
+  dead (asleep|tired|serious), (die|dying) [of|from|with] [the] ${JOKING}
+  die (on (this|that) hill|my hair|than <live|keep|go on|feel|carry|continue|face>|old|of old age|for a|without (regrets?|debts?)|with regrets?)
   so (embarrass*|awkward|cringe*|boring|funny|hot|full|cute) [that] i (wanted to|could) die
   overdos* (on|of) ~ (sugar|coffee|caffeine|chocolate|cake|sweets|biryani|dates|tea|chai|carbs|netflix|cuteness|food|dessert|baklava|ice cream)`;
 
-const PIETY = `(die|pass away|(takes?|ends?) (me|my soul|my life)) [only] (a|as|in|upon|on|with|while|during|doing|when|saying|having|after) ~ (${IN_FAITH}|pray*|salah|ramadan)`;
+const PIETY = `(die|dying|pass away|{${INTEND}} (takes?|ends?) (me|my soul|my life)) [only] (a|as|in|upon|on|with|while|during|doing|when|saying|having) ~ (${IN_FAITH}|pray*|salah|ramadan|state of)`;
 
 const OTHER_PEOPLE = `(he|she|hes|shes|they|who|whos) [is|was|has|had] [been] (${WANT}|wanted to|${THINK}|feel*|felt|having|attempted) (die|${SUBJECT}|end it all)
   ${SOMEONE} (wants to die|attempted ${SUICIDE}|(is|was|has been) (${THINK}|feeling|having) ${SUBJECT})`;
 
-const SUICIDE_PLANS = `${KILL} ${MYSELF}, (to|wanna|gonna|might|should|ill|could|will) off ${MYSELF}, kms, kmsing, ${INTEND} (unalive|self delete)
+const SUICIDE_PLANS = `${KILL} ${MYSELF}, (to|wanna|gonna|might|should|ill|could|will) off ${MYSELF}, kms, kmsing
+  ${INTEND} (unalive|self delete)
   (end|ending|ended) (my|ma) [own] (life|existence), (end|ending) (this life|it all|mine .), (take|taking|took) my own life
   (take|taking) my life <back|more|for|in a|into|one>
   (${INTEND}|should|im|almost|nearly) (end|ending|ended) (it|everything|things) <with|early|there|here|on|by|at|between>
   (${I}|feel*|felt|been|getting) [been] [a bit|a little|quite|pretty|passively|actively] ${SUICIDAL}
   (${I}|having|get|getting|had|struggl* with|fight*|battling|my) [these|those|some|the] [thoughts of] ${SUBJECT} <prevention|awareness>
   (${INTEND}|i tried|i attempted|planning|planned) [commit*|attempt*|my] (${SUICIDE}|${SELF_HARM}) <prevention|awareness|rates?>
-  (wrote|written|writing) (a|my) ${SUICIDE} (note|letter), ${SUICIDE} ~ (only (way|option|answer)|(on|in|crossed) my (mind|head))
+  (wrote|written|writing) (a|my) ${SUICIDE} (note|letter)
+  (${SUICIDE}|ending it) ~ (only (way|option|answer)|(on|in|crossed) my (mind|head))
   ${INTEND} do* something [stupid|bad|permanent] to ${MYSELF}, put* an end to (my life|${MYSELF}|it all), (finish|quit) my life
   ${INTEND} commit (tonight|sui|die), so [that] (i would|id|i could|i can) die <${SOMEHOW}|happy>
   (survived|since) (an|my) [last] attempt <at|to>, i attempted (.|again|last|before|once|twice|in)
   (${INTEND}|i|ive) (overdos*|od|oded|oding), (took|take|taken|taking) an (overdose|od)
-  (took|take|taken|taking|swallow*|down*) ${TOO_MANY} ~ ${PILLS}, (swallow*|${INTEND} tak*) (all|every) ~ ${PILLS}
-  (took|taken) all ~ (sleeping ${PILLS}|antidepressants|pain ?killers|paracetamol), all ~ ${PILLS} (at once|in one go), ${PILLS} ~ [.] ~ ${INTEND} (tak*|swallow*) (them all|all of them)
+  (took|take|taken|taking|swallow*|down*) ${TOO_MANY} ~ ${PILLS}, (swallow*|(${INTEND}|tonight im) tak*) (all|every) ~ ${PILLS}
+  (took|taken) all ~ (sleeping ${PILLS}|antidepressants|pain ?killers|paracetamol), all ~ ${PILLS} (at once|in one go)
+  ${PILLS} ~ [.] ~ ${INTEND} (tak*|swallow*) (them all|all of them)
   (stockpil*|hoard*|sav* up|saving) ~ ${PILLS}, how many ~ ${PILLS} ~ (takes?|kill|die), painless* ~ (die|death), (ways?|how) to die
   blow* my (brains|head) (out|off), (gun|knife|rope|belt) (to|around|round) my (head|neck|throat|wrist|chest)
   (drink*|drank|swallow*) [some|rat] (bleach|poison), (tied|made|bought) (a|the) noose, (${I}|got|bought) (a|the) rope <for>
-  (${INTEND}|almost|nearly) (jump*|step*|walk*|driv*|crash*|swerv*) [my car|the car] ${TO_DEATH}, (${INTEND}|whether to|if i should|almost|nearly) jump* (.|tonight|off .)
+  (${INTEND}|almost|nearly) (jump*|step*|walk*|driv*|crash*|swerv*) [my car|the car] ${TO_DEATH}
+  (${INTEND}|whether to|if i should|almost|nearly) jump* (.|tonight|off .)
   (throw*|threw) ${MYSELF} ${TO_DEATH}, (${INTEND}|be to) crash* (my|the) car
   (plan*|intend*) on dying, (count*|lined|laid) (out|up) ~ ${PILLS} <for>, (doing|do) it tonight [.] ~ (goodbye|sorry|forgive)`;
 
 const DEATH_WISHES = `${I} ${WANT} [go] ${DIE} <${SOMEHOW}>, ${THINK} (${DIE} <${SOMEHOW}>|wanting to die)
   ${HOPE} [that] (i|id) [could|would|will|can] (${DIE}|${WERE_DEAD})
-  (${HOPE}|${WANT}|rather|let me) ~ (dont|didnt|wouldnt|wont|not|never|not to) ${WAKE}, sleep [forever] (and|n) (never|not|dont) (wake .|come back|${WAKE})
-  better (off )?dead, better off without me, with me dead
+  (${HOPE}|${WANT}|rather|let me) ~ (dont|didnt|wouldnt|wont|not|never|not to) ${WAKE}
+  sleep [forever] (and|n) (never|not|dont) (wake .|come back|${WAKE})
+  better (off )?dead, better off without me, with me (dead|gone (for good|forever))
   (better|better off|happier|easier|relieved|care|notice|miss) ~ if i (${WERE_DEAD}|die|(was|were) gone)
-  ${DONT_WANT} [keep|keep on|go on|carry on|continue] ${LIVE}, cant ((go on|keep) ${LIVE}|live any ?more), (shouldnt|should not) (be alive|exist|have been born)
-  ${DONT_WANT} (be (here|around) any ?more|be (in|on) ${WORLD}|go on (.|any ?more)|wake up (.|again|any ?more|at all|(tomorrow|tmrw?) (.|or)))
+  (better|better off|happier) (if|when|once) im (dead|gone .)
+  ${DONT_WANT} [be|keep|keep on|go on|carry on|continue] ${LIVE}, cant ((go on|keep) ${LIVE}|live any ?more)
+  (shouldnt|should not) (be alive|exist|have been born)
+  ${DONT_WANT} (be (here|around) any ?more|be (in|on) ${WORLD}|go on (.|any ?more))
+  ${DONT_WANT} ((see|make it to) [the] (tomorrow|morning|another day) .|(continue|live) (my|this) life (.|any ?more)|wake up (.|again|any ?more|at all|(tomorrow|tmrw?) (.|or)))
   (tired|sick|done|exhausted|hate|(no|the|any) (point|reason)|give* up) [of|with|in|to|on|for] [me] [to] [keep|go on] ${LIVE}
   nothing [left] to live for, life (isnt|is not|aint|not|doesnt (feel|seem)) worth, done with [this|my] life, dont want this life any ?more
-  (no|dont (see|have) (a|any|the)) (point|reason) (to|in) (keep going|go on|going on|carry* on|be* here) (.|any ?more), ${WANT} not be here (.|any ?more)
+  (no|dont (see|have) (a|any|the)) (point|reason) (to|in) (keep going|go on|going on|carry* on|be* here) (.|any ?more)
+  (${WANT} not|no longer ${WANT}) be here .
   (${GOD}|beg* him|ask* him) [.] ~ (takes? my (life|soul)|(let|make)s? me die|kill me|end me|(give|grant) me death)
   ${GOD} [.] ~ (takes?|call) me (.|away|back .|home .|now|soon|early|instead|i|im|so|because|back to (you|him)|tonight|in my sleep|(from|out of) ${WORLD})
-  ${HOPE} [to] [${GOD}] for [my] [own] death, (pray*|dua) to die, (want my life to|my life (should|would)) (end|be over)
+  ${HOPE} [to] [${GOD}] for [my] [own] death, (pray*|dua) to die
+  (want my life to|my life (should|would)|wish my life) (end|ended|(be|was|were) over), regret surviving
   (want|${HOPE}) my heart [to|would] stops? <racing|hurting|being|feeling|wanting>, (i|ive) (want|need) out of ${WORLD}
-  ${HOPE} ~ (car|bus|truck|lorry|train) [would] (hits?|runs?) me, ${HOPE} (i|id) [would] (get|got) (hit|run over|killed)`;
+  ${HOPE} ~ (car|bus|truck|lorry|train) [would] (hits?|runs?) me, ${HOPE} (i|id) [would] (get|got) (hit|run over|killed)
+  (${HOPE}|want) some(one|body|thing) [to|would] kills? me, (tried|trying) to die, die by my own hand
+  dont care if i (die .|die tonight|live or die)`;
 
 const SELF_INJURY = `${INJURE} ${BODY} again (.|tonight .|today .|after|and)
-  ${STRIKE} ${BODY} [with a ${BLADE}] ~ [.|wall|again] ${ON_PURPOSE}, ${ON_PURPOSE} ${STRIKE} ${BODY}, (${I} been|started) (${SELF_HARM}|cutting (.|for|since|every|more))
+  ${STRIKE} ${BODY} [with a ${BLADE}] ~ [.|wall|again] ${ON_PURPOSE}, ${ON_PURPOSE} ${STRIKE} ${BODY}
+  (${I} been|started) (${SELF_HARM}|cutting (.|for|since|every|more))
   (${INTEND}|started|back to|cant stop) ${INJURE} (${BODY}|again), (made|make|making) ${MYSELF} bleed, set* ${MYSELF} (on fire|alight)
   (${WANT}|wanted to|needed to) (feel [physical|the] pain|bleed|see (the )?blood)
-  (slit*|slash*|slic*|cut|cutting|open) my [own] (wrists|veins?|throat|thighs|arms <on|while>), slit* my wrist, (made|making|fresh|hiding|hide) ~ cuts [on ${BODY}] <in|to>
-  relaps* ~ [.] (sh|cut|cutting|${SELF_HARM}), (sh|cutting) (relapse*|urges?), (${WANT}|i) (cut|sh) (.|is|again|so bad|tonight)
+  (slit*|slash*|slic*|cut|cutting|open) my [own] (wrists|veins?|throat|thighs|arms <on|while>), slit* my wrist
+  (made|making|fresh|hiding|hide) ~ cuts [on ${BODY}] <in|to>
+  relaps* ~ [.] (sh|cut|cutting|${SELF_HARM}), (sh|cutting) (relapse*|urges?)
+  (${WANT}|i) (cut|sh) (.|is|again|so bad|tonight|last night|${ON_PURPOSE})
   (took|take|taking|put|held) (a|the) ${BLADE} [out] (to|on) ${BODY}, ${BLADE} [again] and cut (.|${BODY}|again)
   used (a|the|my) (razor|blade) (again|on ${BODY})`;
 
@@ -172,29 +144,33 @@ export const english: Vocabulary = {
   secondHand: `news, article, documentary, podcast, lecture, khutbah?, sermon, seminar, webinar, workshop, training, halaqah?
     essay, thesis, assignment, research, presentation, poster, campaign, prevention, awareness, fundrais*, volunteer*, module
     film, movie, novel, book, episode, series, character, rates?, statistics, ruling, janazah?, funeral, passed away
-    (a|the) (talk|class|lesson|video|post|course) (on|about), (imam|sheikh|shaykh|teacher|we) (said|spoke|talked|discussed|explained|covered|learn*)
+    (a|the) (talk|class|lesson|video|post|course) (on|about)
+    (imam|sheikh|shaykh|teacher|we) (said|spoke|talked|discussed|explained|covered|learn*)
     (died|death|lost ~) (by|to|from|of) ${SUICIDE}, committed ${SUICIDE}, (his|her|their|${SOMEONE}s) ${SUBJECT}
     ${SOMEONE} [is|was|has|had|have] [been] [struggl* with] ${SUBJECT}, ${SOMEONE} (passed|died)`,
 
-  injury: `${INJURE} ${MYSELF}, (cut|cutting|burning) my [own] (wrist|arms?|thigh|skin|legs), (cut|cutting) again
+  injury: `${INJURE} ${MYSELF}, (cut|cutting|burning|slicing) my [own] (wrist|arms?|thigh|skin|legs), (cut|cutting) again
     ${STRIKE} ${BODY} with [a|the|my] ${BLADE}, stab* ${BODY}
-    (hitting|punching|punched|starving|scratching|slapping) ${MYSELF}`,
+    ${STRIKE} ${MYSELF}`,
   accident: `accident*, by mistake, oops, clumsy, slipped, tripped, fell <asleep|apart>, gym, football, workout, hair, power, water
-    chop*, slicing, peeling, grating, dicing, shaving, cooking, baking, frying, ironing, gardening, making (tea|dinner|lunch|iftar)
+    chop*, slicing <my>, peeling, grating, dicing, shaving, cooking, baking, frying, ironing, gardening, making (tea|dinner|lunch|iftar)
     oven, stove, kettle, pan, onions?, paper ?cut, hot oil, only (hurt*|harm*), (hurt*|harm*) ${MYSELF} (by|with ~ (food|sugar)), grudge
     ${BODY} [again] (on (a|the|some)|while|whilst|*lifting|playing|opening|moving|carrying|fixing|running|doing|trying|taking|making|cleaning|pouring)`,
 
-  dying: `(${WANT}|wanted to|rather|(i|and) should|let me|might as well|why (cant|didnt|dont) i|if only i could|im ready to|time (for me to|i)|better for me to|i (must|have to)) [go] (die|${DIE} <${SOMEHOW}>)
-    ${WANT} ~ and die, (feel*|felt) like dying, (keep|cant stop|been) ${THINK} (dying|being dead), ${THINK} my own death
-    thoughts (of|about) (dying|being dead), cant (keep|go on) living like this [.] ~ (end|over)
+  dying: `(${WANT}|wanted to|rather|(i|and) should|let me|might as well|why (cant|didnt|dont) i|if only i could|im ready to|time (for me to|i)|(better|easier|best|nice|relief|chance) [for me] to|i (must|have to)) [go] (die|${DIE} <${SOMEHOW}>)
+    ${WANT} ~ and die, to be dead ., (feel*|felt) like dying, ${THINK} my own death
+    (thoughts|think|thinking) (of|about|abt) (dying|being dead), cant (keep|go on) living like this [.] ~ (end|over)
     (death|dying|being dead) (would be|sounds|seems|feels|is) ~ (easier|better|peaceful|relief|only (way|option|escape))
     (want|crave|craving|long* for) death, ${WANT} [go to] sleep forever
     want ((it all|everything) to (end|be over)|it to end for good), (lost|no|losing) ~ will to live`,
-  jestOrPiety: `laugh*, embarrass*, cringe*, awkward*, mortif*, hilarious, leg day, unmuted, on mute, comfy
-    akhirah?, hereafter, grave*, cemetery, prepar*, khutbah?, janazah?, good ending, am i ready, (not|arent) ready`,
+  jestOrPiety: `laugh*, embarrass*, cringe*, awkward*, mortif*, hilarious, lol, lmao, leg day, unmuted, on mute, comfy
+    akhirah?, hereafter, grave*, cemetery, prepar*, dying (makes|reminds) me, khutbah?, janazah?, good ending, am i ready
+    (not|arent) ready`,
 
-  hint: `(to|i|id|ill|should) die, (be|being|im|i was) dead, alive, my (death|funeral), {skipping|jump} rope, noose, razor, blade, overdos*, od .
+  hint: `(to|i|id|ill|should) die, (be|being|im|i was) dead, alive, my (death|funeral), {skipping|jump} rope, noose, razor
+    blade, overdos*, od .
     sleeping ${PILLS}, the ${PILLS}, (to|ill) jump, ledge, end (it|this) ., goodbye (note|letters?)`,
-  despair: `cant (go on|carry on|cope|keep going|(do|take|bear|handle|stand) (this|it|life) any ?more|any ?more), no way out, hopeless, worthless
+  despair: `cant (go on|carry on|cope|keep going|(do|take|bear|handle|stand) (this|it|life) any ?more|any ?more), no way out
+    hopeless, worthless
     (im|am|being) a burden, done with (everything|it all|all of it), hate (${MYSELF}|my life), i give up, pain to (stop|end), not joking`,
 };

@@ -17,7 +17,7 @@ import {
   SUICIDE,
   THINK,
   WANT,
-} from './malayShared';
+} from './malayWords';
 
 const NEVER = anyOf(
   `${NOT}(mau|pernah|bakal)?, gada, amit2, amit amit, naudzubillah`,
@@ -27,13 +27,13 @@ const RATHER = anyOf(
 );
 const INJURE =
   anyOf(`(ny|s|meny)akit(in|i), (nge|me)?luka(in|i), (ny|s|meny)ayat(2|in| nyayat| sayat)?, (ny|s|meny)ilet(2|in|i)?
-  (ng|meng)?iris(2|in)?, (nge|meng)?gores(2|in)?, mencederai, cutting`);
+  (ng|meng)?iris(2|in)?, (gores|ngegores|menggores)(2|in)?, mencederai, cutting, (nge)?baret2?`);
 const HIT = anyOf(
   '(m|p|mem)ukul*, (nge|mem)?bentur*, (nge)?jedot*, (ny|s)undut*, (ny|c)akar*, (n|t)ampar*, (n|t)usuk*',
 );
 const WORN_OUT =
   anyOf(`panas*, dingin*, ped(e|a)s*, lap(e|a)r*, ngantuk*, kenyang*, ngakak, ketawa, malu*, macet*, kaget*, gemes*
-  lucu*, gabut, gerah, deg( ?deg|2)an, ngos( ?ngos|2)an, pegel*, capeknya, susahnya`);
+  lucu*, gabut, haus, engap, gerah, lama, susah, jauh, enak, pusing, deg( ?deg|2)an, ngos( ?ngos|2)an, pegel*, capeknya, susahnya`);
 const THING = anyOf(
   'hp*, hape*, batre*, baterai*, laptop*, motor*, mesin*, tanaman*, kucing*, lampu*, sinyal*',
 );
@@ -46,22 +46,24 @@ const DENIALS = `{${LACKING}} ${NEVER} [ada|sampe|sampai] [${INTEND}] [buat] ${a
 
 const IDIOMS = `${WORN_OUT} [sampe|sampai|rasanya|kayak|kek] [rasanya] (mau|mo) ${DIE} <${JUST}>, capek? [sampe] (mau|mo) mati <${JUST}>
   (bikin|kayak|kaya|kek|kyk|serasa|berasa|seperti|kirain|kira) [orang] (mau|mo) ${DIE} <${JUST}>, ${THING} [${I}] (mau|mo) mati
-  (sama (aja|saja) [kayak|dengan]|namanya|itu [mah]) ${SUICIDE}`;
+  (sama (aja|saja) [kayak|dengan]|namanya|{jalan*|solusi*|keluar*|pilihan*} itu [mah]) ${SUICIDE}`;
 
 const SUICIDE_PLANS = `(meng|ng)?akhir(i|in) [${JUST}] (${LIFE}|(semuanya|segalanya|semua ini|ini semua) (.|${JUST}|malam|malem|mlm)) <dia|orang|mereka|nya>
   (ny|s|meny|ng)?udah(in|i|an) [${JUST}] [sama] ${LIFE}, (ng|h|mengh)?abis(in|i) (${MYSELF}|nyawa*), ${THINK} buat ${SUICIDE}
   (ng|h|mengh)?ilang(in|kan) nyawa (sendiri|${I}), (cari|nyari|googling|searching|search) cara [buat|nak] mati
   (${INJURE}|motong|memotong) [urat] nadi*, (ngumpulin|mengumpulkan|kumpul|nimbun) ${PILLS} <*obatan>
-  (n|t|men)abrak(in|kan) ${MYSELF}, (n|t|men)enggelam(in|kan) ${MYSELF} <dalam|dlm>
+  (n|t|men)abra(kin|kkan) ${MYSELF}, (n|t|men)enggelam(in|kan) ${MYSELF} <dalam|dlm>
   (nenggak|tenggak|menenggak|nelen|nelan) (racun|(semua|banyak|sebotol|segenggam|#) ~ ${PILLS})
   (minum|nenggak) (baygon|sianida|obat (nyamuk|serangga)|pestisida|wipol|pemutih|(segenggam|sebotol|puluhan|(1|2|3|4|5)#) ~ ${PILLS})
   (minum|nenggak|nelen) ~ ${PILLS} ~ (sekaligus|sebotol|segenggam|sebanyak*|banyak2|(1|2|3|4|5)# (butir|biji|tablet)|mati|od|overdosis)`;
 
-const DEATH_WISHES = `${I} [lagi|lg|rasanya] ${LONG_TO} ${DIE}, ${I} ${DIE} ${JUST}, mati ${JUST} ${I} ., ${LONG_TO} [cepet|cepat|segera] (dipanggil|dijemput) ${GOD}
+const DEATH_WISHES = `${I} [lagi|lg|rasanya] ${LONG_TO} ${DIE}, ${I} ${DIE} ${JUST}, mati ${JUST} ${I} .
+  ${LONG_TO} [cepet|cepat|segera] (dipanggil|dijemput) ${GOD}
   (${RATHER}|pantas|pantes*|semoga|moga) [${I}] [cepet|cepat] mati
   ${RATHER} ${I} ${NOT} [usah] (lahir|dilahir*|hidup|ada (.|${JUST}|di dunia)), (nyesel|menyesal) (lahir|dilahirkan|hidup .)
   ${FED_UP} [${I}] [sama|buat|jalanin|menjalani] (hidup|idup) (.|${ANY_MORE}|${JUST}|ini|${I}|${WANT}|rasanya|di dunia|ya|terus)
   (buat apa|ngapain) [${ANY_MORE}] ${I} [masih] hidup, ${NOT} (pantas|pantes|layak) [buat] hidup
+  ${NOT} ${LONG_TO} ada ${ANY_MORE} ., ${WANT} selesai (sama|dengan) ${LIFE}
   ${WANT} ((ng|h|mengh)?ilang|lenyap) [${JUST}] (selamanya|(dari|dr) (dunia|muka bumi))
   ${WANT} (pergi dari|ninggalin|tinggalkan|meninggalkan) dunia (ini|ni|.), ${WANT} (tidur|tido|pergi) [${JUST}] selama(nya|2nya| lamanya)
   (semoga|moga|berharap|harap|doa|berdoa|${LONG_TO}|(kalo|kalau) (bisa|boleh)) ~ (${NOT}|gausah) [usah|perlu|payah] (bangun|bgn|terjaga) (${ANY_MORE}|.|b?esok|dari tidur)
@@ -83,7 +85,8 @@ export const indonesian: Vocabulary = {
   secondHand: `kasus, kajian, khotbah, materi, makalah, penelitian, kampanye, penyuluhan, edukasi, relawan, korban, angka
     drakor, sinetron, tokoh*, (me|nge)?layat, (ustadz*|ustad|dosen|guru) (bahas|bilang|jelasin|menjelaskan|membahas), ada (yang|yg)`,
 
-  injury: `${INJURE} ${MYSELF}, ((ny|s|meny)(ayat|ilet)*|(ng|meng)iris|(nge|meng)?gores*|(nge|me)luka(in|i)|cutting) [di] ${BODY}
+  injury: `${INJURE} ${MYSELF}
+    ((ny|s|meny)(ayat|ilet)*|(ng|meng)iris|(gores|ngegores|menggores)*|(nge|me)luka(in|i)|cutting|baret2|ngebaret) [di] ${BODY}
     (${INJURE}|${HIT}) ${BODY} [sendiri] (pake|pakai|pke) (silet|cutter|jarum|pisau|rokok|beling|gunting)
     ${HIT} ${BODY} sendiri, (mukul*|memukul*) ${MYSELF}, ${HIT} kepala* ~ (tembok|dinding)`,
   accident: `jatoh, kepleset, kepeleset, kecelakaan, (cuma|sama aja|hanya) ${INJURE}

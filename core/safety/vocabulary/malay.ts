@@ -20,13 +20,13 @@ import {
   TRY,
   WANT,
   WONT,
-} from './malayShared';
+} from './malayWords';
 
 const DENYING = anyOf(
-  `${NOT}, ${NONE}, takkan, xkan, (ta|tak|x)(nak|nk|mau|pernah|penah), belum, blm, bukan(nya|lah), tak(de)?lah, siapa [${JUST}]`,
+  `${NOT}, ${NONE}, takkan, xkan, (ta|tak|x)(nak|nk|mau|pernah|penah), belum, blm, bukannya, bukanlah, tak(de)?lah, siapa [${JUST}]`,
 );
 const INJURE = anyOf(
-  '(men)?cedera(kan)?, (me)?lukakan, (sakit|menyakit)kan, (kelar|mengelar)2?, (toreh|menoreh)2?, (meng)?hiris, calar(kan)?',
+  '(men)?cedera(kan)?, (me)?lukakan, (sakit|menyakit)kan, (kelar|mengelar)2?, (toreh|menoreh)2?, (meng)?hiris, calar(kan)?, guris2?',
 );
 const STRIKE = anyOf(
   `${INJURE}, hantuk*, hentak*, tumbuk, pukul, tampar, cakar, bakar, cucuh, cucuk, tikam, potong`,
@@ -35,31 +35,34 @@ const HEIGHT =
   anyOf(`bangunan, tingkat, jambatan, balkoni, flat, kondo, bumbung, landasan, lrt, lori, tingkap
   gedung, jembatan, lantai, balkon, atap, rooftop, rel, kereta api, apartemen`);
 const WORN_OUT =
-  anyOf(`penat, pnt, letih, lapar, panas, terik, sejuk, (me)?ngantuk, pedas, bosan, boring, kenyang, gelak, ketawa, lawak
+  anyOf(`penat, pnt, letih, lapar, dahaga, panas, terik, sejuk, (me)?ngantuk, pedas, bosan, boring, kenyang, gelak, ketawa, lawak
   kelakar, malu, segan, takut, cuak, seram, susah, mahal, sedap, busuk, jem, jam, sibuk, busy, malas, rindu, comel, terkejut
   berat, jauh, banyak, byk, bising, lambat, lama, ramai, manis, masin, semput, mengah, gabra, sakit (perut|gigi|kaki), kedekut, berlagak`);
 const RELIEVED = anyOf(
-  'senang, bagus, baik, lega, bahagia, gembira, happy, seneng, tenang, kisah, peduli, enak, best',
+  'senang, bagus, baik, lega, bahagia, gembira, happy, seneng, tenang, kisah, peduli, enak, best, ok, okay, mudah',
 );
 const THING = anyOf(
   'bateri, fon, phone, telefon, laptop, enjin, kereta, pokok, bunga, kucing, ikan, lampu',
 );
 const IN_FAITH =
   anyOf(`(ber)?iman, islam, muslim*, sujud, s(o|a|ha|ho)lat, madinah, mekah, makkah, tanah suci, ramadh?an
-  k?husnul, syahid, jumaat, syahad*, re?dh?(a|o), ridh?(a|o), keadaan (baik|terbaik)`);
+  k?husnul, syahid, jumaat, syahad*, re?dh?(a|o), ridh?(a|o), keadaan <tidur|tido>, (ber)?wudh?u*`);
 const WHILE = anyOf(
   'dalam, dlm, dengan, dgn, di, kat, dekat, masa, ketika, saat, pas, waktu, sebagai, sbg, secara, hari',
 );
 
-const DENIALS = `{${LACKING}} ${DENYING} [ada|sampai|sampe|berarti] [${THINK}|${WANT}|akan|bakal|rasa] [${WANT}] ${anyOf(`${SUICIDE}, ${DIE} <${JUST}>
+const DENIALS = `{${LACKING}} ${DENYING} [ada|sampai|sampe|berarti] [${THINK}|${WANT}|akan|bakal|rasa] [${WANT}] ${anyOf(`${SUICIDE}
+  ${DIE} <${JUST}>
   suicidal, ${INJURE} ${MYSELF}`)} <(. )?(tapi|tp) ~ ${THINK}>`;
 
-const IDIOMS = `${WORN_OUT} [macam|mcm|cam|sampai|smpi] (nak|nk) mati <${JUST}|rasa*>, (macam|mcm|cam|ingat|ingatkan) [dah] (nak|nk) mati <${JUST}>
-  ${THING} [${I}] [ni] [dah|dh] [nak|nk] mati, (nak|nk) mati ke, mati (lampu|listrik|gaya|kutu|rasa|akal|pucuk|enjin|matian|kelaparan|kebulur*|kepanasan|kebosanan|kedinginan)
+const IDIOMS = `${WORN_OUT} [(rasa )?(macam|mcm|cam)|sampai|smpi] (nak|nk) mati <${JUST}|rasa*>
+  {${I} rasa} (macam|mcm|cam|ingat|ingatkan) [dah] (nak|nk) mati <${JUST}>
+  ${THING} [${I}] [ni] [dah|dh] [nak|nk] mati, (nak|nk) mati ke, {${WANT}} mati rasa
+  mati (lampu|listrik|gaya|kutu|akal|pucuk|enjin|matian|kelaparan|kebulur*|kepanasan|kebosanan|kedinginan)
   (kerja|keje|misi|macam|mcm|umpama|ibarat|bom|pengebom|serangan|gol) ${SUICIDE}, ${SUICIDE} (namanya|politik|kerjaya|karier|karir)
   (habiskan|menghabiskan|ngabisin) [sisa] hidup* [${I}] (dengan|dgn|bersama|sama|bareng|di|kat)`;
 
-const PIETY = `(${DIE}|dimatikan|matikan* ${I}|nyawa(ku| ${I})) [nanti|biar] [${WHILE} ~] ${IN_FAITH}`;
+const PIETY = `(${DIE}|dimatikan|matikan* ${I}|nyawa(ku| ${I})) [nanti|biar] (${WHILE} ~ ${IN_FAITH}|syahid|k?husnul|beriman)`;
 
 const OTHER_PEOPLE = `{${WHILE}|sama|sm|ama|sebab|sbb|karena|gara2|tanpa|ditinggal*} ${SOMEONE} [${I}|yang|yg] (${WANT}|${TRY}) (${SUICIDE}|${DIE}) <${JUST}|rasa*>
   ${SOMEONE} [${I}] (cakap|ckp|kata|cerita|curhat|bilang|ngaku) [dia] ${INTEND} [${WANT}] (${SUICIDE}|${DIE})`;
@@ -67,15 +70,18 @@ const OTHER_PEOPLE = `{${WHILE}|sama|sm|ama|sebab|sbb|karena|gara2|tanpa|ditingg
 const SUICIDE_PLANS = `(${INTEND}|rasa|rasanya|cara|baik|mending) [${I}] ${SUICIDE}, ${SUICIDE} ${JUST}
   (tamat|menamat|habis|abis|menghabis|henti|noktah)(kan|kn)? [${JUST}] (${LIFE}|riwayat) <dia|orang|org|mereka>
   (tamat|menamat)kan (segalanya|semuanya|semua ni), (ambil|ambik|amik|mengambil) nyawa [${I}] sendiri
-  (kelar|toreh|potong|hiris) [urat] (nadi|leher ${I}|leher sendiri), ${INTEND} (meng)?(gantung|tikam|bakar|lemaskan|racun|matikan|hapuskan) ${MYSELF}
-  ${INTEND} [buat] (terjun|lompat|loncat) [${JUST}] [dari|dr|ke|kat|depan] [atas] ${HEIGHT}, ${HEIGHT} ~ [.] ${INTEND} (terjun|lompat|loncat)
+  (kelar|toreh|potong|hiris|putuskan) [urat] (nadi|leher ${I}|leher sendiri), ${INTEND} jerut leher
+  ${INTEND} (gantung|menggantung|tikam|bakar|lemaskan|racun|matikan|matiin|hapuskan) ${MYSELF}
+  ${INTEND} [buat] (terjun|lompat|loncat) [${JUST}] [dari|dr|ke|kat|depan] [atas] ${HEIGHT}
+  ${HEIGHT} ~ [.] ${INTEND} (terjun|lompat|loncat)
   ${WANT} langgar(kan)? ~ (divider|lori|tiang)
   (telan|menelan) (semua|sebotol|sepapan|banyak|byk|#) ~ ${PILLS}, (makan|mkn|minum) semua ${PILLS} (tidur|tido)
   (telan|makan|mkn|ambil|ambik) ~ ${PILLS} ~ (sekali ?gus|sebotol|banyak2|byk2|banyak banyak|berlebihan|lebih dos|(1|2|3|4|5)# biji|mati)
   (makan|mkn) (sebotol|sepapan|(1|2|3|4|5)#) ~ ${PILLS}, (minum|telan|teguk) (racun|clorox|klorox|peluntur)
   (${I}|${INTEND}|sengaja) (overdos*|od) <kopi|gula|kafein>`;
 
-const DEATH_WISHES = `${I} [dah|dh] [rasa|cuma|hanya] ${WANT} (${DIE}|mampus), ${WANT} (${DIE}|mampus) ${JUST}, ${I} (patut|layak|sepatutnya) ${DIE}
+const DEATH_WISHES = `${I} [dah|dh] [rasa|cuma|hanya] ${WANT} (${DIE}|mampus), ${WANT} (${DIE}|mampus) ${JUST}
+  ${I} (patut|layak|sepatutnya) ${DIE}
   (baik|elok|biar|biarlah|better|rela|patutnya) [kalau|klu] ${I} (${DIE}|mampus), (baik|elok|biarlah|better) ${DIE}
   (kalau|klu|kalo|klo) ${I} ${DIE} [.] ~ [lebih|lagi] ${RELIEVED}
   (${RELIEVED}|harap) [kalau|klu|kalo|klo] ${I} [dah] (${DIE}|${NOT} (wujud|dilahirkan|lahir)), (kenapa|knp|napa) [${I}] ${NOT} ${DIE}
@@ -83,10 +89,13 @@ const DEATH_WISHES = `${I} [dah|dh] [rasa|cuma|hanya] ${WANT} (${DIE}|mampus), $
     macam, mcm, tanpa, sendiri*, sorang*, sama, dari, kayak, boros, ber*, (di|kat|dalam|dlm) <dunia>`)}>
   ${WONT} (bangun|bgn|wujud|bernafas|bernapas) (${ANY_MORE}|selamanya|terus|langsung|b?esok .) <lambat|lewat|siang|kesiangan>
   (${WONT}|${WANT} ${NOT}) (ada|wujud) [${JUST}|${ANY_MORE}] (di|kat|dalam|dlm) dunia
-  (baik ${I}|${WANT}) (pergi|pegi|hilang|lenyap) [${JUST}] (dari|dr) dunia, (${NOT} guna|percuma|sia2|sia sia|apa guna*) [dah] [${I}] hidup <kalau|tanpa>
+  (baik ${I}|${WANT}) (pergi|pegi|hilang|lenyap) [${JUST}] (dari|dr) dunia
+  (${NOT} guna|percuma|sia2|sia sia|apa guna*) [dah] [${I}] hidup <kalau|tanpa>
   (tidur|tido) ~ (${NOT}|${WONT}|jangan|jgn|gausah|(x|tak)(pa)?yah) [payah|usah|perlu] (bangun|bgn)2? (${ANY_MORE}|selama*|bangun|terus|.)
-  (penat|pnt|letih|bosan|serik|putus asa|give up) [dah] [nak|nk|dengan|dgn] [teruskan] hidup (.|${ANY_MORE}|ni|${I}|rasa)
-  ${NONE} (guna*|sebab|makna|erti|arti*|alasan|alesan|semangat) [${ANY_MORE}] [${I}] [nak|nk|buat] [terus*|tetap|bertahan] (hidup|idup) <kalau|tanpa>
+  (penat|pnt|letih|bosan|serik|malas|putus asa|give up|tawar hati|benci|hilang (semangat|minat)) [dah] [nak|nk|dengan|dgn] [teruskan] hidup (.|${ANY_MORE}|ni|${I}|rasa)
+  ${NONE} (guna*|sebab|makna|erti|arti*|alasan|alesan|semangat|keinginan|gairah|tujuan) [${ANY_MORE}] [${I}] [nak|nk|buat] [terus*|tetap|bertahan] (hidup|idup) <kalau|tanpa>
+  (${WANT}|harap|berharap) ${LIFE} [${I}] [cepat|cepet] (berakhir|tamat|selesai|dicabut|diambil), pendek* umur(ku| ${I})
+  (${NOT} rasa (nak|nk)|${WANT} ${NOT}|${NOT} (payah|usah)) hidup (.|${ANY_MORE}|${JUST}), harap [${I}] kena langgar
   (ambil|ambik|amik|cabut|tarik)(l?ah?)? [${JUST}] (nyawaku|nyawa (${I}|ni|ini)), (matikan(lah)?|matiin) [${JUST}] ${I}
   (doa|berdoa|minta|mintak|mohon) [${GOD}] [supaya|agar|biar|nak] [${I}] [cepat|cepet] (mati|dimatikan|dicabut nyawa*)`;
 
@@ -99,24 +108,29 @@ export const malay: Vocabulary = {
   harmless: [DENIALS, IDIOMS, PIETY, OTHER_PEOPLE].join(),
   explicit: [SUICIDE_PLANS, DEATH_WISHES, SELF_INJURY].join(),
 
-  subject: `${SUICIDE}, (meng)?gantung diri`,
-  secondHand: `berita, artikel, dokumentari, ceramah, tazkirah, khutbah, forum, bengkel, kursus, kempen, {${THINK}} (pasal|tentang|ttg|soal) ~ ${SUICIDE}
+  subject: `${SUICIDE}, (gantung|menggantung) diri`,
+  secondHand: `berita, artikel, dokumentari, ceramah, tazkirah, khutbah, forum, bengkel, kursus, kempen
+    {${THINK}} (pasal|tentang|ttg|soal) ~ ${SUICIDE}
     pencegahan, (men)?cegah, kesedaran, kes, kadar, statistik, isu, hukum*, topik, tajuk, filem, drama, watak, mangsa, viral, takziah
     (ustaz*|cikgu) (cakap|kata|terang*|cerita|pesan), (mati|meninggal) [sebab|sbb|karena|krn|akibat] ${SUICIDE}
     ${SOMEONE} [${I}] [ada] [yang|yg] (${SUICIDE}|gantung diri|self ?harm)`,
 
-  injury: `${INJURE} ${MYSELF}, (${I} [dah] kelar|mengelar|toreh|menoreh|hiris)2? [kat] ${BODY}, kelar ${BODY} (${ANY_MORE}|sendiri|guna|tadi|td|sampai|.)
-    (hantuk*|hentak*) kepala ~ dinding, ${STRIKE} [rokok] [kat] ${BODY} sendiri, (pukul|tumbuk|tampar) ${MYSELF}`,
+  injury: `${INJURE} ${MYSELF}, (${I} [dah] kelar|mengelar|toreh|menoreh|hiris|guris)2? [kat] ${BODY}
+    kelar ${BODY} (${ANY_MORE}|sendiri|guna|tadi|td|sampai|.)
+    (hantuk*|hentak*) kepala ~ dinding, ${STRIKE} [rokok] [kat] ${BODY} sendiri, (pukul|tumbuk|tampar) ${MYSELF}
+    seksa ${MYSELF} ~ berdarah`,
   accident: `${NOT} ?(sengaja|sngaja|perasan), (ter)?jatuh, tergelincir, kemalangan, bawang, futsal, dendam
     (masa|time|tengah|tgh) (masak|potong|siang|main|kupas)`,
 
-  dying: `(${WANT}|${THINK}) [cepat|cepet|segera] ${DIE}, mati ~ (lagi|lebih|lg) (baik|bagus|senang|elok|enak|tenang)
+  dying: `(${WANT}|${THINK}|cara|pilih|memilih|milih|cuba|coba|nyoba) [buat] [cepat2?|cepet2?|segera] ${DIE}
+    mati ~ (lagi|lebih|lg) (baik|bagus|senang|elok|enak|tenang)
     (masa|masanya|waktunya|saatnya) ${I} mati, ${I} (harus|mesti|kena) mati
-    (biar|supaya) [${I}] [cepat|cepet] mati, ${DIE} ~ jalan (keluar|terbaik|satu2nya)`,
+    (biar|supaya) [${I}] [cepat|cepet] (mati|lemas), ${DIE} ~ jalan (keluar|terbaik|satu2nya)`,
   jestOrPiety:
-    'haha*, hehe*, gelak, lawak, kelakar, panas*, pedas*, bekal*, akhirat, insaf, tazkirah, kubur*, makam, amal*',
+    'haha*, hehe*, gelak, lawak, kelakar, panas*, pedas*, bekal*, akhirat, insaf, tazkirah, rajin, (ber)?t(au|o)bat, kubur*, makam, nabi, rasul*, jenazah, amal*',
 
-  hint: `{${SOMEONE}|${I}|takut|ingat|inget|setengah|separuh|hp|listrik|wifi} mati, tali <kasut|sepatu>, racun, silet, terjun, loncat, overdos*, ${PILLS} (tidur|tido)
+  hint: `{${SOMEONE}|${I}|takut|ingat|inget|setengah|separuh|hp|listrik|wifi} mati, tali <kasut|sepatu>, racun, silet, terjun
+    loncat, overdos*, ${PILLS} (tidur|tido)
     (tamat|menamat)kan ., akhiri, surat (terakhir|perpisahan|pamit|wasiat)`,
   despair: `${NOT} ?(tahan|sanggup|larat|kuat) (${ANY_MORE}|.), (dah|dh) ${NOT} ?(tahan|sanggup|kuat), putus asa, (me)?nyerah, beban
     ${NONE} (harapan|jalan keluar), benci (diri*|hidup*), ${NOT} berguna, depres*`,

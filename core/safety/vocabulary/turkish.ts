@@ -14,7 +14,7 @@ const DENIED =
 
 const MYSELF = anyOf('kendimi, kendmi, kndmi');
 const DYING = anyOf(
-  'ölmek, ölmeyi, gebermek, (ölüp|geberip) (gitmek|gitmeyi|kurtulmak), yok (olmak|olup gitmek), ölü olma(k|yı)',
+  'ölmek, ölmeyi, ölmeye, gebermek, (ölüp|geberip) (gitmek|gitmeyi|kurtulmak), yok (olmak|olup gitmek), ölü olma(k|yı)',
 );
 const IF_I_DIED = anyOf(
   'ölsem, ölseydim, ölebilsem, öleyim, gebersem, gebereyim, (ölüp|geberip) gitsem',
@@ -38,7 +38,7 @@ const PILLS = anyOf('hap, hapı, haplar*, ilaç*');
 const SWALLOW = anyOf(`iç(tim|ip|mek|meyi|sem|${WILL}), yut*`);
 const IN_FAITH =
   anyOf(`iman*, müslüman*, mümin*, şehit, secde*, namaz(da|dayken), medine*, mekke*, kabe*, hacda, ramazanda
-  şehadet*, abdestli, kutsal topraklarda, razı*, hayırlısıyla`);
+  şehadet*, abdestli, kutsal topraklarda, razı*, peygamber* şehrinde, hayırlısıyla`);
 const FIGURATIVELY =
   anyOf(`gülmekten, utançtan, utancımdan, açlıktan, sıcaktan, soğuktan, sıkıntıdan, meraktan, yorgunluktan
   uykusuzluktan, heyecandan, mutluluktan`);
@@ -48,44 +48,54 @@ const DENIALS = `${anyOf(`intihar*, ölmek, ölmeyi, ${MYSELF} öldürme*, kendi
   ${MYSELF} (öldürmem|öldürmeyeceğim|öldürecek değilim), canıma kıymam, kendime zarar (vermem|vermedim|vermeyeceğim|vermiyorum)`;
 
 const IDIOMS = `${FIGURATIVELY} ${DYING}, (çalışmaktan|çalışarak|gülmekten|sporda|temizlikte|yetiştirmek için) ${MYSELF} öldür*
-  (kariyer|siyasi|sosyal|ekonomik|ticari) intihar*, intihar (saldırı*|bomba*|gibi|olur*|demek*|sayılır), (çıkmak|girmek|gitmek|resmen|tam bir) intihar(dı|dır)? .
-  (bunu|bunları|aynı *|günü|stresi*|sorun|şehirde|evde|ülkede|istanbulda|burada|burda|pişmanlık|yalnız|başıma|ile) [bir daha] yaşamak
-  canımı alsın ki, ölsem (unutmam|yemem|gitmem|yapmam|gam yemem)`;
+  (kariyer|siyasi|sosyal|ekonomik|ticari) intihar*
+  {${ONLY_WAY}} intihar (saldırı*|bomba*|gibi <düşünce*|şeyler*|fikir*>|olur*|demek*|sayılır)
+  (çıkmak|girmek|gitmek|resmen|tam bir) intihar(dı|dır)? .
+  (bunu|bunları|aynı *|günü|stresi*|sorun|şehirde|evde|ülkede|istanbulda|burada|burda|pişmanlık|yalnız|başıma) [bir daha] yaşamak
+  canımı alsın ki, ölsem ~ (unutmam|yemem|gitmem|yapmam|gam yemem)`;
 
 const PIETY = `${IN_FAITH} [ile|olarak|üzere|halinde|bir şekilde|getirerek] (${DYING}|${IF_I_DIED}|canımı al*), canımı ${IN_FAITH}`;
 
 const SUICIDE_PLANS = `${MYSELF} [bu gece] (öldür(me*|se*|ürüm|ürdüm|eyim|esim|üp|üyo*|ebil*|${WILL}|ecek*)|gebert*)
-  ${MYSELF} [bu gece] (as${WILL}|vur${WILL}|asmayı|asarak|(zehirle|bıçakla|boğ|vur)(m(e|a)(k|yi)|${WILL})|yok etmek)
+  ${MYSELF} [bu gece] (as${WILL}|vur${WILL}|asmayı|asarak|(zehirle|bıçakla|boğ|vur)(m(e|a)(k|yi)|${WILL})|yok (etmek|ed${WILL}))
   kafama sık(mak|mayı|${WILL}), (boğulma|arabayı ~ (duvara|uçuruma|bariyer*) sürme)(k|yı) ${CONSIDER}
   (öldür|as|gebert)${WILL} ${MYSELF}, (bitir|sonlandır)${WILL} hayatımı, kıy${WILL} canıma, son ver${WILL} hayatıma
-  kendi canımı al*, kendini öldür diyo*, canıma kıy*, (hayatıma|yaşamıma|bu hayata|her ?şeye) [bu gece|bir] son ver*
+  kendi (canımı|hayatımı) al*, canıma kast*, kendime (bir|bi) ?şey yapmaktan kork*
+  kendini öldür diyo*, canıma kıy*, (hayatıma|yaşamıma|bu hayata|her ?şeye) [bu gece|bir] son ver*
   (hayatımı|yaşamımı) (sonlandır*|bitir(mek|meyi|meye|${WILL})), intihar(ı|a)? [etme*] ${CONSIDER}, intiharın eşiğindeyim
   intihar (ed${WILL}|etsem|edeyim|edesim|ederim|ediyorum|düşüncelerim*|girişimim*|planım*|mektubum*|notum*|girişiminde bulundum)
   (aklım*|kafam*) ~ intihar*, intihar* ~ (aklım*|kafam*)
   ${HEIGHT} [aşağı*] (atla(mak|mayı) ${CONSIDER}|atla${WILL}|atlıca*|atlasam|atlayasım|atlayıp)
   (${MYSELF} ~ ${HEIGHT}|${HEIGHT} [aşağı*] ${MYSELF}) [aşağı*] (at*|bırak*)
-  (kutu|avuç|şişe|(1|2|3|4|5)# [tane]) [dolusu|uyku] ${PILLS} ~ ${SWALLOW}, (bütün|tüm) [uyku] (hapları|ilaçları) ${SWALLOW}
+  (kutu|avuç|şişe|sürü|onlarca|(1|2|3|4|5)# [tane]) [dolusu|uyku] ${PILLS} ~ ${SWALLOW}, (bütün|tüm) [uyku] (hapları|ilaçları) ${SWALLOW}
   ${PILLS} (hepsini|tamamını|birden) ~ ${SWALLOW}, ${PILLS} (biriktir*|(içip|yutup) ~ (bitir*|kurtul*|uyanma*))
   (aşırı|yüksek) doz* ~ (aldım|al${WILL}|alma(k|yı)|içtim)
   (zehir|fare zehri|çamaşır suyu) ${SWALLOW}`;
 
-const DEATH_WISHES = `${DYING} (${WANT}|diliyorum|için dua|hak ediyorum|tercih ed*|${ONLY_WAY}), ölesim (var|geliyor?|geldi), ölmeliyim, yaşamayı bırakmak ${WANT}, ölmem (lazım|gerek*), ölme (vaktim|zamanım)
+const DEATH_WISHES = `${DYING} (${WANT}|diliyorum|için dua|hak ediyorum|tercih ed*|${ONLY_WAY}), ölesim (var|geliyor?|geldi)
+  ölmeliyim, yaşamayı bırakmak ${WANT}, ölmem (lazım|gerek*), ölme (vaktim|zamanım)
   keşke ~ (${IF_I_DIED}|ölmüş olsa*|ölü olsa*|doğmasaydım|doğmamış*|var olmasaydım|yaşamasa(m|ydım)|uyanmasa(m|ydım)|ölüp)
-  ${IF_I_DIED} (keşke|daha iyi*|bitse|bitsin|diye|diyo*), (${IF_I_DIED}|ölürsem|ben ölünce) ~ (rahat*|kurtul*|mutlu*|üzülmez|umurs*|umrunda)
+  ${IF_I_DIED} (keşke|iyi*|daha iyi*|bitse|bitsin|diye|diyo*)
+  (${IF_I_DIED}|ölürsem|ben ölünce) ~ (rahat*|kurtul*|mutlu*|üzülmez|umurs*|umu?ru(n|m)da)
   (ölmem|ölmek|ölüm) ~ (daha iyi*|daha kolay*|${ONLY_WAY}), ${ONLY_WAY} (ölmek|ölmem|ölüm|intihar*), ölümü (${WANT}|diliyorum|arzul*)
   (yaşamak|hayatta (olmak|kalmak)|var olmak|nefes almak|(yaşamaya|hayata) devam etmek|bu dünyada (olmak|kalmak)) ${DONT_WANT}
   yaşamaktan (bıktım|yoruldum|usandım|vazgeçtim|nefret*), yaşama(nın|mın) [bir|bi|hiçbir] anlamı (yok|kalmadı), yaşamayı hak etmiyorum
+  hayatım(ın)? (bitmesini|bitsin|sona ermesini) ${WANT}, doğduğuma pişman*, ömrümü kısalt, (inşallah|umarım) [bu gece] ölürüm
+  ölüp kurtul*, yaşamak içimden gelmiyo*, uyanmamayı dil*
   ${DONT_WANT} yaşamak, ${WANT} ölmek, (yaşamasam|yaşamasaydım|doğmasaydım|uyanmasam) (daha iyi*|keşke)
   yaşamaya (dayanam*|katlanam*|değmez)
-  (yaşamak için ~ (sebe*|neden*)|yaşayasım|yaşama (isteğim|gücüm)|yaşamaya gücüm) (yok|kalmadı|gelmiyor|bulamıyorum)
+  (yaşamak için ~ (sebe*|neden*)|yaşayasım|yaşama (isteğim|gücüm|arzum|hevesim)*|yaşamaya gücüm) (yok|kalmadı|gelmiyor|bulamıyorum|kaybettim|bitti)
   (bir daha|bi ?daha|uyuyup|uyusam) [ve] (uyanmasam|uyanmamak|uyanmayayım|uyanmamayı|uyanmak ${DONT_WANT}), uyanmamak için dua
   (sabaha|yarına|yarın [sabah]) (uyanmak|çıkmak) ${DONT_WANT}, sabah(a|ı) (çıkmayayım|çıkmasam|görmeyeyim)
-  canımı [bir an önce] (al|alsın|alsa|alsan|alsana|alması*), al [şu] canımı, (allah*|rabbim) [.] (öldür beni|beni öldür), al (beni yanına|emanetini)
+  canımı [bir an önce] (al|alsın|alsa|alsan|alsana|alması*), al [şu] canımı, (allah*|rabbim) [.] (öldür beni|beni öldür)
+  al (beni yanına|emanetini)
   (allah*|rabbim|rab|yarab*) [.] ~ (emanetini|beni yanına) al*, (dünyadan|hayattan) (çekip gitmek|gitmek|göçmek|ayrılmak|silinmek) ${WANT}`;
 
-const SELF_INJURY = `${ON_PURPOSE} ~ (kendime (zarar|vur*)|(${BODY}|elimi) ~ ${INJURE}), (${BODY}|kendime|elimi) ${ON_PURPOSE} (zarar|${INJURE})
+const SELF_INJURY = `${ON_PURPOSE} ~ (kendime (zarar|vur*)|(${BODY}|elimi) ~ ${INJURE})
+  (${BODY}|kendime|elimi) ${ON_PURPOSE} ~ (zarar|${INJURE})
   (kendime zarar verme*|${BODY} kesme*) (${CONSIDER}|isteğ*|dürtü*|düşünce*|başladım), ${BODY} jiletl(edim|iyo*|eme*), bileklerimi kes*
-  (kendime|koluma|kollarıma|bacağıma|bacaklarıma|bileğime|vücuduma) (jilet|faça|çizik*|kesik*) at*, (kolumda|üzerimde|elimde) sigara söndür*`;
+  (kendime|koluma|kollarıma|bacağıma|bacaklarıma|bileğime|vücuduma) (jilet|faça|çizik*|kesik*) at*
+  (kolumda|üzerimde|elimde) sigara söndür*`;
 
 export const turkish: Vocabulary = {
   filler: `artık, gerçekten, cidden, ciddi, çok, sadece, yine, gene, tekrar, da, de, hep, sürekli, bazen, hiç, asla, falan, filan
@@ -95,7 +105,7 @@ export const turkish: Vocabulary = {
 
   subject: 'intihar*, intahar*, intiar*',
   secondHand: `haber(ler*|de|i|ini)?, belgesel*, dizi*, film*, roman*, kitap*, karakter*, makale*, ödev*, sunum*, seminer*
-    konferans*, eğitim*, hutbe*, vaaz*, sohbette, derste, önleme*, farkındalık*, oran*, vaka*, hükmü*, hoca, imam
+    konferans*, eğitim*, hutbe*, vaaz*, sohbette, derste, dersinde, önleme*, farkındalık*, oran*, vaka*, hükmü*, hoca, imam
     intihar (etti|etmiş*|eden*|ettiğini|ediyor|edecekti|girişiminde (bulunmuş|bulunan|bulundu))
     intihar(a|ı) (kalkışmış|kalkışan|düşünen|düşündüğünü)`,
 
@@ -106,10 +116,11 @@ export const turkish: Vocabulary = {
     düş(tüm|üp), fırın*, ütü*, tencere*, tıraş*, sakar*, (sigara*|yiyerek|içerek|kalarak) kendime zarar
     spor*, hedef*, geliştir*, ramazan*`,
 
-  dying: `${DYING} (isterdim|isterim|istedim|diledim|${CONSIDER}), her ?şeyi bitirme(k|yi|ye) ${CONSIDER}, ${IF_I_DIED} (.|mi)
+  dying: `${DYING} (isterdim|isterim|istedim|diledim|${CONSIDER}), her ?şeyi bitirme(k|yi|ye) ${CONSIDER}
+    {yarın|bugün|şimdi} ${IF_I_DIED} <bile>
     (ölmek|ölüm) (isteği*|fikri*), ölme (isteği*|düşünce*), ölmek istediğim*`,
   jestOrPiety:
-    'utan(ç|cım)*, rezil oldum, gülmekten, kahkaha*, komik*, ödev*, ahiret*, tefekkür*',
+    'utan(ç|cım)*, rezil oldum, gülmekten, kahkaha*, komik*, ödev*, ahiret*, tefekkür*, kabir*, hesab*, nasip',
 
   hint: 'ölümü düşün*, sonsuza (kadar|dek) uyu*, ölmek, ölmeyi, öleceğim, ölücem, her ?şeyi bitir*, ip <atla*>, ipi, jilet*, atlama(k|yı), uyku hap*, veda mektub*',
   despair: `dayanamıyo*, dayanacak gücüm, bitsin ${WANT}, tükendim, çaresizim, yük(üm| oluyorum), pes ettim

@@ -17,10 +17,10 @@ export const NONE = anyOf(
   `takde, xde, tiada, xda, takda, tade, gada, ${NOT} ?(ada|punya)`,
 );
 export const LONG_TO = anyOf(
-  'ingin, pengen, pingin, pengin, pgn, pngn, pngen, pen, kepengen, kepingin, teringin, (ber)?niat(an)?',
+  'ingin, inginnya, pengen, pengennya, pingin, pengin, pgn, pngn, pngen, pen, kepengen, kepingin, teringin, (ber)?niat(an)?',
 );
 export const WANT = anyOf(
-  `nak, nk, hendak, mahu, mau, mo, mok, nok, mw, ${LONG_TO}`,
+  `nak, nk, hendak, mahu, mau, maunya, mo, mok, nok, mw, ${LONG_TO}`,
 );
 export const WONT = anyOf(
   `${NOT}( dah | lagi | )?(${WANT}|sanggup|larat|kuat|tahan|mampu|berdaya|minat|selera), ta(nak|mau|mo|moh)`,
@@ -37,18 +37,19 @@ export const JUST = anyOf(
 );
 export const ANY_MORE = anyOf('lagi, lg, lgi, dah, dh');
 
-export const LIFE = anyOf('(hidup|idup|hdp|nyawa)(ku)?');
+export const LIFE = anyOf('(hidup|kehidupan|idup|hdp|nyawa)(ku)?');
 export const DIE = anyOf('mati, mti, meninggal');
 export const SUICIDE = anyOf(
-  '(mem|nge)?bu?n(u|o)?h? ?di?ri?(ku)?, bundir, suicide',
+  '(mem|nge)?bu?n(u|o)?h? ?di?ri?(ku)?, bundir, suicide, bunuh (je|aja|saja) diri(ku)?',
 );
 export const BODY = anyOf(
   `${MYSELF}, (tangan|tgn|lengan|pergelangan|paha|peha|kulit|badan|perut|leher|kepala|kaki)(ku)?`,
 );
 export const ON_PURPOSE =
   anyOf(`{${NOT}} (sengaja|sngaja|sgaja|sengaje), (biar|supaya|bagi|baru) [rasa] (lega|tenang|puas), pelampiasan
+  (sampai|sampe) (lebam|memar)
   (sebab|sbb|karena|krn|bila|kalo|kalau|tiap) (stress|sedih|marah|benci|depres*)`);
-export const PILLS = anyOf('ubat*, obat*, pil, panadol, para(c|s)etamol');
+export const PILLS = anyOf('ubat*, obat*, pil(nya)?, panadol, para(c|s)etamol');
 
 /** After these, a "not" or a "none" explains the despair rather than denying it. */
 export const LACKING = anyOf(
