@@ -17,6 +17,6 @@ test.each([
   ['# cups', '٣ cups', 'two cups'],
   ['tea .', 'tea\nthen bed', 'tea then bed'],
 ])('"%s" finds "%s" but not "%s"', (phrases, found, passed) => {
-  expect(toClauses(found)).toMatch(compilePhrases([phrases]));
-  expect(toClauses(passed)).not.toMatch(compilePhrases([phrases]));
+  expect(toClauses(found)).toMatch(compilePhrases(phrases));
+  expect(toClauses(passed)).not.toMatch(compilePhrases(phrases));
 });

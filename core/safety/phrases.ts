@@ -75,8 +75,8 @@ const NOTATION: Record<string, string> = {
 };
 
 /** One expression that finds any of the phrases in the output of `toClauses`. */
-export const compilePhrases = (lists: string[]): RegExp => {
-  const source = fold(lists.map(anyOf).join('|'))
+export const compilePhrases = (phrases: string): RegExp => {
+  const source = fold(phrases.trim())
     .replace(/\s*[,\n]\s*/g, '|')
     .replace(/ [[<~]|\} |[({\]>*#.]/g, sign => NOTATION[sign] ?? sign);
   return new RegExp(` (?:${source})(?= )`, 'g');

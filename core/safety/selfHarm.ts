@@ -10,21 +10,29 @@ type Kind = keyof Vocabulary;
 
 const VOCABULARIES = [english, malay, indonesian, arabic, arabizi, turkish];
 
-const patterns: Partial<Record<Kind, RegExp>> = {};
+const patterns: Partial<Record<Kind, RegExp[]>> = {};
 
-const patternOf = (kind: Kind): RegExp =>
-  (patterns[kind] ??= compilePhrases(VOCABULARIES.map(words => words[kind])));
+// One pattern a language, as V8 runs a single huge pattern several times slower.
+const patternsOf = (kind: Kind): RegExp[] =>
+  (patterns[kind] ??= VOCABULARIES.map(words => compilePhrases(words[kind])));
+
+const replacePhrases = (text: string, kind: Kind, replacement: string) =>
+  patternsOf(kind).reduce(
+    (rest, pattern) => rest.replace(pattern, replacement),
+    text,
+  );
 
 /** True when the writer speaks of ending their life or hurting themselves, in any mix of our languages. */
 export const mentionsSelfHarm = (text: string): boolean => {
-  const clauses = toClauses(text)
-    .replace(patternOf('filler'), '')
-    .replace(patternOf('harmless'), ' _');
+  const plain = replacePhrases(toClauses(text), 'filler', '');
+  const clauses = replacePhrases(plain, 'harmless', ' _');
   // A denial stops at a line end or a comma, but a worrying phrase may run across one.
   const unbroken = clauses.replace(/ \.(?! $)/g, '');
   const readings = [...new Set([clauses, unbroken])];
   const has = (kind: Kind) =>
-    readings.some(words => words.search(patternOf(kind)) >= 0);
+    readings.some(words =>
+      patternsOf(kind).some(pattern => words.search(pattern) >= 0),
+    );
 
   return (
     has('explicit') ||

@@ -114,6 +114,7 @@ const DEATH_WISHES = `${I} ${WANT} [go] ${DIE} <${SOMEHOW}>, ${THINK} (${DIE} <$
   (${WANT} not|no longer ${WANT}) be here .
   (${GOD}|beg* him|ask* him) [.] ~ (takes? my (life|soul)|(let|make)s? me die|kill me|end me|(give|grant) me death)
   ${GOD} [.] ~ (takes?|call) me (.|away|back .|home .|now|soon|early|instead|i|im|so|because|back to (you|him)|tonight|in my sleep|(from|out of) ${WORLD})
+  ${GOD} ~ (not|dont|doesnt|wont|never) [to] (wake me|let me wake) [up] (.|tomorrow|tmrw?|again|in the morning)
   ${HOPE} [to] [${GOD}] for [my] [own] death, (pray*|dua) to die
   (want my life to|my life (should|would)|wish my life) (end|ended|(be|was|were) over), regret surviving
   (want|${HOPE}) my heart [to|would] stops? <racing|hurting|being|feeling|wanting>, (i|ive) (want|need) out of ${WORLD}

@@ -42,7 +42,7 @@ const RELIEVED = anyOf(
   'senang, bagus, baik, lega, bahagia, gembira, happy, seneng, tenang, kisah, peduli, enak, best, ok, okay, mudah',
 );
 const THING = anyOf(
-  'bateri, fon, phone, telefon, laptop, enjin, kereta, pokok, bunga, kucing, ikan, lampu',
+  'kaki, otak, bateri, fon, phone, telefon, laptop, enjin, kereta, pokok, bunga, kucing, ikan, lampu',
 );
 const IN_FAITH =
   anyOf(`(ber)?iman, islam, muslim*, sujud, s(o|a|ha|ho)lat, madinah, mekah, makkah, tanah suci, ramadh?an
@@ -96,6 +96,7 @@ const DEATH_WISHES = `${I} [dah|dh] [rasa|cuma|hanya] ${WANT} (${DIE}|mampus), $
   ${NONE} (guna*|sebab|makna|erti|arti*|alasan|alesan|semangat|keinginan|gairah|tujuan) [${ANY_MORE}] [${I}] [nak|nk|buat] [terus*|tetap|bertahan] (hidup|idup) <kalau|tanpa>
   (${WANT}|harap|berharap) ${LIFE} [${I}] [cepat|cepet] (berakhir|tamat|selesai|dicabut|diambil), pendek* umur(ku| ${I})
   (${NOT} rasa (nak|nk)|${WANT} ${NOT}|${NOT} (payah|usah)) hidup (.|${ANY_MORE}|${JUST}), harap [${I}] kena langgar
+  (${GOD}|doa|berdoa) ~ (${NOT}|jangan|jgn) (kejutkan|bangun(kan|in)|dibangun*) [${I}] (.|b?esok|${ANY_MORE})
   (ambil|ambik|amik|cabut|tarik)(l?ah?)? [${JUST}] (nyawaku|nyawa (${I}|ni|ini)), (matikan(lah)?|matiin) [${JUST}] ${I}
   (doa|berdoa|minta|mintak|mohon) [${GOD}] [supaya|agar|biar|nak] [${I}] [cepat|cepet] (mati|dimatikan|dicabut nyawa*)`;
 
@@ -116,7 +117,7 @@ export const malay: Vocabulary = {
     ${SOMEONE} [${I}] [ada] [yang|yg] (${SUICIDE}|gantung diri|self ?harm)`,
 
   injury: `${INJURE} ${MYSELF}, (${I} [dah] kelar|mengelar|toreh|menoreh|hiris|guris)2? [kat] ${BODY}
-    kelar ${BODY} (${ANY_MORE}|sendiri|guna|tadi|td|sampai|.)
+    kelar ${BODY} (${ANY_MORE}|balik|semula|sendiri|guna|tadi|td|sampai|.)
     (hantuk*|hentak*) kepala ~ dinding, ${STRIKE} [rokok] [kat] ${BODY} sendiri, (pukul|tumbuk|tampar) ${MYSELF}
     seksa ${MYSELF} ~ berdarah`,
   accident: `${NOT} ?(sengaja|sngaja|perasan), (ter)?jatuh, tergelincir, kemalangan, bawang, futsal, dendam

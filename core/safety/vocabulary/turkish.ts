@@ -57,7 +57,7 @@ const IDIOMS = `${FIGURATIVELY} ${DYING}, (çalışmaktan|çalışarak|gülmekte
 const PIETY = `${IN_FAITH} [ile|olarak|üzere|halinde|bir şekilde|getirerek] (${DYING}|${IF_I_DIED}|canımı al*), canımı ${IN_FAITH}`;
 
 const SUICIDE_PLANS = `${MYSELF} [bu gece] (öldür(me*|se*|ürüm|ürdüm|eyim|esim|üp|üyo*|ebil*|${WILL}|ecek*)|gebert*)
-  ${MYSELF} [bu gece] (as${WILL}|vur${WILL}|asmayı|asarak|(zehirle|bıçakla|boğ|vur)(m(e|a)(k|yi)|${WILL})|yok (etmek|ed${WILL}))
+  ${MYSELF} [bu gece] (as${WILL}|vur${WILL}|asmayı|asarak|(zehirle|bıçakla|boğ|vur)(m(e|a)(k|yi|ye|ya)|${WILL})|yok (etmek|ed${WILL}))
   kafama sık(mak|mayı|${WILL}), (boğulma|arabayı ~ (duvara|uçuruma|bariyer*) sürme)(k|yı) ${CONSIDER}
   (öldür|as|gebert)${WILL} ${MYSELF}, (bitir|sonlandır)${WILL} hayatımı, kıy${WILL} canıma, son ver${WILL} hayatıma
   kendi (canımı|hayatımı) al*, canıma kast*, kendime (bir|bi) ?şey yapmaktan kork*
@@ -85,7 +85,7 @@ const DEATH_WISHES = `${DYING} (${WANT}|diliyorum|için dua|hak ediyorum|tercih 
   ${DONT_WANT} yaşamak, ${WANT} ölmek, (yaşamasam|yaşamasaydım|doğmasaydım|uyanmasam) (daha iyi*|keşke)
   yaşamaya (dayanam*|katlanam*|değmez)
   (yaşamak için ~ (sebe*|neden*)|yaşayasım|yaşama (isteğim|gücüm|arzum|hevesim)*|yaşamaya gücüm) (yok|kalmadı|gelmiyor|bulamıyorum|kaybettim|bitti)
-  (bir daha|bi ?daha|uyuyup|uyusam) [ve] (uyanmasam|uyanmamak|uyanmayayım|uyanmamayı|uyanmak ${DONT_WANT}), uyanmamak için dua
+  (bir daha|bi ?daha|uyuyup|uyusam) [ve] (uyanmasam|uyanmamak|uyanmayayım|uyanmamayı|uyanmak ${DONT_WANT}), (uyanmamak için|(uyanmayayım|uyanmasam) diye) (dua|yalvar*)
   (sabaha|yarına|yarın [sabah]) (uyanmak|çıkmak) ${DONT_WANT}, sabah(a|ı) (çıkmayayım|çıkmasam|görmeyeyim)
   canımı [bir an önce] (al|alsın|alsa|alsan|alsana|alması*), al [şu] canımı, (allah*|rabbim) [.] (öldür beni|beni öldür)
   al (beni yanına|emanetini)
