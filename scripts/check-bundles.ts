@@ -1,0 +1,18 @@
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { checkAutolinking, checkCodegen } from './bundles/nativeLinking';
+import { checkRefusal, checkReleaseBundle } from './bundles/releaseBundle';
+import { PLATFORMS } from './bundles/tools';
+
+const output = fs.mkdtempSync(path.join(os.tmpdir(), 'muhasabah-bundles-'));
+try {
+  for (const platform of PLATFORMS) {
+    console.log(`${platform}: ${checkAutolinking(platform)}`);
+    console.log(`${platform}: ${checkCodegen(platform, output)}`);
+    console.log(`${platform}: ${checkReleaseBundle(platform, output)}`);
+  }
+  console.log(checkRefusal(output));
+} finally {
+  fs.rmSync(output, { recursive: true });
+}
