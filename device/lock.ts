@@ -18,10 +18,6 @@ const service = 'app-lock';
  * change of fingerprints or passcode can have invalidated it.
  */
 const challenge = async (authenticationPrompt: UnlockPrompt) => {
-  // Only the owner can have removed the passcode, and nothing is left to ask for.
-  if (!(await isPasscodeAuthAvailable())) {
-    return true;
-  }
   const guarded = {
     service,
     authenticationPrompt,
