@@ -3,6 +3,7 @@ import { instantSchema, localDateSchema, monthKeySchema } from './dates';
 import { foundDeedSchema } from './deeds';
 import { LIMITS } from './limits';
 import { textSchema } from './text';
+import type { VerseRef } from './verse';
 
 export const idSchema = v.pipe(v.string(), v.uuid(), v.toLowerCase());
 
@@ -48,6 +49,11 @@ export const contentOf = (source: EntryContent): EntryContent => ({
   verseTranslation: source.verseTranslation,
   totalPoints: source.totalPoints,
   deeds: source.deeds,
+});
+
+export const verseOf = (content: EntryContent): VerseRef => ({
+  surah: content.verseSurah,
+  ayah: content.verseAyah,
 });
 
 /** The entry alone, without what the phone or the server keeps beside it. */

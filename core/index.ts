@@ -1,4 +1,5 @@
 export * from './account';
+export * from './backup';
 export * from './calendar';
 export * from './closing';
 export * from './companion';
