@@ -4,6 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './src/components/common/ErrorBoundary';
 import { Toasts } from './src/components/common/Toasts';
+import { LockGate } from './src/components/launch/LockGate';
 import { StoreGate } from './src/components/launch/StoreGate';
 import { ProfileAppearance } from './src/context/AppearanceProvider';
 import { ServicesContext } from './src/context/ServicesContext';
@@ -21,10 +22,12 @@ export const App = ({ services }: AppProps) => (
         <ServicesContext value={services}>
           <StoreGate>
             <ProfileAppearance>
-              <ErrorBoundary>
-                <RootNavigator />
-              </ErrorBoundary>
-              <Toasts />
+              <LockGate>
+                <ErrorBoundary>
+                  <RootNavigator />
+                </ErrorBoundary>
+                <Toasts />
+              </LockGate>
             </ProfileAppearance>
           </StoreGate>
         </ServicesContext>

@@ -44,3 +44,16 @@ textarea {
 * {
   scrollbar-width: none;
 }
+
+/* A delivered reminder. */
+body > output {
+  position: fixed;
+  inset: 12px 12px auto;
+  padding: 12px 16px;
+  border-radius: 16px;
+  background: #fff;
+  box-shadow: 0 8px 24px #0005;
+  color: #2d3748;
+  font: 14px/1.5 ReadexPro-Regular;
+  white-space: pre-line;
+}

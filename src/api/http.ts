@@ -20,7 +20,15 @@ export type Http = <Reply>(
 
 const TIMEOUT_MS = 15_000;
 
-export const createHttp = (baseURL: string): Http => {
+// Anything else, such as a hotel's login page, is not the server's confirmation.
+export const noContentSchema = v.literal('');
+
+interface HttpListeners {
+  onServerTime(time: number): void;
+  onTokenRefused(token: string): void;
+}
+
+export const createHttp = (baseURL: string, listeners: HttpListeners): Http => {
   const client = axios.create({
     baseURL,
     timeout: TIMEOUT_MS,
@@ -28,7 +36,7 @@ export const createHttp = (baseURL: string): Http => {
   });
 
   return async ({ token, ...request }, replySchema) => {
-    const { status, data } = await client
+    const { status, data, headers } = await client
       .request({
         ...request,
         headers: token ? { Authorization: `Bearer ${token}` } : {},
@@ -38,11 +46,18 @@ export const createHttp = (baseURL: string): Http => {
         throw new ApiError('unreachable');
       });
     if (status >= 300) {
-      throw new ApiError(v.is(errorSchema, data) ? data.error : 'unreachable');
+      const failure = v.is(errorSchema, data) ? data.error : 'unreachable';
+      if (failure === 'unauthorized' && token) {
+        listeners.onTokenRefused(token);
+      }
+      throw new ApiError(failure);
     }
     const reply = v.safeParse(replySchema, data);
     if (!reply.success) {
       throw new ApiError('bad_reply');
+    }
+    if (headers.date) {
+      listeners.onServerTime(Date.parse(headers.date));
     }
     return reply.output;
   };

@@ -1,6 +1,6 @@
 import { type Chat, repairedClosingSchema, turnSchema } from '@muhasabah/core';
 import type { GenericSchema } from 'valibot';
-import type { Http } from './http';
+import { type Http, noContentSchema } from './http';
 
 // Outlasts the server's two tries at its longest model timeout.
 const TIMEOUT_MS = 250_000;
@@ -22,5 +22,10 @@ export const reflectApi = (http: Http) => {
   return {
     turn: post('/reflect/turn', turnSchema),
     close: post('/reflect/close', repairedClosingSchema),
+    report: (text: string) =>
+      http(
+        { method: 'POST', url: '/reflect/report', data: { text } },
+        noContentSchema,
+      ),
   };
 };

@@ -2,6 +2,7 @@ import type { LocalDate } from '@muhasabah/core';
 import { useEffect, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { type EntryKey, keysBetween } from '../store/diary/keys';
+import { isLive } from '../store/diary/storedEntry';
 import { loadEntries } from '../store/diary/thunks';
 import { useAppDispatch, useAppSelector } from './useStore';
 
@@ -21,7 +22,7 @@ export const useEntries = (pickKeys: (all: EntryKey[]) => EntryKey[]) => {
     const withDeleted = rows.filter(row => !!row);
     const missing = keys.filter((_, index) => rows[index] === undefined);
     return {
-      entries: withDeleted.filter(entry => !entry.deleted),
+      entries: withDeleted.filter(isLive),
       withDeleted,
       missing,
       unreadable: keys.filter((_, index) => rows[index] === null),

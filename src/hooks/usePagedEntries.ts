@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import type { EntryKey } from '../store/diary/keys';
-import { RECENT_ENTRIES } from '../store/diary/slice';
+import { RECENT_ENTRIES } from '../store/diary/entryRows';
+import { type EntryKey, hasKey } from '../store/diary/keys';
 import { loadEntries } from '../store/diary/thunks';
 import { useEntries } from './useEntries';
 import { useAppDispatch } from './useStore';
@@ -11,8 +11,8 @@ const PAGE = 20;
 export const usePagedEntries = (keys: EntryKey[]) => {
   const dispatch = useAppDispatch();
   const [limit, setLimit] = useState(RECENT_ENTRIES);
-  const { entries, unreadable, isLoading } = useEntries(() =>
-    keys.slice(0, limit),
+  const { entries, unreadable, isLoading } = useEntries(all =>
+    keys.slice(0, limit).filter(key => hasKey(all, key)),
   );
   const canLoadMore = !isLoading && limit < keys.length;
 

@@ -1,23 +1,34 @@
 import { useRef, useState } from 'react';
+import type { Progress } from '../utils/steps';
+
+interface TaskState {
+  isBusy: boolean;
+  /** Above 0 only while long work reports its progress. */
+  share: number;
+  error?: unknown;
+}
+
+const IDLE: TaskState = { isBusy: false, share: 0 };
 
 /** Runs one piece of work at a time, so that a double tap does nothing, and keeps its error. */
 export const useTask = () => {
   const isRunning = useRef(false);
-  const [state, setState] = useState<{ isBusy: boolean; error?: unknown }>({
-    isBusy: false,
-  });
+  const [state, setState] = useState(IDLE);
 
-  const run = async (work: () => Promise<unknown>): Promise<void> => {
+  const run = async (
+    work: (onProgress: Progress) => Promise<unknown>,
+  ): Promise<void> => {
     if (isRunning.current) {
       return;
     }
+    const onProgress: Progress = share => setState({ isBusy: true, share });
     isRunning.current = true;
-    setState({ isBusy: true });
+    onProgress(0);
     try {
-      await work();
-      setState({ isBusy: false });
+      await work(onProgress);
+      setState(IDLE);
     } catch (error) {
-      setState({ isBusy: false, error });
+      setState({ ...IDLE, error });
     }
     isRunning.current = false;
   };

@@ -1,5 +1,6 @@
-import { freeSessionsLeft, tonightStep } from '@muhasabah/core';
+import { tonightStep } from '@muhasabah/core';
 import { useNavigation } from '@react-navigation/native';
+import { selectSessionsLeft } from '../store/billing';
 import { keyOf } from '../store/diary/keys';
 import { mainEntryOf } from '../store/diary/storedEntry';
 import { hasUserWords } from '../store/reflection/session';
@@ -11,10 +12,8 @@ import { useSummaryDraft } from './useSummaryDraft';
 export const useTonight = () => {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { tonight, month, isOnline } = useAppSelector(state => state.device);
-  const sessionsLeft = useAppSelector(state =>
-    freeSessionsLeft(state.usage, month),
-  );
+  const { tonight, isOnline } = useAppSelector(state => state.device);
+  const sessionsLeft = useAppSelector(selectSessionsLeft);
   const hasUnfinishedSession = useAppSelector(
     ({ reflection: { session } }) => session !== null && hasUserWords(session),
   );
@@ -35,6 +34,8 @@ export const useTonight = () => {
       navigation.navigate(summary ? 'Summary' : 'Chat');
     } else if (entry) {
       navigation.navigate('Entry', { entryKey: keyOf(entry) });
+    } else if (step === 'limitReached') {
+      navigation.navigate('Paywall');
     } else if (step === 'start') {
       dispatch(startSession());
       navigation.navigate('Chat');

@@ -1,3 +1,4 @@
+import { CODE_MINUTES } from '@muhasabah/core';
 import {
   DarkTheme,
   DefaultTheme,
@@ -6,10 +7,16 @@ import {
 import { createStackNavigator } from '@react-navigation/stack';
 import { StyleSheet } from 'react-native';
 import { useAppearance } from '../context/AppearanceContext';
+import { useServices } from '../context/ServicesContext';
 import { useAppSelector } from '../hooks/useStore';
+import { AboutScreen } from '../screens/AboutScreen';
 import { ChatScreen } from '../screens/ChatScreen';
 import { EntryScreen } from '../screens/EntryScreen';
+import { ExportScreen } from '../screens/ExportScreen';
+import { LookBackScreen } from '../screens/LookBackScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
+import { PaywallScreen } from '../screens/PaywallScreen';
+import { SignInScreen } from '../screens/SignInScreen';
 import { SummaryScreen } from '../screens/SummaryScreen';
 import { SupportScreen } from '../screens/SupportScreen';
 import type { StackRoutes } from './routes';
@@ -17,14 +24,28 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator<StackRoutes>();
 
+// Phones kill apps in the background, such as while the user fetches a code from the mail app.
+const AT_CODE_FORM = {
+  index: 1,
+  routes: [
+    { name: 'Tabs', params: { screen: 'Settings' } },
+    { name: 'SignIn' },
+  ],
+};
+
 export const RootNavigator = () => {
   const { scheme, colors, direction } = useAppearance();
   const isOnboarded = useAppSelector(state => state.profile.profileComplete);
+  const services = useServices();
+  const codeSentAt = useAppSelector(state => state.account.sentCode?.sentAt);
+  const awaitsCode =
+    codeSentAt && services.now().getTime() < codeSentAt + CODE_MINUTES * 60_000;
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
 
   return (
     <NavigationContainer
       direction={direction}
+      initialState={awaitsCode ? AT_CODE_FORM : undefined}
       documentTitle={{ enabled: false }}
       theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
     >
@@ -38,6 +59,11 @@ export const RootNavigator = () => {
             <Stack.Screen name="Summary" component={SummaryScreen} />
             <Stack.Screen name="Support" component={SupportScreen} />
             <Stack.Screen name="Entry" component={EntryScreen} />
+            <Stack.Screen name="LookBack" component={LookBackScreen} />
+            <Stack.Screen name="Paywall" component={PaywallScreen} />
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="Export" component={ExportScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -16,6 +16,11 @@ export type StackRoutes = {
   Summary: undefined;
   Support: { sessionId: string };
   Entry: { entryKey: EntryKey };
+  LookBack: undefined;
+  Paywall: undefined;
+  SignIn: undefined;
+  Export: undefined;
+  About: undefined;
 };
 
 export type ScreenProps<Route extends keyof StackRoutes> = StackScreenProps<

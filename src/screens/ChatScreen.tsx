@@ -1,6 +1,7 @@
 import { LIMITS } from '@muhasabah/core';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { Button, Header, Screen } from '../components/common';
 import { Conversation } from '../components/reflection/Conversation';
 import { ReplyComposer } from '../components/reflection/ReplyComposer';
@@ -24,6 +25,7 @@ export const ChatScreen = ({ navigation }: ScreenProps<'Chat'>) => {
   const setAside = useAppSelector(state =>
     state.reflection.setAside.find(({ id }) => id === session?.id),
   );
+  const input = useRef<TextInput>(null);
   const hasSummary = useSummaryDraft() !== undefined;
 
   useEffect(() => {
@@ -72,14 +74,20 @@ export const ChatScreen = ({ navigation }: ScreenProps<'Chat'>) => {
       }
       footer={
         <>
-          {showsComposer(session) && <ReplyComposer session={session} />}
+          {showsComposer(session) && (
+            <ReplyComposer session={session} input={input} />
+          )}
           {(session.hasEnded || !showsComposer(session)) && (
             <Button icon="feather" label={t('chat.writeEntry')} {...finish} />
           )}
         </>
       }
     >
-      <Conversation messages={session.messages} status={session.status} />
+      <Conversation
+        messages={session.messages}
+        status={session.status}
+        input={input}
+      />
     </Screen>
   );
 };

@@ -1,32 +1,67 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Screen, TabHeader } from '../components/common';
+import { StyleSheet, View } from 'react-native';
+import {
+  IconButton,
+  ProgressBar,
+  Screen,
+  TabHeader,
+} from '../components/common';
 import { EntryList } from '../components/diary/EntryList';
+import { SearchPanel } from '../components/diary/SearchPanel';
+import { COLUMN, SPACE } from '../constants/theme';
+import { type Search, useDiarySearch } from '../hooks/useDiarySearch';
 import { useAppSelector } from '../hooks/useStore';
+
+const NO_SEARCH: Search = { query: '', category: null };
 
 export const DiaryScreen = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const keys = useAppSelector(state => state.diary.keys);
-  const goHome = {
-    label: t('diary.goHome'),
-    onPress: () => navigation.navigate('Tabs', { screen: 'Home' }),
-  };
+  const [search, setSearch] = useState<Search | null>(null);
+  const { value: found, status, share } = useDiarySearch(search ?? NO_SEARCH);
+
   return (
     <Screen
       variant="list"
-      header={<TabHeader title={t('common.tabs.diary')} />}
-    >
-      <EntryList
-        keys={keys}
-        empty={
-          <EmptyState
-            icon="book-open-page-variant"
-            text={t('diary.empty')}
-            action={goHome}
+      header={
+        <TabHeader title={t('common.tabs.diary')}>
+          <IconButton
+            variant="round"
+            icon={search ? 'close' : 'magnify'}
+            label={t(search ? 'common.close' : 'diary.search')}
+            onPress={() => setSearch(search ? null : NO_SEARCH)}
           />
-        }
-      />
+          <IconButton
+            variant="round"
+            icon="chart-box-outline"
+            label={t('lookBack.title')}
+            onPress={() => navigation.navigate('LookBack')}
+          />
+        </TabHeader>
+      }
+    >
+      {search && (
+        <View style={styles.search}>
+          <SearchPanel search={search} onChange={setSearch} />
+          <View style={styles.progress}>
+            {status === 'loading' && share > 0 && <ProgressBar share={share} />}
+          </View>
+        </View>
+      )}
+      <EntryList keys={found?.keys ?? keys} query={found?.query} />
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  search: {
+    ...COLUMN,
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingTop: SPACE.sm,
+  },
+  progress: { height: 6 },
+});

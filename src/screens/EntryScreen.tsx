@@ -7,14 +7,14 @@ import { useEntries } from '../hooks/useEntries';
 import { useLeaveWhen } from '../hooks/useLeaveWhen';
 import { useAppSelector } from '../hooks/useStore';
 import type { ScreenProps } from '../navigation/routes';
-import { dateOfKey, idOfKey } from '../store/diary/keys';
+import { dateOfKey, hasKey, idOfKey } from '../store/diary/keys';
 
 export const EntryScreen = ({ route }: ScreenProps<'Entry'>) => {
   const { t } = useTranslation();
   const { entryKey } = route.params;
   const draft = useAppSelector(state => state.drafts[idOfKey(entryKey)]);
   const { entries, isLoading, unreadable } = useEntries(keys =>
-    keys.includes(entryKey) ? [entryKey] : [],
+    hasKey(keys, entryKey) ? [entryKey] : [],
   );
   const [entry] = entries;
   const isUnreadable = unreadable.length > 0;

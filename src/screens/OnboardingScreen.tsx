@@ -14,11 +14,14 @@ import { SettingsGroup } from '../components/settings/SettingsGroup';
 import { useProfileSettings } from '../components/settings/useProfileSettings';
 import { THEME_ICONS } from '../constants/icons';
 import { useProfile } from '../hooks/useProfile';
+import { useAppDispatch } from '../hooks/useStore';
+import { askForNotifications } from '../store/reminders';
 
 export const OnboardingScreen = () => {
   const { t } = useTranslation();
   const { profile, changeProfile } = useProfile();
   const { language, country, reminderTime } = useProfileSettings();
+  const dispatch = useAppDispatch();
   const nameInput = useRef<TextInput>(null);
   const [name, setName] = useState('');
   const [isSubmitted, setSubmitted] = useState(false);
@@ -30,6 +33,7 @@ export const OnboardingScreen = () => {
       return;
     }
     changeProfile({ displayName: cleanText(name), profileComplete: true });
+    dispatch(askForNotifications());
   };
 
   return (

@@ -1,24 +1,29 @@
 import { useTranslation } from 'react-i18next';
 import { Screen, TabHeader } from '../components/common';
+import {
+  AccountSettings,
+  LeaveSettings,
+} from '../components/settings/AccountSettings';
+import { PrivacySettings } from '../components/settings/PrivacySettings';
 import { ProfileHead } from '../components/settings/ProfileHead';
+import { ReflectionSettings } from '../components/settings/ReflectionSettings';
 import { SettingsGroup } from '../components/settings/SettingsGroup';
 import { useProfileSettings } from '../components/settings/useProfileSettings';
 
 export const SettingsScreen = () => {
   const { t } = useTranslation();
-  const { language, theme, country, dailyGoal, reminderTime } =
-    useProfileSettings();
+  const { language, theme, country } = useProfileSettings();
   return (
     <Screen header={<TabHeader title={t('common.tabs.settings')} />}>
       <ProfileHead />
+      <AccountSettings />
       <SettingsGroup
         caption={t('settings.general')}
         settings={[language, theme, country]}
       />
-      <SettingsGroup
-        caption={t('settings.reflection')}
-        settings={[reminderTime, dailyGoal]}
-      />
+      <ReflectionSettings />
+      <PrivacySettings />
+      <LeaveSettings />
     </Screen>
   );
 };

@@ -1,6 +1,11 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { ComponentType } from 'react';
 import type { AppStateStatus } from 'react-native';
+import type { Billing } from './billing';
+import type { Files } from './files';
+import type { IdentityProviders } from './identity';
+import type { Lock } from './lock';
+import type { Reminders } from './reminders';
 
 type Watch<Value> = (listener: (value: Value) => void) => () => void;
 
@@ -26,6 +31,13 @@ export interface Services {
   watchConnection: Watch<boolean>;
   watchAppState: Watch<AppStateStatus>;
   haptics: { saved(): void; streakGained(): void };
+  hideSplash(): void;
+  reminders: Reminders;
+  identityProviders: IdentityProviders;
+  files: Files;
+  lock: Lock;
+  /** Absent where plans are not on sale. */
+  billing?: Billing;
   /** Opens when it is mounted. */
   TimePicker: ComponentType<TimePickerProps>;
 }

@@ -1,6 +1,5 @@
 import { allowanceMonthOf, localDateOf, nightOf } from '@muhasabah/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { AppStateStatus } from 'react-native';
 
 const readClock = (moment: Date) => ({
   today: localDateOf(moment),
@@ -13,22 +12,18 @@ export const deviceSlice = createSlice({
   name: 'device',
   initialState: {
     ...readClock(new Date(0)),
-    appState: 'active' as AppStateStatus,
+    /** How often the app has returned to the foreground since launch. */
+    visits: 0,
     isOnline: true,
     isStorageFailing: false,
+    mayNotify: true,
   },
   reducers: {
-    clockRead: {
-      prepare: (moment: Date) => ({ payload: readClock(moment) }),
-      reducer: (
-        device,
-        { payload }: PayloadAction<ReturnType<typeof readClock>>,
-      ) => {
-        Object.assign(device, payload);
-      },
+    clockRead: (device, { payload: now }: PayloadAction<number>) => {
+      Object.assign(device, readClock(new Date(now)));
     },
-    appStateChanged: (device, { payload }: PayloadAction<AppStateStatus>) => {
-      device.appState = payload;
+    foregrounded: device => {
+      device.visits += 1;
     },
     connectionChanged: (device, { payload }: PayloadAction<boolean>) => {
       device.isOnline = payload;
@@ -36,12 +31,16 @@ export const deviceSlice = createSlice({
     storageFailingChanged: (device, { payload }: PayloadAction<boolean>) => {
       device.isStorageFailing = payload;
     },
+    notificationsChecked: (device, { payload }: PayloadAction<boolean>) => {
+      device.mayNotify = payload;
+    },
   },
 });
 
 export const {
-  appStateChanged,
   clockRead,
   connectionChanged,
+  foregrounded,
+  notificationsChecked,
   storageFailingChanged,
 } = deviceSlice.actions;

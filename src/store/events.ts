@@ -6,3 +6,6 @@ export const sessionCompleted = createAction<{
   entryId: string;
   monthKey: MonthKey;
 }>('sessionCompleted');
+
+/** The account has left this phone. Every slice that holds something of its owner's lets go of it. */
+export const accountLeft = createAction<{ isErased: boolean }>('accountLeft');

@@ -3,6 +3,9 @@ import { type Persistor, persistReducer, persistStore } from 'redux-persist';
 import { createApi } from '../api';
 import { createHttp } from '../api/http';
 import type { Services } from '../services';
+import { createQueue } from '../utils/queue';
+import { finishHandover } from './account/handover';
+import { clockOffsetMeasured, tokenRefused } from './account/slice';
 import { clockRead, storageFailingChanged } from './device';
 import { createEntryRows } from './diary/entryRows';
 import { openDiary } from './diary/thunks';
@@ -20,9 +23,16 @@ export const openStore = async (services: Services) => {
     }
   });
 
+  const now = () => services.now().getTime();
+  const http = createHttp(services.apiUrl, {
+    onServerTime: time => store.dispatch(clockOffsetMeasured(time - now())),
+    onTokenRefused: token => store.dispatch(tokenRefused(token)),
+  });
+
   const tools: ThunkTools = {
     services,
-    api: createApi(createHttp(services.apiUrl)),
+    api: createApi(http),
+    inSyncTurn: createQueue(),
     rows: createEntryRows(services.storage),
     writeState: async () => {
       await persistor.flush();
@@ -41,16 +51,20 @@ export const openStore = async (services: Services) => {
       }),
   });
 
-  store.dispatch(clockRead(services.now()));
   store.dispatch(profileChanged(newProfile(services)));
-  const listing = await tools.rows.list();
+  const diary = await tools.rows.open();
 
   const persistor = await new Promise<Persistor>(resolve => {
     const started: Persistor = persistStore(store, null, () =>
       resolve(started),
     );
   });
-  await store.dispatch(openDiary(listing));
+  store.dispatch(clockRead(now()));
+  if (store.getState().account.handover) {
+    await store.dispatch(finishHandover());
+  } else {
+    store.dispatch(openDiary(diary));
+  }
   store.dispatch(completeSavedSession());
   return store;
 };

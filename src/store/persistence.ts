@@ -1,8 +1,14 @@
-import { profileSchema, streakSchema, usageSchema } from '@muhasabah/core';
+import {
+  entitlementSchema,
+  profileSchema,
+  streakSchema,
+  usageSchema,
+} from '@muhasabah/core';
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import { getStoredState, type PersistConfig } from 'redux-persist';
 import * as v from 'valibot';
 import { createQueue } from '../utils/queue';
+import { accountSchema } from './account/slice';
 import { draftsSchema } from './drafts/slice';
 import { reflectionSchema } from './reflection/session';
 import type { RootState } from './types';
@@ -16,6 +22,8 @@ const storedStateSchema = v.object({
     rehydrated: v.boolean(),
   }),
   profile: profileSchema,
+  account: v.exactOptional(accountSchema),
+  entitlement: v.exactOptional(entitlementSchema),
   streak: v.exactOptional(streakSchema),
   usage: v.exactOptional(usageSchema),
   reflection: v.exactOptional(reflectionSchema),

@@ -1,5 +1,6 @@
 import { NO_STREAK, type Streak } from '@muhasabah/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { accountLeft } from './events';
 
 export const streakSlice = createSlice({
   name: 'streak',
@@ -9,6 +10,7 @@ export const streakSlice = createSlice({
       Object.assign(streak, payload);
     },
   },
+  extraReducers: builder => builder.addCase(accountLeft, () => NO_STREAK),
 });
 
 export const { streakReplayed } = streakSlice.actions;

@@ -5,6 +5,7 @@ import type {
 } from '@reduxjs/toolkit';
 import type { Api } from '../api';
 import type { Services } from '../services';
+import type { Queue } from '../utils/queue';
 import type { EntryRows } from './diary/entryRows';
 import type { rootReducer } from './rootReducer';
 
@@ -18,6 +19,9 @@ export interface ThunkTools {
   writeState(): Promise<void>;
   /** The request to the AI that is under way. */
   aiCall?: AbortController;
+  inSyncTurn: Queue;
+  /** The pass of sync that has not begun yet, which further requests share. */
+  waitingSync?: Promise<boolean>;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkTools, UnknownAction>;

@@ -1,4 +1,4 @@
-import { appStateChanged, clockRead, connectionChanged } from './device';
+import { clockRead, connectionChanged, foregrounded } from './device';
 import type { Thunk } from './types';
 
 const CLOCK_CHECK_MS = 10_000;
@@ -7,14 +7,16 @@ const CLOCK_CHECK_MS = 10_000;
 export const watchDevice =
   (): Thunk<() => void> =>
   (dispatch, _, { services }) => {
-    const readClock = () => dispatch(clockRead(services.now()));
+    const readClock = () => dispatch(clockRead(services.now().getTime()));
     const timer = setInterval(readClock, CLOCK_CHECK_MS);
     const stopConnection = services.watchConnection(isOnline =>
       dispatch(connectionChanged(isOnline)),
     );
     const stopAppState = services.watchAppState(appState => {
-      readClock();
-      dispatch(appStateChanged(appState));
+      if (appState === 'active') {
+        readClock();
+        dispatch(foregrounded());
+      }
     });
     return () => {
       clearInterval(timer);

@@ -7,3 +7,5 @@ export const createQueue = () => {
     return result;
   };
 };
+
+export type Queue = ReturnType<typeof createQueue>;

@@ -46,7 +46,7 @@ test('a verse out of range gives 94:5, and Arabic readers get no translation', a
     translation: 'With hardship comes ease.',
   });
   expect(await loadVerse({ surah: 94, ayah: 5 }, 'ar')).toMatchObject({
-    surahName: 'الشرح',
+    reference: 'الشرح · ٩٤:٥',
     translation: '',
   });
 });

@@ -5,9 +5,11 @@ import {
   type VerseRef,
 } from '@muhasabah/core';
 import { surahLoaders } from '../../assets/quran';
+import { formatsFor } from '../i18n/formats';
 
 export interface Verse extends VerseRef {
-  surahName: string;
+  /** Such as "Ash-Sharh · 94:5". */
+  reference: string;
   arabic: string;
   /** Empty for Arabic readers. */
   translation: string;
@@ -34,7 +36,9 @@ export const loadVerse = async (
   return {
     surah,
     ayah,
-    surahName: isArabic ? arabicName : latinName,
+    reference: formatsFor(language).digits(
+      `${isArabic ? arabicName : latinName} · ${surah}:${ayah}`,
+    ),
     arabic: verses.ar[ayah - 1]!,
     translation: isArabic ? '' : verses[language][ayah - 1]!,
     translator: TRANSLATORS[language],

@@ -1,8 +1,13 @@
 import { useEffect, useState } from 'react';
 import { devNow, setDevClock } from '../clock';
+import { plannedReminders } from '../reminders';
 import { relaunch } from './phone';
 
 const DAY_MS = 86_400_000;
+const MOMENT = new Intl.DateTimeFormat('en-GB', {
+  dateStyle: 'medium',
+  timeStyle: 'short',
+});
 
 const moveTo = (time: number) =>
   !Number.isNaN(time) && relaunch(() => setDevClock(new Date(time)));
@@ -10,6 +15,7 @@ const moveTo = (time: number) =>
 export const ClockControls = () => {
   const [now, setNow] = useState(devNow);
   const [typed, setTyped] = useState('');
+  const [next] = plannedReminders();
 
   useEffect(() => {
     const timer = setInterval(() => setNow(devNow()), 1000);
@@ -19,9 +25,8 @@ export const ClockControls = () => {
   return (
     <section>
       <h2>Clock</h2>
-      <p>
-        {now.toLocaleString('en-GB', { dateStyle: 'full', timeStyle: 'short' })}
-      </p>
+      <p>{MOMENT.format(now)}</p>
+      <p>Next reminder: {next ? MOMENT.format(next.at) : 'none'}</p>
       <input
         type="datetime-local"
         aria-label="Date and time"

@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
+import type { Mail } from '../../../server/mail/mailer';
 
 interface Status {
   companionName: string;
+  mail: Mail[];
 }
 
 const POLL_MS = 2000;
@@ -23,6 +25,15 @@ export const ServerStatus = () => {
     <section>
       <h2>Model</h2>
       <p>{status?.companionName ?? 'Waiting for the API…'}</p>
+      <h2>Mailbox</h2>
+      {status?.mail.length === 0 && (
+        <p>Sign-in codes and reports arrive here.</p>
+      )}
+      {status?.mail.map(({ to, text }, index) => (
+        <p key={index} dir="auto">
+          <b>{to}</b> {text}
+        </p>
+      ))}
     </section>
   );
 };

@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { ClockControls } from './ClockControls';
 import { SampleControls } from './SampleControls';
 import { ServerStatus } from './ServerStatus';
+import { StandInControls } from './StandInControls';
 
 createRoot(document.querySelector('aside')!).render(
   <>
@@ -9,5 +10,6 @@ createRoot(document.querySelector('aside')!).render(
     <ServerStatus />
     <ClockControls />
     <SampleControls />
+    <StandInControls />
   </>,
 );

@@ -11,15 +11,14 @@ import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-type Variant =
-  'primary' | 'secondary' | 'danger' | 'text' | 'dangerText' | 'onSky';
+type Variant = 'primary' | 'secondary' | 'danger' | 'text' | 'quiet' | 'onSky';
 
 const VARIANTS: Record<Variant, { fill?: Tone; ink: Tone }> = {
   primary: { fill: 'brand', ink: 'onBrand' },
   secondary: { fill: 'inset', ink: 'text' },
   danger: { fill: 'danger', ink: 'onBrand' },
   text: { ink: 'brand' },
-  dangerText: { ink: 'danger' },
+  quiet: { ink: 'secondary' },
   onSky: { fill: 'onSky', ink: 'skyTop' },
 };
 

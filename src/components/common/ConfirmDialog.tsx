@@ -3,10 +3,13 @@ import { ScrollView, View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../context/AppearanceContext';
 import { useTask } from '../../hooks/useTask';
+import type { Progress } from '../../utils/steps';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { Overlay } from './Overlay';
+import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
+import { UserText } from './UserText';
 
 interface ConfirmDialogProps {
   title: string;
@@ -15,7 +18,7 @@ interface ConfirmDialogProps {
   variant?: 'danger' | 'primary';
   /** Shown, with the dialog still open, when `onConfirm` rejects. */
   failureText?: string;
-  onConfirm: () => unknown;
+  onConfirm: (onProgress: Progress) => unknown;
   onClose: () => void;
 }
 
@@ -30,11 +33,11 @@ export const ConfirmDialog = ({
 }: ConfirmDialogProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { run, isBusy, hasFailed } = useTask();
+  const { run, isBusy, share, hasFailed } = useTask();
 
   const handleConfirm = () =>
-    run(async () => {
-      await onConfirm();
+    run(async onProgress => {
+      await onConfirm(onProgress);
       onClose();
     });
 
@@ -50,8 +53,9 @@ export const ConfirmDialog = ({
             {title}
           </Text>
           <View style={styles.consequence}>
-            <Text size="detail">{consequence}</Text>
+            <UserText size="detail" text={consequence} />
           </View>
+          {share > 0 && <ProgressBar share={share} />}
           {hasFailed && (
             <Notice variant="error" text={failureText ?? t('common.failed')} />
           )}

@@ -9,7 +9,10 @@ interface IconButtonProps extends Action {
   icon: IconName;
   variant?: 'plain' | 'round' | 'primary';
   tone?: Tone;
+  size?: 'small' | 'large';
   disabled?: boolean;
+  /** Makes the button a checkbox. */
+  checked?: boolean;
 }
 
 export const IconButton = ({
@@ -18,11 +21,15 @@ export const IconButton = ({
   onPress,
   variant = 'plain',
   tone,
+  size = 'large',
   disabled,
+  checked,
 }: IconButtonProps) => {
   const styles = useStyles();
   return (
     <Tappable
+      role={checked === undefined ? 'button' : 'checkbox'}
+      aria-checked={checked}
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
@@ -31,7 +38,7 @@ export const IconButton = ({
       <Icon
         name={icon}
         tone={variant === 'primary' ? 'onBrand' : tone}
-        size={22}
+        size={size === 'small' ? 16 : 22}
       />
     </Tappable>
   );

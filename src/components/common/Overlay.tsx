@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useContext } from 'react';
 import {
   Modal,
   Pressable,
@@ -10,6 +10,7 @@ import {
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles, useAppearance } from '../../context/AppearanceContext';
+import { LockedContext } from '../../context/LockedContext';
 import { directed } from '../../i18n/direction';
 
 interface OverlayProps extends PropsWithChildren {
@@ -23,6 +24,9 @@ export const Overlay = ({ label, onClose, style, children }: OverlayProps) => {
   const { direction } = useAppearance();
   const { top } = useSafeAreaInsets();
   const styles = useStyles();
+  if (useContext(LockedContext)) {
+    return null;
+  }
   return (
     <Modal
       aria-label={label}

@@ -10,6 +10,7 @@ export * from './Header';
 export * from './Icon';
 export * from './IconButton';
 export * from './Notice';
+export * from './ProgressBar';
 export * from './Row';
 export * from './Screen';
 export * from './Sheet';

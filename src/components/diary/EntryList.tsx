@@ -1,25 +1,29 @@
 import { monthOf } from '@muhasabah/core';
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement, useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { COLUMN, SPACE } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
 import { usePagedEntries } from '../../hooks/usePagedEntries';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useTask } from '../../hooks/useTask';
 import { type EntryKey, keyOf } from '../../store/diary/keys';
 import type { StoredEntry } from '../../store/diary/storedEntry';
-import { Loading, Notice, Text } from '../common';
+import { sync } from '../../store/sync/thunks';
+import { EmptyState, Loading, Notice, Text } from '../common';
 import { DeleteEntryDialog } from '../entry/DeleteEntryDialog';
 import { EntryRow } from './EntryRow';
 import { SwipeToDelete } from './SwipeToDelete';
 
 interface ItemProps {
   entry: StoredEntry;
+  query?: string;
   opensMonth: boolean;
   onDelete: (entry: StoredEntry) => void;
 }
 
-const Item = memo(({ entry, opensMonth, onDelete }: ItemProps) => {
+const Item = memo(({ entry, query, opensMonth, onDelete }: ItemProps) => {
   const navigation = useNavigation();
   const { format } = useAppearance();
   return (
@@ -40,19 +44,41 @@ const Item = memo(({ entry, opensMonth, onDelete }: ItemProps) => {
         onPress={() => navigation.navigate('Entry', { entryKey: keyOf(entry) })}
         onDelete={() => onDelete(entry)}
       >
-        <EntryRow entry={entry} />
+        <EntryRow entry={entry} query={query} />
       </SwipeToDelete>
     </View>
   );
 });
 
+const NoEntries = ({ isSearch }: { isSearch: boolean }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const goHome = {
+    label: t('diary.goHome'),
+    onPress: () => navigation.navigate('Tabs', { screen: 'Home' }),
+  };
+  return isSearch ? (
+    <EmptyState icon="magnify" text={t('diary.noMatch')} />
+  ) : (
+    <EmptyState
+      icon="book-open-page-variant"
+      text={t('diary.empty')}
+      action={goHome}
+    />
+  );
+};
+
 interface EntryListProps {
   keys: EntryKey[];
-  empty: ReactElement;
+  /** Set when the keys are the results of a search. */
+  query?: string;
 }
 
-export const EntryList = ({ keys, empty }: EntryListProps) => {
+export const EntryList = memo(({ keys, query }: EntryListProps) => {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isSignedIn = useAppSelector(state => state.account.token !== null);
+  const refresh = useTask();
   const { entries, isLoading, loadMore, unreadableCount, retryUnreadable } =
     usePagedEntries(keys);
   const [deleting, setDeleting] = useState<StoredEntry | null>(null);
@@ -69,7 +95,13 @@ export const EntryList = ({ keys, empty }: EntryListProps) => {
         onEndReached={loadMore}
         onEndReachedThreshold={0.5}
         contentContainerStyle={styles.list}
-        ListEmptyComponent={isLoading ? <Loading /> : empty}
+        ListEmptyComponent={
+          isLoading ? <Loading /> : <NoEntries isSearch={query !== undefined} />
+        }
+        refreshing={refresh.isBusy}
+        onRefresh={
+          isSignedIn ? () => refresh.run(() => dispatch(sync())) : undefined
+        }
         ListHeaderComponent={
           unreadableCount > 0 ? (
             <Notice
@@ -82,6 +114,7 @@ export const EntryList = ({ keys, empty }: EntryListProps) => {
         renderItem={({ item, index }) => (
           <Item
             entry={item}
+            query={query}
             opensMonth={
               monthOf(item.localDate) !==
               monthOf(entries[index - 1]?.localDate ?? '')
@@ -95,7 +128,7 @@ export const EntryList = ({ keys, empty }: EntryListProps) => {
       )}
     </>
   );
-};
+});
 
 const styles = StyleSheet.create({
   list: {

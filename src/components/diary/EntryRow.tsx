@@ -1,19 +1,26 @@
-import { clipText, DEED_CATEGORIES } from '@muhasabah/core';
+import { DEED_CATEGORIES } from '@muhasabah/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DEED_ICONS } from '../../constants/icons';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles, useAppearance } from '../../context/AppearanceContext';
-import type { StoredEntry } from '../../store/diary/storedEntry';
-import { Card, Icon, Paragraph, Text } from '../common';
+import { useHijri } from '../../hooks/useHijri';
+import { isPending, type StoredEntry } from '../../store/diary/storedEntry';
+import { Card, Icon, Text } from '../common';
 import { Points } from '../entry/Points';
+import { Excerpt } from './Excerpt';
 
-export const EntryRow = ({ entry }: { entry: StoredEntry }) => {
+interface EntryRowProps {
+  entry: StoredEntry;
+  query?: string;
+}
+
+export const EntryRow = ({ entry, query = '' }: EntryRowProps) => {
   const { t } = useTranslation();
   const { format } = useAppearance();
   const styles = useStyles();
   const { localDate, deeds } = entry;
-  const date = format.date(localDate);
+  const date = useHijri().dayAndMonth(localDate);
   const categories = DEED_CATEGORIES.filter(category =>
     deeds.some(deed => deed.category === category),
   );
@@ -47,12 +54,7 @@ export const EntryRow = ({ entry }: { entry: StoredEntry }) => {
             {t('common.points', { count: entry.totalPoints })}
           </Points>
         </View>
-        <Paragraph
-          text={clipText(entry.body, 200)}
-          size="detail"
-          tone="secondary"
-          numberOfLines={2}
-        />
+        <Excerpt entry={entry} query={query} />
         <View style={styles.marks}>
           {categories.map(category => (
             <Icon
@@ -62,6 +64,16 @@ export const EntryRow = ({ entry }: { entry: StoredEntry }) => {
               size={16}
             />
           ))}
+          {isPending(entry) && (
+            <View
+              accessible
+              role="img"
+              aria-label={t('account.pending')}
+              style={styles.pending}
+            >
+              <Icon name="cloud-upload-outline" size={16} />
+            </View>
+          )}
         </View>
       </View>
     </Card>
@@ -88,6 +100,7 @@ const useStyles = themedStyles(colors => ({
     justifyContent: 'space-between',
     columnGap: SPACE.sm,
   },
+  pending: { flexGrow: 1, alignItems: 'flex-end' },
   marks: {
     flexDirection: 'row',
     flexWrap: 'wrap',

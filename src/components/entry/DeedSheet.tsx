@@ -12,6 +12,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DEED_ICONS } from '../../constants/icons';
 import { useAppearance } from '../../context/AppearanceContext';
+import { useAppSelector } from '../../hooks/useStore';
 import { Button, Chip, ChipGroup, Field, Sheet } from '../common';
 import { DiscardChangesDialog } from './DiscardChangesDialog';
 
@@ -35,6 +36,7 @@ export const DeedSheet = ({
 }: DeedSheetProps) => {
   const { t } = useTranslation();
   const { format } = useAppearance();
+  const isQuiet = useAppSelector(state => state.profile.quietMode);
   const [category, setCategory] = useState(deed.category);
   const [description, setDescription] = useState(deed.description);
   const [typedPoints, setTypedPoints] = useState(format.digits(deed.points));
@@ -84,13 +86,15 @@ export const DeedSheet = ({
         error={isSubmitted && problem === 'empty' && t('entry.deedTextMissing')}
         onChangeText={setDescription}
       />
-      <Field
-        label={t('entry.deedPoints')}
-        inputMode="numeric"
-        value={typedPoints}
-        error={!points && t('common.numberRange', { min, max })}
-        onChangeText={setTypedPoints}
-      />
+      {!isQuiet && (
+        <Field
+          label={t('entry.deedPoints')}
+          inputMode="numeric"
+          value={typedPoints}
+          error={!points && t('common.numberRange', { min, max })}
+          onChangeText={setTypedPoints}
+        />
+      )}
       <Button label={t('common.done')} onPress={handleDone} />
       {isLeaving && (
         <DiscardChangesDialog

@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
-import { Card, Text } from '../common';
+import { Card } from '../common';
 import { DeedRow } from './DeedRow';
 import { Points } from './Points';
 
@@ -21,9 +21,7 @@ export const DeedsCard = ({
   const { t } = useTranslation();
   return (
     <Card>
-      {rows.length === 0 ? (
-        <Text tone="secondary">{t('entry.noDeeds')}</Text>
-      ) : (
+      {rows.length > 0 && (
         <>
           <View style={styles.head}>
             <Points weight="medium" tone="text">

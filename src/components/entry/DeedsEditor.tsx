@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
 import { keptDeeds } from '../../store/drafts/rules';
 import type { Draft } from '../../store/drafts/slice';
-import { Button, IconButton, Notice } from '../common';
+import { Button, IconButton, Notice, Text } from '../common';
 import { DeedRow } from './DeedRow';
 import { DeedsCard } from './DeedsCard';
 import { DeedSheet } from './DeedSheet';
@@ -55,6 +55,9 @@ export const DeedsEditor = ({ draft, onChange }: DraftPartProps) => {
 
   return (
     <DeedsCard deeds={kept} rows={rows}>
+      {draft.sessionId !== null && deeds.length === 0 && (
+        <Text tone="secondary">{t('entry.noDeeds')}</Text>
+      )}
       {kept.length < LIMITS.deeds ? (
         <Button
           variant="text"

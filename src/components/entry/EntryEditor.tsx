@@ -4,11 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useTask } from '../../hooks/useTask';
+import { freshVerse } from '../../store/drafts/byHand';
 import { canSave, isBlank } from '../../store/drafts/rules';
 import { type Draft, draftChanged } from '../../store/drafts/slice';
 import { saveDraft } from '../../store/drafts/thunks';
 import { Button, Field, Notice, Screen, showToast, Text } from '../common';
+import { ReportButton } from '../reflection/ReportButton';
 import { DeedsEditor } from './DeedsEditor';
+import { QuickDeeds } from './QuickDeeds';
 import { VerseCard } from './VerseCard';
 
 interface EntryEditorProps extends PropsWithChildren {
@@ -24,6 +27,9 @@ export const EntryEditor = ({ draft, header, children }: EntryEditorProps) => {
 
   const handleChange = (change: Partial<Draft>) =>
     dispatch(draftChanged({ ...change, id: draft.id }));
+
+  const handleAnotherVerse = async () =>
+    handleChange({ verse: await dispatch(freshVerse(draft.verse)) });
 
   const handleSave = () =>
     run(async () => {
@@ -51,6 +57,9 @@ export const EntryEditor = ({ draft, header, children }: EntryEditorProps) => {
         </>
       }
     >
+      {draft.sessionId === null && (
+        <QuickDeeds draft={draft} onChange={handleChange} />
+      )}
       <DeedsEditor draft={draft} onChange={handleChange} />
       <Field
         multiline
@@ -63,7 +72,15 @@ export const EntryEditor = ({ draft, header, children }: EntryEditorProps) => {
         onChangeText={body => handleChange({ body })}
         style={styles.body}
       />
-      <VerseCard verse={draft.verse} />
+      <VerseCard verse={draft.verse}>
+        <Button
+          variant="text"
+          size="small"
+          icon="autorenew"
+          label={t('entry.anotherVerse')}
+          onPress={handleAnotherVerse}
+        />
+      </VerseCard>
       <Field
         label={t('entry.intention')}
         placeholder={t('entry.intentionHint')}
@@ -72,6 +89,9 @@ export const EntryEditor = ({ draft, header, children }: EntryEditorProps) => {
         readOnly={isBusy}
         onChangeText={intention => handleChange({ intention })}
       />
+      {draft.sessionId !== null && !!draft.body && (
+        <ReportButton variant="entry" text={draft.body} />
+      )}
       {children}
     </Screen>
   );

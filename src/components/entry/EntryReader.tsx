@@ -1,13 +1,17 @@
+import { verseOf } from '@muhasabah/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { StoredEntry } from '../../store/diary/storedEntry';
 import { draftOf } from '../../store/drafts/rules';
 import { draftOpened } from '../../store/drafts/slice';
-import { Card, IconButton, Row, Screen, UserText } from '../common';
+import { Card, IconButton, Screen, UserText } from '../common';
+import { ReportButton } from '../reflection/ReportButton';
 import { DeedsCard } from './DeedsCard';
 import { DeleteEntryDialog } from './DeleteEntryDialog';
+import { IntentionCard } from './IntentionCard';
 import { NightHeader } from './NightHeader';
+import { OtherVersionCard } from './OtherVersionCard';
 import { VerseCard } from './VerseCard';
 
 export const EntryReader = ({ entry }: { entry: StoredEntry }) => {
@@ -36,17 +40,14 @@ export const EntryReader = ({ entry }: { entry: StoredEntry }) => {
           <UserText selectable text={entry.body} />
         </Card>
       )}
-      <VerseCard verse={{ surah: entry.verseSurah, ayah: entry.verseAyah }} />
+      {entry.otherVersions.map(version => (
+        <OtherVersionCard key={version.id} entry={entry} version={version} />
+      ))}
+      <VerseCard verse={verseOf(entry)} />
       {entry.deeds.length > 0 && <DeedsCard deeds={entry.deeds} />}
-      {!!entry.intention && (
-        <Card variant="rows">
-          <Row
-            icon="weather-sunset-up"
-            tone="gold"
-            title={t('entry.intention')}
-            detail={<UserText text={entry.intention} tone="secondary" />}
-          />
-        </Card>
+      <IntentionCard title={t('entry.intention')} intention={entry.intention} />
+      {entry.sessionId !== null && !!entry.body && (
+        <ReportButton variant="entry" text={entry.body} />
       )}
       {isDeleting && (
         <DeleteEntryDialog entry={entry} onClose={() => setDeleting(false)} />

@@ -2,6 +2,7 @@ import type { LocalDate } from '@muhasabah/core';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppearance } from '../../context/AppearanceContext';
+import { useHijri } from '../../hooks/useHijri';
 import { Header } from '../common';
 
 interface NightHeaderProps extends PropsWithChildren {
@@ -22,6 +23,7 @@ export const NightHeader = ({
   return (
     <Header
       title={title ?? (isDeviceCopy ? t('diary.deviceCopy', { date }) : date)}
+      subtitle={useHijri().full(night)}
     >
       {children}
     </Header>

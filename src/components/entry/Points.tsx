@@ -1,5 +1,8 @@
+import { useAppSelector } from '../../hooks/useStore';
 import { Text, type TextProps } from '../common';
 
-export const Points = (props: TextProps) => (
-  <Text weight="bold" tone="brand" {...props} />
-);
+/** Any count of worship. Quiet mode hides it. */
+export const Points = (props: TextProps) =>
+  !useAppSelector(state => state.profile.quietMode) && (
+    <Text weight="bold" tone="brand" {...props} />
+  );

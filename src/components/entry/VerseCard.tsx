@@ -14,7 +14,6 @@ const ARCH = 'M0.5 56 C0.5 14 120 26 171 1 C222 26 341.5 14 341.5 56';
 
 const VerseText = ({ verse }: { verse: Verse }) => {
   const { t } = useTranslation();
-  const { format } = useAppearance();
   const styles = useStyles();
   return (
     <>
@@ -33,7 +32,7 @@ const VerseText = ({ verse }: { verse: Verse }) => {
         </Text>
       )}
       <Text size="detail" weight="bold" tone="gold" centered>
-        {`${verse.surahName} · ${format.digits(`${verse.surah}:${verse.ayah}`)}`}
+        {verse.reference}
       </Text>
       {!!verse.translator && (
         <Text size="caption" tone="secondary" centered>
@@ -51,7 +50,7 @@ export const VerseCard = ({
   const { t } = useTranslation();
   const { colors } = useAppearance();
   const styles = useStyles();
-  const verse = useVerse(reference);
+  const { value: verse, status } = useVerse(reference);
   return (
     <View>
       <Svg
@@ -72,11 +71,11 @@ export const VerseCard = ({
         <View style={styles.star}>
           <Star size={22} tone="gold" />
         </View>
-        {verse === 'loading' && <Loading />}
-        {verse === 'failed' && (
+        {status === 'loading' && !verse && <Loading />}
+        {status === 'failed' && (
           <Notice variant="error" text={t('entry.verseFailed')} />
         )}
-        {typeof verse === 'object' && <VerseText verse={verse} />}
+        {verse && <VerseText verse={verse} />}
         {children}
       </View>
     </View>

@@ -101,7 +101,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     padding: STROKE,
-    marginVertical: 8,
   },
   drawing: {
     position: 'absolute',

@@ -1,10 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
+import { useHijri } from '../../hooks/useHijri';
+import { useProfile } from '../../hooks/useProfile';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTonight } from '../../hooks/useTonight';
-import { Button, SkyCard, Text } from '../common';
+import { Button, ConfirmDialog, SkyCard, Star, Text } from '../common';
 import { PointsRing } from './PointsRing';
 import { PointsSheet } from './PointsSheet';
 
@@ -22,34 +25,52 @@ const BUTTONS = {
 export const TonightCard = () => {
   const { t } = useTranslation();
   const { format } = useAppearance();
+  const hijri = useHijri();
   const today = useAppSelector(state => state.device.today);
-  const goal = useAppSelector(state => state.profile.dailyGoal);
+  const { profile, changeProfile } = useProfile();
   const { step, takeStep, points, sessionsLeft } = useTonight();
-  const [isExplaining, setExplaining] = useState(false);
+  const [panel, setPanel] = useState<'points' | 'notice' | null>(null);
 
   const button = BUTTONS[step];
+  const needsNotice = step === 'start' && !profile.hasSeenChatNotice;
   const notes = [
     (step === 'offline' || step === 'completed') && t(`home.${step}`),
     sessionsLeft !== null && t('home.sessionsLeft', { count: sessionsLeft }),
   ].filter(note => typeof note === 'string');
 
+  const handleNoticeRead = () => {
+    changeProfile({ hasSeenChatNotice: true });
+    takeStep();
+  };
+
   return (
     <SkyCard>
-      <Text size="detail" tone="onSky" centered>
-        {format.fullDate(today)}
-      </Text>
-      <PointsRing
-        points={points}
-        goal={goal}
-        onPress={() => setExplaining(true)}
-      />
+      <View>
+        <Text size="large" weight="bold" tone="skyGold" centered>
+          {hijri.full(today)}
+        </Text>
+        <Text size="detail" tone="onSky" centered>
+          {format.fullDate(today)}
+        </Text>
+      </View>
+      <View style={styles.centrepiece}>
+        {profile.quietMode ? (
+          <Star size={120} tone="skyGold" />
+        ) : (
+          <PointsRing
+            points={points}
+            goal={profile.dailyGoal}
+            onPress={() => setPanel('points')}
+          />
+        )}
+      </View>
       {button && (
         <Button
           variant="onSky"
           icon={button.icon}
           label={t(button.label)}
           disabled={step === 'offline'}
-          onPress={takeStep}
+          onPress={needsNotice ? () => setPanel('notice') : takeStep}
           style={styles.button}
         />
       )}
@@ -58,9 +79,22 @@ export const TonightCard = () => {
           {note}
         </Text>
       ))}
-      {isExplaining && <PointsSheet onClose={() => setExplaining(false)} />}
+      {panel === 'points' && <PointsSheet onClose={() => setPanel(null)} />}
+      {panel === 'notice' && (
+        <ConfirmDialog
+          variant="primary"
+          title={t('chat.noticeTitle')}
+          consequence={t('chat.notice')}
+          confirmLabel={t('profile.begin')}
+          onConfirm={handleNoticeRead}
+          onClose={() => setPanel(null)}
+        />
+      )}
     </SkyCard>
   );
 };
 
-const styles = StyleSheet.create({ button: { alignSelf: 'stretch' } });
+const styles = StyleSheet.create({
+  centrepiece: { marginVertical: SPACE.sm },
+  button: { alignSelf: 'stretch' },
+});

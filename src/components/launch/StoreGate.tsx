@@ -4,7 +4,7 @@ import { AppearanceProvider } from '../../context/AppearanceProvider';
 import { useServices } from '../../context/ServicesContext';
 import { preferredLanguage } from '../../i18n/languages';
 import { type AppStore, openStore } from '../../store/openStore';
-import { watchDevice } from '../../store/watchDevice';
+import { startWatchers } from '../../store/watchers';
 import { FailureState } from '../common/ErrorBoundary';
 
 /** Shows its children once the stored diary is open, and a way to retry if it is not. */
@@ -19,7 +19,8 @@ export const StoreGate = ({ children }: PropsWithChildren) => {
       openStore(services).then(setStore, () => setStore('failed'));
       return;
     }
-    return store === 'failed' ? undefined : store.dispatch(watchDevice());
+    services.hideSplash();
+    return store === 'failed' ? undefined : startWatchers(store);
   }, [services, store]);
 
   if (store === 'opening') {

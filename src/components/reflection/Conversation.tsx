@@ -1,15 +1,18 @@
-import { memo, useRef } from 'react';
+import { memo, type RefObject, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, type TextInput, View } from 'react-native';
 import { COLUMN, SPACE } from '../../constants/theme';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { Session } from '../../store/reflection/session';
 import { continueSession, finishSession } from '../../store/reflection/thunks';
 import { Notice, Text } from '../common';
+import { ReplyChips } from './ReplyChips';
 import { Bubble, TurnBubble } from './TurnBubble';
 import { WaitingDots } from './WaitingDots';
 
-type ConversationProps = Pick<Session, 'messages' | 'status'>;
+interface ConversationProps extends Pick<Session, 'messages' | 'status'> {
+  input: RefObject<TextInput | null>;
+}
 
 const CallState = ({ status }: Pick<Session, 'status'>) => {
   const { t } = useTranslation();
@@ -52,26 +55,29 @@ const CallState = ({ status }: Pick<Session, 'status'>) => {
   );
 };
 
-export const Conversation = memo(({ messages, status }: ConversationProps) => {
-  const scroller = useRef<ScrollView>(null);
-  const showNewest = () => scroller.current?.scrollToEnd({ animated: false });
-  return (
-    <ScrollView
-      ref={scroller}
-      keyboardShouldPersistTaps="handled"
-      onContentSizeChange={showNewest}
-      onLayout={showNewest}
-      contentContainerStyle={styles.content}
-    >
-      <View role="log" aria-live="polite" style={styles.messages}>
-        {messages.map(message => (
-          <TurnBubble key={message.id} message={message} />
-        ))}
-      </View>
-      <CallState status={status} />
-    </ScrollView>
-  );
-});
+export const Conversation = memo(
+  ({ messages, status, input }: ConversationProps) => {
+    const scroller = useRef<ScrollView>(null);
+    const showNewest = () => scroller.current?.scrollToEnd({ animated: false });
+    return (
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={showNewest}
+        onLayout={showNewest}
+        contentContainerStyle={styles.content}
+      >
+        <View role="log" aria-live="polite" style={styles.messages}>
+          {messages.map(message => (
+            <TurnBubble key={message.id} message={message} />
+          ))}
+        </View>
+        <CallState status={status} />
+        <ReplyChips onStartSentence={() => input.current?.focus()} />
+      </ScrollView>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   content: {

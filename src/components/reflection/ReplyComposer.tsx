@@ -1,6 +1,7 @@
 import { LIMITS, textProblem } from '@muhasabah/core';
+import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useAppDispatch } from '../../hooks/useStore';
 import { type Session, takesReply } from '../../store/reflection/session';
@@ -8,7 +9,12 @@ import { replyTyped } from '../../store/reflection/slice';
 import { sendReply } from '../../store/reflection/thunks';
 import { IconButton, LengthNote, TextBox } from '../common';
 
-export const ReplyComposer = ({ session }: { session: Session }) => {
+interface ReplyComposerProps {
+  session: Session;
+  input: Ref<TextInput>;
+}
+
+export const ReplyComposer = ({ session, input }: ReplyComposerProps) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const problem = textProblem(session.typedReply, LIMITS.replyLength);
@@ -16,6 +22,7 @@ export const ReplyComposer = ({ session }: { session: Session }) => {
     <>
       <View style={styles.composer}>
         <TextBox
+          ref={input}
           multiline
           label={t('chat.reply')}
           placeholder={t('chat.reply')}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../context/AppearanceContext';
 import { useProfile } from '../../hooks/useProfile';
+import { useAppSelector } from '../../hooks/useStore';
 import { Card, IconButton, Star, Text } from '../common';
 import { NameSheet } from './profileSheets';
 
@@ -11,6 +12,7 @@ export const ProfileHead = () => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { profile } = useProfile();
+  const accountLabel = useAppSelector(state => state.account.label);
   const [isEditing, setEditing] = useState(false);
   return (
     <Card style={styles.head}>
@@ -20,6 +22,9 @@ export const ProfileHead = () => {
       <View style={styles.texts}>
         <Text size="large" weight="bold">
           {profile.displayName}
+        </Text>
+        <Text size="detail" tone="secondary">
+          {accountLabel || t('account.guest')}
         </Text>
       </View>
       <IconButton

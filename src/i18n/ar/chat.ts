@@ -17,4 +17,14 @@ export const chat: Translation<typeof english, 'ar'> = {
   discard: 'حذف المحادثة',
   discardTitle: 'حذف هذه المحادثة؟',
   discardText: 'ستُمحى المحادثة من هذا الهاتف، ولن تُحسب من جلساتك.',
+  starter: 'اليوم',
+  gratefulStarter: 'الحمد لله على',
+  noticeTitle: 'قبل أن نبدأ',
+  notice:
+    'سيكون حديثك مع ذكاء اصطناعي. تُرسل كلماتك إلى خادمنا للرد عليها، ولا تُحفظ هناك.',
+  reportMessage: 'الإبلاغ عن هذه الرسالة',
+  reportEntry: 'الإبلاغ عما كتبه الذكاء الاصطناعي',
+  reportTitle: 'إرسال هذا النص وحده إلى فريقنا؟',
+  report: 'إبلاغ',
+  reported: 'تم الإبلاغ. شكرًا لك.',
 };

@@ -14,4 +14,8 @@ export const diary: Translation<typeof english, 'ar'> = {
     'تعذّرت قراءة {{count, number}} يومية، وما زالت على هذا الهاتف.',
   unreadable_other:
     'تعذّرت قراءة {{count, number}} يومية، وما زالت على هذا الهاتف.',
+  search: 'بحث',
+  searchHint: 'البحث في يومياتك',
+  filter: 'تصفية حسب النوع',
+  noMatch: 'لا نتائج. يمكنك تجربة كلمة أخرى أو نوع آخر.',
 };

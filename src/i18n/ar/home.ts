@@ -38,4 +38,8 @@ export const home: Translation<typeof english, 'ar'> = {
   aboutPoints: 'عن النقاط',
   pointsMeaning: 'النقاط مقياس شخصي للاجتهاد، أما الجزاء فلا يعلمه إلا الله.',
   unfinished: 'محاسبة لم تكتمل',
+  writeTonight: 'الكتابة بنفسك',
+  writeTonightText: 'مجانًا، ودون اتصال',
+  writeYesterday: 'كتابة يومية الأمس',
+  intention: 'نيتك لهذا اليوم',
 };

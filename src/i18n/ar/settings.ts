@@ -4,4 +4,13 @@ import type { Translation } from '../translation';
 export const settings: Translation<typeof english, 'ar'> = {
   general: 'عام',
   reflection: 'المحاسبة',
+  privacy: 'الخصوصية والبيانات',
+  quiet: 'الوضع الهادئ',
+  quietText: 'يخفي النقاط والحلقة والليالي المتتالية',
+  address: 'صيغة المخاطبة',
+  addressForms: {
+    none: 'غير محددة',
+    masculine: 'المذكر',
+    feminine: 'المؤنث',
+  },
 };

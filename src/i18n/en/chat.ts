@@ -15,4 +15,14 @@ export const chat = {
   discardTitle: 'Discard this reflection?',
   discardText:
     "The conversation is erased from this phone. It doesn't use up a session.",
+  starter: 'Today I',
+  gratefulStarter: "I'm grateful for",
+  noticeTitle: 'Before you begin',
+  notice:
+    "You'll be talking with an AI. Your words go to our server to be answered, and are not kept there.",
+  reportMessage: 'Report this message',
+  reportEntry: 'Report what the AI wrote',
+  reportTitle: 'Email only this text to our team?',
+  report: 'Report',
+  reported: 'Reported. Thank you.',
 };

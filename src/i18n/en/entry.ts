@@ -36,9 +36,22 @@ export const entry = {
   discardText: "What you haven't saved will be lost.",
   unsaved: 'Unsaved writing',
   deleteTitle: 'Delete this entry?',
-  deleteText:
-    'Its text, deeds and verse are erased for good. Your streak stays.',
+  deleteText: 'Its text, deeds and verse are erased for good.',
   deleteTonight:
     "Tonight's reflection stays complete, so the next one starts tomorrow.",
   deleted: 'Entry deleted',
+  tapDeeds: 'Tap what you did',
+  quick: {
+    fajr: 'Fajr',
+    dhuhr: 'Dhuhr',
+    asr: 'Asr',
+    maghrib: 'Maghrib',
+    isha: 'Isha',
+    fasting: 'Fasting',
+  },
+  otherVersion: 'Another version, edited on {{date}}',
+  useVersion: 'Use this version',
+  dismissVersion: 'Dismiss',
+  dismissTitle: 'Dismiss this version?',
+  dismissText: 'It is erased on all your phones. The entry itself stays.',
 };

@@ -20,4 +20,8 @@ export const home = {
   pointsMeaning:
     'Points are a personal measure of effort. Only Allah knows the reward.',
   unfinished: 'Unfinished reflection',
+  writeTonight: 'Write it yourself',
+  writeTonightText: 'Free, and works offline',
+  writeYesterday: 'Fill in yesterday',
+  intention: 'Your intention for today',
 };

@@ -1,21 +1,33 @@
+import { about } from './about';
+import { account } from './account';
+import { backup } from './backup';
 import { calendar } from './calendar';
 import { chat } from './chat';
 import { common } from './common';
 import { diary } from './diary';
 import { entry } from './entry';
 import { home } from './home';
+import { lock } from './lock';
+import { lookBack } from './lookBack';
+import { plans } from './plans';
 import { profile } from './profile';
 import { reminder } from './reminder';
 import { settings } from './settings';
 import { support } from './support';
 
 export const en = {
+  about,
+  account,
+  backup,
   calendar,
   chat,
   common,
   diary,
   entry,
   home,
+  lock,
+  lookBack,
+  plans,
   profile,
   reminder,
   settings,

@@ -18,4 +18,14 @@ export const chat: Translation<typeof english, 'id'> = {
   discardTitle: 'Buang muhasabah ini?',
   discardText:
     'Percakapan ini akan dihapus dari ponsel ini. Jatah sesimu tidak berkurang.',
+  starter: 'Hari ini aku',
+  gratefulStarter: 'Aku bersyukur karena',
+  noticeTitle: 'Sebelum mulai',
+  notice:
+    'Kamu akan berbicara dengan AI. Tulisanmu dikirim ke server kami untuk dijawab, dan tidak disimpan di sana.',
+  reportMessage: 'Laporkan pesan ini',
+  reportEntry: 'Laporkan tulisan AI',
+  reportTitle: 'Kirim hanya teks ini ke tim kami?',
+  report: 'Laporkan',
+  reported: 'Sudah dilaporkan. Terima kasih.',
 };

@@ -7,4 +7,8 @@ export const diary: Translation<typeof english, 'id'> = {
   deviceCopy: '{{date}} (perangkat)',
   unreadable_other:
     '{{count, number}} catatan tidak bisa dibaca, tetapi masih ada di ponsel ini.',
+  search: 'Cari',
+  searchHint: 'Cari di jurnalmu',
+  filter: 'Saring per kategori',
+  noMatch: 'Tidak ditemukan. Coba kata atau kategori lain.',
 };

@@ -38,9 +38,22 @@ export const entry: Translation<typeof english, 'id'> = {
   discardText: 'Yang belum disimpan akan hilang.',
   unsaved: 'Tulisan belum disimpan',
   deleteTitle: 'Hapus catatan ini?',
-  deleteText:
-    'Teks, amal, dan ayatnya akan dihapus selamanya. Runtunan malammu tetap ada.',
+  deleteText: 'Teks, amal, dan ayatnya akan dihapus selamanya.',
   deleteTonight:
     'Muhasabah malam ini tetap terhitung selesai, jadi yang berikutnya dimulai besok.',
   deleted: 'Catatan dihapus',
+  tapDeeds: 'Ketuk yang kamu lakukan',
+  quick: {
+    fajr: 'Subuh',
+    dhuhr: 'Zuhur',
+    asr: 'Asar',
+    maghrib: 'Magrib',
+    isha: 'Isya',
+    fasting: 'Puasa',
+  },
+  otherVersion: 'Versi lain, diubah pada {{date}}',
+  useVersion: 'Pakai versi ini',
+  dismissVersion: 'Buang',
+  dismissTitle: 'Buang versi ini?',
+  dismissText: 'Versi ini dihapus di semua ponselmu. Catatannya tetap ada.',
 };

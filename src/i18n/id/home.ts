@@ -19,4 +19,8 @@ export const home: Translation<typeof english, 'id'> = {
   pointsMeaning:
     'Poin hanyalah ukuran usaha untuk diri sendiri. Hanya Allah yang tahu balasannya.',
   unfinished: 'Muhasabah belum selesai',
+  writeTonight: 'Tulis sendiri',
+  writeTonightText: 'Gratis, dan bisa tanpa internet',
+  writeYesterday: 'Isi catatan kemarin',
+  intention: 'Niatmu untuk hari ini',
 };

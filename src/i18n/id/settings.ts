@@ -4,4 +4,13 @@ import type { Translation } from '../translation';
 export const settings: Translation<typeof english, 'id'> = {
   general: 'Umum',
   reflection: 'Muhasabah',
+  privacy: 'Privasi dan data',
+  quiet: 'Mode tenang',
+  quietText: 'Sembunyikan poin, lingkaran, dan runtunan malam',
+  address: 'Bentuk sapaan dalam bahasa Arab',
+  addressForms: {
+    none: 'Belum diatur',
+    masculine: 'Laki-laki',
+    feminine: 'Perempuan',
+  },
 };

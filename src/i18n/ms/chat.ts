@@ -18,4 +18,14 @@ export const chat: Translation<typeof english, 'ms'> = {
   discardTitle: 'Buang muhasabah ini?',
   discardText:
     'Perbualan ini akan dipadam daripada telefon ini. Sesi anda tidak ditolak.',
+  starter: 'Hari ini saya',
+  gratefulStarter: 'Saya bersyukur kerana',
+  noticeTitle: 'Sebelum anda bermula',
+  notice:
+    'Anda akan berbual dengan AI. Tulisan anda dihantar ke pelayan kami untuk dijawab, dan tidak disimpan di sana.',
+  reportMessage: 'Laporkan mesej ini',
+  reportEntry: 'Laporkan tulisan AI',
+  reportTitle: 'E-melkan teks ini sahaja kepada pasukan kami?',
+  report: 'Laporkan',
+  reported: 'Sudah dilaporkan. Terima kasih.',
 };

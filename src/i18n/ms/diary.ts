@@ -7,4 +7,8 @@ export const diary: Translation<typeof english, 'ms'> = {
   deviceCopy: '{{date}} (peranti)',
   unreadable_other:
     '{{count, number}} catatan tidak dapat dibaca, tetapi masih ada dalam telefon ini.',
+  search: 'Cari',
+  searchHint: 'Cari dalam diari anda',
+  filter: 'Tapis mengikut kategori',
+  noMatch: 'Tiada yang ditemui. Cuba perkataan atau kategori lain.',
 };

@@ -38,9 +38,22 @@ export const entry: Translation<typeof english, 'ms'> = {
   discardText: 'Apa yang belum disimpan akan hilang.',
   unsaved: 'Tulisan belum disimpan',
   deleteTitle: 'Padam catatan ini?',
-  deleteText:
-    'Teks, amal dan ayatnya akan dipadam selama-lamanya. Rentetan malam anda kekal.',
+  deleteText: 'Teks, amal dan ayatnya akan dipadam selama-lamanya.',
   deleteTonight:
     'Muhasabah malam ini tetap dikira selesai, jadi yang seterusnya bermula esok.',
   deleted: 'Catatan dipadam',
+  tapDeeds: 'Ketik apa yang anda lakukan',
+  quick: {
+    fajr: 'Subuh',
+    dhuhr: 'Zohor',
+    asr: 'Asar',
+    maghrib: 'Maghrib',
+    isha: 'Isyak',
+    fasting: 'Puasa',
+  },
+  otherVersion: 'Versi lain, disunting pada {{date}}',
+  useVersion: 'Guna versi ini',
+  dismissVersion: 'Buang',
+  dismissTitle: 'Buang versi ini?',
+  dismissText: 'Versi ini dipadam dalam semua telefon anda. Catatannya kekal.',
 };

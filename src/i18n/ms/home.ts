@@ -19,4 +19,8 @@ export const home: Translation<typeof english, 'ms'> = {
   pointsMeaning:
     'Mata hanyalah ukuran usaha untuk diri sendiri. Hanya Allah yang mengetahui ganjarannya.',
   unfinished: 'Muhasabah belum selesai',
+  writeTonight: 'Tulis sendiri',
+  writeTonightText: 'Percuma, dan boleh tanpa internet',
+  writeYesterday: 'Isi catatan semalam',
+  intention: 'Niat anda untuk hari ini',
 };

@@ -4,4 +4,13 @@ import type { Translation } from '../translation';
 export const settings: Translation<typeof english, 'ms'> = {
   general: 'Umum',
   reflection: 'Muhasabah',
+  privacy: 'Privasi dan data',
+  quiet: 'Mod tenang',
+  quietText: 'Sembunyikan mata, gelang dan rentetan malam',
+  address: 'Kata sapaan dalam bahasa Arab',
+  addressForms: {
+    none: 'Tidak ditetapkan',
+    masculine: 'Lelaki',
+    feminine: 'Perempuan',
+  },
 };

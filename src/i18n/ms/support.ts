@@ -6,4 +6,13 @@ export const support: Translation<typeof english, 'ms'> = {
   text: 'Nampaknya anda sedang memikul sesuatu yang sangat berat. Anda berharga, dan anda berhak didengari oleh insan yang sebenar. Berbicaralah dengan seseorang yang anda percayai malam ini.',
   yourWords: 'Tulisan anda',
   kept: 'Disimpan dalam telefon ini sehingga anda membuangnya.',
+  emergency: 'Kecemasan',
+  allHours: '24 jam',
+  hours: '{{from}} hingga {{to}}',
+  hoursUnknown: 'Waktu operasi mungkin berbeza',
+  extension: 'sambungan {{extension}}',
+  elsewhere:
+    'Jika anda mungkin mencederakan diri, hubungi nombor kecemasan tempatan sekarang.',
+  dialFailed:
+    'Peranti ini tidak boleh membuat panggilan. Sila dail nombor itu dengan telefon.',
 };

@@ -17,4 +17,14 @@ export const chat: Translation<typeof english, 'tr'> = {
   discard: 'Sohbeti sil',
   discardTitle: 'Bu sohbet silinsin mi?',
   discardText: 'Konuşma bu telefondan silinir. Sohbet hakkından düşmez.',
+  starter: 'Bugün',
+  gratefulStarter: 'Şükürler olsun ki',
+  noticeTitle: 'Başlamadan önce',
+  notice:
+    'Bir yapay zekâyla konuşacaksın. Yazdıkların yanıtlanmak üzere sunucumuza gider ve orada saklanmaz.',
+  reportMessage: 'Bu mesajı bildir',
+  reportEntry: 'Yapay zekânın yazdığını bildir',
+  reportTitle: 'Yalnızca bu metin ekibimize gönderilsin mi?',
+  report: 'Bildir',
+  reported: 'Bildirildi. Teşekkürler.',
 };

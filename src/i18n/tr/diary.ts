@@ -7,4 +7,8 @@ export const diary: Translation<typeof english, 'tr'> = {
   deviceCopy: '{{date}} (cihaz)',
   unreadable_one: '{{count, number}} kayıt okunamadı, ama hâlâ bu telefonda.',
   unreadable_other: '{{count, number}} kayıt okunamadı, ama hâlâ bu telefonda.',
+  search: 'Ara',
+  searchHint: 'Günlüğünde ara',
+  filter: 'Türe göre süz',
+  noMatch: 'Sonuç yok. Başka bir kelime ya da tür dene.',
 };

@@ -39,9 +39,22 @@ export const entry: Translation<typeof english, 'tr'> = {
   discardText: 'Kaydetmediklerin kaybolur.',
   unsaved: 'Kaydedilmemiş yazı',
   deleteTitle: 'Bu kayıt silinsin mi?',
-  deleteText:
-    'Metni, iyilikleri ve ayeti kalıcı olarak silinir. Serin bozulmaz.',
+  deleteText: 'Metni, iyilikleri ve ayeti kalıcı olarak silinir.',
   deleteTonight:
     'Bu gecenin muhasebesi tamamlanmış sayılır; yenisi yarın başlar.',
   deleted: 'Kayıt silindi',
+  tapDeeds: 'Yaptıklarına dokun',
+  quick: {
+    fajr: 'Sabah',
+    dhuhr: 'Öğle',
+    asr: 'İkindi',
+    maghrib: 'Akşam',
+    isha: 'Yatsı',
+    fasting: 'Oruç',
+  },
+  otherVersion: '{{date}} tarihinde düzenlenen diğer sürüm',
+  useVersion: 'Bu sürümü kullan',
+  dismissVersion: 'Kaldır',
+  dismissTitle: 'Bu sürüm kaldırılsın mı?',
+  dismissText: 'Tüm telefonlarından silinir. Kaydın kendisi kalır.',
 };

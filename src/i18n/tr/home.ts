@@ -23,4 +23,8 @@ export const home: Translation<typeof english, 'tr'> = {
   pointsMeaning:
     'Puanlar yalnızca kişisel bir gayret ölçüsüdür. Karşılığını ancak Allah bilir.',
   unfinished: 'Yarım kalan muhasebe',
+  writeTonight: 'Kendin yaz',
+  writeTonightText: 'Ücretsiz, internetsiz de olur',
+  writeYesterday: 'Dünü tamamla',
+  intention: 'Bugünkü niyetin',
 };

@@ -1,26 +1,37 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import { createQueue } from '../../utils/queue';
 import { type EntryKey, keyOf, newestFirst } from './keys';
-import { decodeEntry, encodeEntry, type StoredEntry } from './storedEntry';
+import {
+  decodeEntry,
+  encodeEntry,
+  isPending,
+  type StoredEntry,
+} from './storedEntry';
 
 const ENTRY = 'entry:';
 // A marker row beside each pending entry lets sync find them without reading the diary.
 const PENDING = 'pending:';
+// Unsent edits of an account that has left, hidden until it returns.
+const heldFor = (ownerId: string | null) => `held:${ownerId}:`;
 
-export interface Listing {
-  keys: EntryKey[];
-  pendingKeys: EntryKey[];
-}
+/** How many of the newest entries are in memory before a screen asks for more. */
+export const RECENT_ENTRIES = 10;
 
 /** Null where a row cannot be read. */
 export type ReadEntries = Record<EntryKey, StoredEntry | null>;
 
-const isPending = (entry: StoredEntry) => entry.syncState === 'pending';
+export interface Diary {
+  keys: EntryKey[];
+  pendingKeys: EntryKey[];
+  loaded: ReadEntries;
+}
 
 const keysUnder = (prefix: string, names: string[]): EntryKey[] =>
   names
     .filter(name => name.startsWith(prefix))
     .map(name => name.slice(prefix.length));
+
+const heldName = (entry: StoredEntry) => heldFor(entry.ownerId) + keyOf(entry);
 
 export const rowsOf = (entries: StoredEntry[]): Record<string, string> =>
   Object.fromEntries([
@@ -51,26 +62,56 @@ export const createEntryRows = (storage: AsyncStorage) => {
       )),
     );
 
+  /** For showing: one bad row doesn't hide the others. */
+  const readWhatOpens = (keys: EntryKey[]) =>
+    read(keys).catch(() => readOneByOne(keys));
+
+  const list = async () => {
+    const names = await storage.getAllKeys();
+    return {
+      keys: newestFirst(keysUnder(ENTRY, names)),
+      pendingKeys: newestFirst(keysUnder(PENDING, names)),
+    };
+  };
+
   return {
     /** Whatever reads and then writes runs in here, so that two changes never cross. */
     inTurn: createQueue(),
-
     read,
+    readWhatOpens,
+    list,
 
-    /** For showing: one bad row doesn't hide the others. */
-    readWhatOpens: (keys: EntryKey[]) =>
-      read(keys).catch(() => readOneByOne(keys)),
-
-    list: async (): Promise<Listing> => {
-      const names = await storage.getAllKeys();
+    open: async (): Promise<Diary> => {
+      const listing = await list();
       return {
-        keys: newestFirst(keysUnder(ENTRY, names)),
-        pendingKeys: keysUnder(PENDING, names),
+        ...listing,
+        loaded: await readWhatOpens(listing.keys.slice(0, RECENT_ENTRIES)),
       };
     },
 
+    /** An entry and its marker are written in one transaction. */
     write: (entries: StoredEntry[]) => storage.setMany(rowsOf(entries)),
+    unmark: (keys: EntryKey[]) =>
+      storage.removeMany(keys.map(key => PENDING + key)),
+    remove: (keys: EntryKey[]) =>
+      storage.removeMany(keys.flatMap(key => [ENTRY + key, PENDING + key])),
+
+    hold: (entries: StoredEntry[]) =>
+      storage.setMany(
+        Object.fromEntries(
+          entries.map(entry => [heldName(entry), encodeEntry(entry)]),
+        ),
+      ),
+    listHeld: async (ownerId: string) =>
+      keysUnder(heldFor(ownerId), await storage.getAllKeys()),
+    readHeld: (ownerId: string, keys: EntryKey[]) =>
+      read(keys, heldFor(ownerId)),
+    release: (entries: StoredEntry[]) =>
+      storage.removeMany(entries.map(heldName)),
   };
 };
 
 export type EntryRows = ReturnType<typeof createEntryRows>;
+
+export const readableOf = (found: ReadEntries): StoredEntry[] =>
+  Object.values(found).filter(entry => entry !== null);

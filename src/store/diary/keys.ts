@@ -10,17 +10,35 @@ export const dateOfKey = (key: EntryKey): LocalDate => key.slice(0, 10);
 
 export const idOfKey = (key: EntryKey): string => key.slice(11);
 
+/** The order that the functions below expect. */
 export const newestFirst = (keys: readonly EntryKey[]): EntryKey[] =>
   [...keys].sort((a, b) => (a < b ? 1 : -1));
 
-/** The keys from one date to another, both included, out of keys sorted newest first. */
+const countAfter = (keys: readonly EntryKey[], bound: string): number => {
+  let [low, high] = [0, keys.length];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    [low, high] = keys[middle]! > bound ? [middle + 1, high] : [low, middle];
+  }
+  return low;
+};
+
+export const hasKey = (keys: readonly EntryKey[], key: EntryKey): boolean =>
+  keys[countAfter(keys, key)] === key;
+
+/** Both dates are included. */
 export const keysBetween = (
   keys: readonly EntryKey[],
   from: LocalDate,
   to: LocalDate,
-): EntryKey[] => {
-  const older = keys.findIndex(key => key < from);
-  return keys
-    .slice(0, older < 0 ? keys.length : older)
-    .filter(key => dateOfKey(key) <= to);
+): EntryKey[] => keys.slice(countAfter(keys, `${to}~`), countAfter(keys, from));
+
+export const withKeys = (keys: EntryKey[], more: EntryKey[]): EntryKey[] => {
+  const added = new Set(more.filter(key => !hasKey(keys, key)));
+  if (added.size === 0) {
+    return keys;
+  }
+  const merged = [...keys];
+  added.forEach(key => merged.splice(countAfter(merged, key), 0, key));
+  return merged;
 };

@@ -4,53 +4,68 @@ import {
   original,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import type { Listing, ReadEntries } from './entryRows';
-import { keyOf, newestFirst } from './keys';
-import type { StoredEntry } from './storedEntry';
+import { accountLeft } from '../events';
+import { type Diary, type ReadEntries, RECENT_ENTRIES } from './entryRows';
+import { type EntryKey, keyOf, withKeys } from './keys';
+import { isPending, type StoredEntry } from './storedEntry';
 
-/** How many of the newest entries are in memory before a screen asks for more. */
-export const RECENT_ENTRIES = 10;
-
-interface DiaryState extends Listing {
-  loaded: ReadEntries;
+interface DiaryState extends Diary {
+  /** Rises with every write, so that reports know when to read again. */
+  revision: number;
 }
 
-const initialState: DiaryState = { keys: [], pendingKeys: [], loaded: {} };
+const initialState: DiaryState = {
+  keys: [],
+  pendingKeys: [],
+  loaded: {},
+  revision: 0,
+};
 
+// Works on plain arrays: through Immer's drafts, ten years of keys would each be visited.
 const withWritten = (diary: DiaryState, entries: StoredEntry[]): DiaryState => {
-  const added = new Set(entries.map(keyOf));
-  diary.keys.forEach(key => added.delete(key));
-  const keys = added.size ? newestFirst([...diary.keys, ...added]) : diary.keys;
-
+  const keys = withKeys(diary.keys, entries.map(keyOf));
+  const pendingKeys = withKeys(
+    diary.pendingKeys,
+    entries.filter(isPending).map(keyOf),
+  );
   const recent = keys.slice(0, RECENT_ENTRIES);
-  const pending = new Set(diary.pendingKeys);
   const loaded = { ...diary.loaded };
   for (const entry of entries) {
     const key = keyOf(entry);
     if (key in loaded || recent.includes(key)) {
       loaded[key] = entry;
     }
-    if (entry.syncState === 'pending') {
-      pending.add(key);
-    }
   }
-  return { keys: freeze(keys), pendingKeys: freeze([...pending]), loaded };
+  return {
+    keys: freeze(keys),
+    pendingKeys: freeze(pendingKeys),
+    loaded,
+    revision: diary.revision + 1,
+  };
 };
 
 export const diarySlice = createSlice({
   name: 'diary',
   initialState,
   reducers: {
-    diaryListed: (_, { payload }: PayloadAction<Listing>) => ({
+    diaryOpened: ({ revision }, { payload }: PayloadAction<Diary>) => ({
       ...payload,
-      loaded: {},
+      revision,
     }),
     entriesRead: (diary, { payload }: PayloadAction<ReadEntries>) => {
-      diary.loaded = { ...original(diary.loaded), ...payload };
+      diary.loaded = freeze({ ...original(diary.loaded), ...payload });
     },
     entriesWritten: (diary, { payload }: PayloadAction<StoredEntry[]>) =>
       withWritten(original(diary)!, payload),
+    entriesUnmarked: (diary, { payload }: PayloadAction<EntryKey[]>) => {
+      const sent = new Set(payload);
+      diary.pendingKeys = freeze(
+        original(diary.pendingKeys)!.filter(key => !sent.has(key)),
+      );
+    },
   },
+  extraReducers: builder => builder.addCase(accountLeft, () => initialState),
 });
 
-export const { diaryListed, entriesRead, entriesWritten } = diarySlice.actions;
+export const { diaryOpened, entriesRead, entriesUnmarked, entriesWritten } =
+  diarySlice.actions;

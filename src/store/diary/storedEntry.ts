@@ -2,6 +2,7 @@ import {
   type Entry,
   idSchema,
   instantSchema,
+  type SyncedEntry,
   syncedEntrySchema,
 } from '@muhasabah/core';
 import * as v from 'valibot';
@@ -33,14 +34,48 @@ export const decodeEntry = (row: unknown): StoredEntry | null => {
 };
 
 export const asLocalEntry = (entry: Entry): StoredEntry => ({
-  ...entry,
   deviceCopy: false,
   otherVersions: [],
+  ...entry,
   ownerId: null,
   syncState: 'local',
   baseUpdatedAt: null,
   dismissedVersions: [],
 });
+
+export const asUnsent = (
+  entry: StoredEntry,
+  ownerId: string | null,
+): StoredEntry => ({
+  ...entry,
+  ownerId,
+  syncState: ownerId ? 'pending' : 'local',
+});
+
+export const asSynced = (entry: SyncedEntry, ownerId: string): StoredEntry => ({
+  ...entry,
+  ownerId,
+  syncState: 'synced',
+  baseUpdatedAt: entry.updatedAt,
+  dismissedVersions: [],
+});
+
+export const isLive = (entry: Entry): boolean => !entry.deleted;
+
+export const isPending = (entry: StoredEntry): boolean =>
+  entry.syncState === 'pending';
+
+export const withoutVersion = (
+  entry: StoredEntry,
+  versionId?: string,
+): StoredEntry =>
+  versionId && entry.otherVersions.some(({ id }) => id === versionId)
+    ? {
+        ...entry,
+        otherVersions: entry.otherVersions.filter(({ id }) => id !== versionId),
+        dismissedVersions: [...entry.dismissedVersions, versionId],
+      }
+    : entry;
 
 /** Of a night's entries, the one that counts: never their sum. */
 export const mainEntryOf = <Candidate extends { deviceCopy: boolean }>(

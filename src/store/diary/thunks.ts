@@ -2,15 +2,10 @@ import { ERASED_CONTENT, nightOf, replayStreak } from '@muhasabah/core';
 import { draftDropped } from '../drafts/slice';
 import { streakReplayed } from '../streak';
 import type { AsyncThunk, Thunk } from '../types';
-import type { Listing } from './entryRows';
+import type { Diary } from './entryRows';
 import { dateOfKey, type EntryKey, idOfKey } from './keys';
-import {
-  diaryListed,
-  entriesRead,
-  entriesWritten,
-  RECENT_ENTRIES,
-} from './slice';
-import type { StoredEntry } from './storedEntry';
+import { diaryOpened, entriesRead, entriesWritten } from './slice';
+import { asUnsent, type StoredEntry, withoutVersion } from './storedEntry';
 
 export const loadEntries =
   (keys: EntryKey[]): AsyncThunk =>
@@ -30,42 +25,64 @@ export const refreshStreak =
   };
 
 export const openDiary =
-  (listing: Listing): AsyncThunk =>
+  (diary: Diary): Thunk =>
   dispatch => {
-    dispatch(diaryListed(listing));
+    dispatch(diaryOpened(diary));
     dispatch(refreshStreak());
-    return dispatch(loadEntries(listing.keys.slice(0, RECENT_ENTRIES)));
   };
 
-/** The one way for a user to change an entry. Resolves only once the change is on disk. */
+/** Gets the stored entry (null if unreadable), and returns what to write in its place, if anything. */
+type Update = (
+  stored: StoredEntry | null | undefined,
+  index: number,
+) => StoredEntry | undefined;
+
+/** The one way to write entries. Resolves only once they are on disk. */
+export const updateEntries =
+  (keys: EntryKey[], update: Update): AsyncThunk =>
+  (dispatch, getState, { rows }) => {
+    const { userId } = getState().account;
+    const isSameDiary = () => !userId || userId === getState().account.userId;
+    return rows.inTurn(async () => {
+      const stored = await rows.read(keys);
+      const updated = isSameDiary()
+        ? keys.flatMap((key, index) => update(stored[key], index) ?? [])
+        : [];
+      if (updated.length > 0) {
+        await rows.write(updated);
+        if (isSameDiary()) {
+          dispatch(entriesWritten(updated));
+        }
+      }
+    });
+  };
+
+/** A change by the user, which sync then has to send. */
 export const changeEntry =
   (
     key: EntryKey,
     change: (stored?: StoredEntry) => StoredEntry | undefined,
   ): AsyncThunk =>
-  (dispatch, _, { rows }) =>
-    rows.inTurn(async () => {
-      const stored = (await rows.read([key]))[key];
-      if (stored === null) {
-        throw new Error('An unreadable entry is never written over');
-      }
-      const changed = change(stored);
-      if (changed) {
-        await rows.write([changed]);
-        dispatch(entriesWritten([changed]));
-      }
-    });
+  (dispatch, getState) =>
+    dispatch(
+      updateEntries([key], stored => {
+        if (stored === null) {
+          throw new Error('An unreadable entry is never written over');
+        }
+        const changed = change(stored);
+        return changed && asUnsent(changed, getState().account.userId);
+      }),
+    );
 
-/** Later than the version being edited, however wrong the phone's clock is. */
+/** By the server's clock, and later than the version being edited however wrong the phone's is. */
 export const timeOfEdit =
   (previous?: StoredEntry): Thunk<string> =>
-  (_, __, { services }) =>
-    new Date(
-      Math.max(
-        services.now().getTime(),
-        previous ? Date.parse(previous.updatedAt) + 1 : 0,
-      ),
+  (_, getState, { services }) => {
+    const now = services.now().getTime() + getState().account.clockOffset;
+    return new Date(
+      Math.max(now, previous ? Date.parse(previous.updatedAt) + 1 : 0),
     ).toISOString();
+  };
 
 export const deleteEntry =
   (key: EntryKey): AsyncThunk =>
@@ -85,3 +102,7 @@ export const deleteEntry =
     );
     dispatch(draftDropped(idOfKey(key)));
   };
+
+/** Not an edit: `updatedAt` stays, so it cannot beat a real edit made elsewhere. */
+export const dismissVersion = (key: EntryKey, versionId: string): AsyncThunk =>
+  changeEntry(key, stored => stored && withoutVersion(stored, versionId));

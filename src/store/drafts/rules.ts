@@ -3,6 +3,7 @@ import {
   type EntryContent,
   LIMITS,
   textProblem,
+  verseOf,
 } from '@muhasabah/core';
 import type { StoredEntry } from '../diary/storedEntry';
 import type { Draft } from './slice';
@@ -33,7 +34,7 @@ export const draftOf = (
   intention: content.intention,
   deeds: content.deeds,
   removedDeedIds: [],
-  verse: { surah: content.verseSurah, ayah: content.verseAyah },
+  verse: verseOf(content),
 });
 
 const editableParts = (draft: Draft) =>

@@ -7,7 +7,7 @@ import {
 } from '@muhasabah/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import { sessionCompleted } from '../events';
+import { accountLeft, sessionCompleted } from '../events';
 
 /** An entry in the editor, under the id that it is saved with. Its text is as typed, so unchecked. */
 const draftSchema = v.object({
@@ -21,8 +21,19 @@ const draftSchema = v.object({
   removedDeedIds: v.array(idSchema),
   verse: v.object({ surah: v.number(), ayah: v.number() }),
   baseUpdatedAt: v.nullable(instantSchema),
+  /** The other version that this draft began from, which saving dismisses. */
+  usedVersionId: v.optional(idSchema),
 });
 export type Draft = v.InferOutput<typeof draftSchema>;
+
+export const BLANK_DRAFT = {
+  sessionId: null,
+  body: '',
+  intention: '',
+  deeds: [],
+  removedDeedIds: [],
+  baseUpdatedAt: null,
+} satisfies Partial<Draft>;
 
 export const draftsSchema = v.record(v.string(), draftSchema);
 
@@ -49,9 +60,11 @@ export const draftsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(sessionCompleted, (drafts, { payload }) => {
-      delete drafts[payload.entryId];
-    }),
+    builder
+      .addCase(accountLeft, () => initialState)
+      .addCase(sessionCompleted, (drafts, { payload }) => {
+        delete drafts[payload.entryId];
+      }),
 });
 
 export const { draftChanged, draftDropped, draftOpened } = draftsSlice.actions;

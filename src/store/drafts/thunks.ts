@@ -3,18 +3,19 @@ import {
   type EntryContent,
   type Language,
   liveStreak,
+  type LocalDate,
   totalPointsOf,
 } from '@muhasabah/core';
 import { loadVerse } from '../../utils/quran';
-import { keyOf } from '../diary/keys';
-import { asLocalEntry } from '../diary/storedEntry';
+import { keyOf, keysBetween } from '../diary/keys';
+import { asLocalEntry, withoutVersion } from '../diary/storedEntry';
 import { changeEntry, refreshStreak, timeOfEdit } from '../diary/thunks';
 import { completeSavedSession } from '../reflection/thunks';
 import type { AsyncThunk, RootState } from '../types';
 import { canSave, keptDeeds } from './rules';
 import { type Draft, draftDropped } from './slice';
 
-const contentOf = async (
+const savedContentOf = async (
   draft: Draft,
   language: Language,
 ): Promise<EntryContent> => {
@@ -32,6 +33,11 @@ const contentOf = async (
   };
 };
 
+const isNightTaken = ({ diary }: RootState, night: LocalDate) =>
+  keysBetween(diary.keys, night, night).some(
+    key => diary.loaded[key]?.deleted === false,
+  );
+
 const shownStreak = ({ streak, device }: RootState) =>
   liveStreak(streak, device.tonight);
 
@@ -45,10 +51,13 @@ export const saveDraft =
       return;
     }
     const { sessionId, localDate, monthKey, baseUpdatedAt } = draft;
-    const content = await contentOf(draft, before.profile.language);
+    const content = await savedContentOf(draft, before.profile.language);
 
     await dispatch(
       changeEntry(keyOf(draft), stored => {
+        if (!getState().drafts[id]) {
+          return undefined;
+        }
         const entry = {
           id,
           sessionId,
@@ -59,8 +68,15 @@ export const saveDraft =
           updatedAt: dispatch(timeOfEdit(stored)),
         };
         return stored
-          ? { ...stored, ...entry, baseUpdatedAt }
-          : asLocalEntry(entry);
+          ? {
+              ...withoutVersion(stored, draft.usedVersionId),
+              ...entry,
+              baseUpdatedAt,
+            }
+          : {
+              ...asLocalEntry(entry),
+              deviceCopy: isNightTaken(getState(), localDate),
+            };
       }),
     );
     dispatch(completeSavedSession());

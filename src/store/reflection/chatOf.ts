@@ -1,10 +1,25 @@
-import type { Chat } from '@muhasabah/core';
-import type { RootState } from '../types';
+import { type Chat, occasionsOf, verseOf } from '@muhasabah/core';
+import { intentionFor, readRecentEntries } from '../diary/recent';
+import type { AsyncThunk } from '../types';
 import type { Session } from './session';
 
-/** All that leaves the phone for a reflection. */
-export const chatOf = ({ profile }: RootState, session: Session): Chat => ({
-  language: profile.language,
-  messages: session.messages.map(({ role, text }) => ({ role, text })),
-  name: profile.displayName,
-});
+/** All that leaves the phone for a reflection. The About screen lists it for the user. */
+export const chatOf =
+  ({ messages, localDate }: Session): AsyncThunk<Chat> =>
+  async (dispatch, getState) => {
+    const { profile } = getState();
+    const recent = await dispatch(readRecentEntries());
+    return {
+      language: profile.language,
+      messages: messages.map(({ role, text }) => ({ role, text })),
+      name: profile.displayName,
+      addressForm: profile.addressForm,
+      occasions: occasionsOf(
+        profile.countryCode,
+        localDate,
+        profile.hijriCorrection,
+      ),
+      intention: intentionFor(localDate, recent),
+      recentVerses: recent.map(verseOf),
+    };
+  };

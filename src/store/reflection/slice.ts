@@ -1,6 +1,6 @@
 import { LIMITS } from '@muhasabah/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { sessionCompleted } from '../events';
+import { accountLeft, sessionCompleted } from '../events';
 import {
   awaitsAi,
   type Message,
@@ -76,9 +76,11 @@ export const reflectionSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(sessionCompleted, state => {
-      state.session = null;
-    }),
+    builder
+      .addCase(accountLeft, () => initialState)
+      .addCase(sessionCompleted, state => {
+        state.session = null;
+      }),
 });
 
 export const {

@@ -3,14 +3,16 @@ import {
   cleanText,
   type Closing,
   LIMITS,
+  mentionsSelfHarm,
   nightOf,
+  repliesOf,
   textProblem,
   type Turn,
 } from '@muhasabah/core';
 import { v4 as newId } from 'uuid';
 import { failureOf } from '../../api/http';
-import { keyOf } from '../diary/keys';
-import { draftDropped, draftOpened } from '../drafts/slice';
+import { hasKey, keyOf } from '../diary/keys';
+import { BLANK_DRAFT, draftDropped, draftOpened } from '../drafts/slice';
 import { sessionCompleted } from '../events';
 import type { AsyncThunk, Thunk } from '../types';
 import { aiCallEnded, aiCallStarted } from './aiCall';
@@ -71,16 +73,14 @@ const takeClosing =
   dispatch => {
     dispatch(
       draftOpened({
+        ...BLANK_DRAFT,
         id: session.entryId,
         sessionId: session.id,
         localDate: session.localDate,
         monthKey: session.monthKey,
         body: diary,
-        intention: '',
         deeds: deeds.map(deed => ({ id: newId(), ...deed })),
-        removedDeedIds: [],
         verse,
-        baseUpdatedAt: null,
       }),
     );
   };
@@ -98,11 +98,21 @@ export const continueSession =
       return;
     }
 
+    // Checked here too, so that support shows with no connection and no model.
+    if (repliesOf(session.messages).some(mentionsSelfHarm)) {
+      dispatch(supportOffered());
+      return;
+    }
+
     tools.aiCall = new AbortController();
     const { signal } = tools.aiCall;
-    const request = { chat: chatOf(state, session), token: null, signal };
     dispatch(aiCallStarted());
     try {
+      const request = {
+        chat: await dispatch(chatOf(session)),
+        token: state.account.token,
+        signal,
+      };
       const takeAnswer = isClosing
         ? takeClosing(session, await tools.api.reflect.close(request))
         : takeTurn(await tools.api.reflect.turn(request));
@@ -184,7 +194,7 @@ export const completeSavedSession = (): Thunk => (dispatch, getState) => {
     return;
   }
   const { entryId, localDate, monthKey } = reflection.session;
-  if (diary.keys.includes(keyOf({ id: entryId, localDate }))) {
+  if (hasKey(diary.keys, keyOf({ id: entryId, localDate }))) {
     dispatch(sessionCompleted({ entryId, monthKey }));
   }
 };

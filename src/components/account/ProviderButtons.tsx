@@ -1,0 +1,34 @@
+import { PROVIDERS } from '@muhasabah/core';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../context/ServicesContext';
+import { useAppDispatch } from '../../hooks/useStore';
+import { useTask } from '../../hooks/useTask';
+import { PROVIDER_NAMES, signInWithProvider } from '../../store/account/thunks';
+import { Button } from '../common';
+import { SignInFailure } from './SignInFailure';
+
+export const ProviderButtons = () => {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { identityProviders } = useServices();
+  const { run, isBusy, hasFailed, error } = useTask();
+  return (
+    <>
+      {PROVIDERS.filter(provider => identityProviders[provider]).map(
+        provider => (
+          <Button
+            key={provider}
+            variant="secondary"
+            icon={provider}
+            label={t('account.continueWith', {
+              provider: PROVIDER_NAMES[provider],
+            })}
+            disabled={isBusy}
+            onPress={() => run(() => dispatch(signInWithProvider(provider)))}
+          />
+        ),
+      )}
+      {hasFailed && <SignInFailure error={error} />}
+    </>
+  );
+};

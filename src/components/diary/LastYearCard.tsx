@@ -1,0 +1,37 @@
+import { sameHijriDateLastYear } from '@muhasabah/core';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/theme';
+import { useEntriesBetween } from '../../hooks/useEntries';
+import { useAppSelector } from '../../hooks/useStore';
+import { keyOf } from '../../store/diary/keys';
+import { mainEntryOf } from '../../store/diary/storedEntry';
+import { Caption, Tappable } from '../common';
+import { EntryRow } from './EntryRow';
+
+export const LastYearCard = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const night = useAppSelector(({ profile, device }) =>
+    sameHijriDateLastYear(
+      profile.countryCode,
+      device.tonight,
+      profile.hijriCorrection,
+    ),
+  );
+  const entry = mainEntryOf(useEntriesBetween(night).entries);
+  return (
+    entry && (
+      <Tappable
+        onPress={() => navigation.navigate('Entry', { entryKey: keyOf(entry) })}
+        style={styles.card}
+      >
+        <Caption>{t('lookBack.lastYear')}</Caption>
+        <EntryRow entry={entry} />
+      </Tappable>
+    )
+  );
+};
+
+const styles = StyleSheet.create({ card: { gap: SPACE.sm } });

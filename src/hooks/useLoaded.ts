@@ -1,0 +1,43 @@
+import { useEffect, useState } from 'react';
+import type { Progress } from '../utils/steps';
+
+interface Loaded<Value> {
+  status: 'loading' | 'done' | 'failed';
+  /** The previous value stays until the next is ready. */
+  value?: Value;
+  share: number;
+}
+
+/** Runs `load` whenever it or `revision` changes, and drops the results of earlier runs. Memoise it. */
+export const useLoaded = <Value>(
+  load: (onProgress: Progress) => Promise<Value>,
+  revision = 0,
+) => {
+  const [loaded, setLoaded] = useState<Loaded<Value>>({
+    status: 'loading',
+    share: 0,
+  });
+  const [tries, setTries] = useState(0);
+
+  useEffect(() => {
+    let isWanted = true;
+    const update = (change: Partial<Loaded<Value>>) =>
+      isWanted && setLoaded(last => ({ ...last, ...change }));
+
+    update({ status: 'loading', share: 0 });
+    load(share => {
+      if (!isWanted) {
+        throw new Error('No longer wanted');
+      }
+      update({ share });
+    }).then(
+      value => update({ status: 'done', value }),
+      () => update({ status: 'failed', value: undefined }),
+    );
+    return () => {
+      isWanted = false;
+    };
+  }, [load, revision, tries]);
+
+  return { ...loaded, retry: () => setTries(tries + 1) };
+};

@@ -1,0 +1,38 @@
+import type { Plan } from '@muhasabah/core';
+import { useCallback, useState } from 'react';
+import { useServices } from '../context/ServicesContext';
+import { askBilling } from '../store/billing';
+import { useLoaded } from './useLoaded';
+import { useAppDispatch } from './useStore';
+import { useTask } from './useTask';
+
+export const usePlans = (onPaid: () => void) => {
+  const dispatch = useAppDispatch();
+  const { billing } = useServices();
+  const offers = useLoaded(
+    useCallback(async () => (await billing?.getPlans()) ?? [], [billing]),
+  );
+  const { run, isBusy, hasFailed } = useTask();
+  const [foundNothing, setFoundNothing] = useState(false);
+
+  const attempt = (
+    ask: Parameters<typeof askBilling>[0],
+    isRestoring: boolean,
+  ) =>
+    run(async () => {
+      const isPaid = await dispatch(askBilling(ask));
+      setFoundNothing(isRestoring && !isPaid);
+      if (isPaid) {
+        onPaid();
+      }
+    });
+
+  return {
+    offers,
+    isBusy,
+    hasFailed,
+    foundNothing,
+    purchase: (plan: Plan) => attempt(store => store.purchase(plan), false),
+    restore: () => attempt(store => store.restore(), true),
+  };
+};

@@ -1,0 +1,29 @@
+import type { plans as english } from '../en/plans';
+import type { Translation } from '../translation';
+
+export const plans: Translation<typeof english, 'ar'> = {
+  title: 'محاسبة بلا حدود',
+  screen: 'الخطط',
+  text: 'حديث عن يومك في كل ليلة. يومياتك والكتابة بنفسك والتصدير مجانية دائمًا.',
+  names: {
+    none: 'مجانية',
+    monthly: 'شهرية',
+    annual: 'سنوية',
+    lifetime: 'مدى الحياة',
+  },
+  prices: {
+    monthly: '{{price}} شهريًا',
+    annual: '{{price}} سنويًا',
+    lifetime: '{{price}} مرة واحدة',
+  },
+  buy: 'متابعة',
+  restore: 'استعادة المشتريات',
+  active: 'خطتك مفعّلة',
+  failed: 'لم تكتمل العملية ولم يتغير شيء. يُرجى إعادة المحاولة.',
+  nothingToRestore: 'لم نجد مشتريات سارية.',
+  loadFailed: 'تعذّر تحميل الأسعار.',
+  unavailable: 'الخطط غير متاحة بعد',
+  freeReturns: 'تتجدد جلساتك المجانية في {{date}}.',
+  subscription: 'الاشتراك',
+  until: '{{plan}}، حتى {{date}}',
+};

@@ -1,0 +1,46 @@
+export const account = {
+  title: 'Account',
+  guest: 'Guest · diary on this phone only',
+  signIn: 'Sign in',
+  signInWhy: 'Keep your diary on every phone',
+  signInText: 'The entries on this phone come with you.',
+  email: 'Email address',
+  emailInvalid: 'Enter an address such as name@example.com.',
+  sendCode: 'Email me a code',
+  codeSent: 'We sent a six-digit code to {{email}}.',
+  code: 'Code',
+  codeInvalid: 'Enter the six digits from the email.',
+  codeRefused: 'That code is wrong or has expired.',
+  resend: 'Send a new code',
+  resendIn: 'New code in {{seconds, number}} s',
+  otherEmail: 'Use another address',
+  haveCode: 'I have a code',
+  continueWith: 'Continue with {{provider}}',
+  refused: "That sign-in wasn't accepted. Try again, or use your email.",
+  tooOften: 'Too many tries. Wait a while and try again.',
+  unreachable:
+    "Couldn't sign you in just now. Try again, or carry on as a guest.",
+  signInAgain: 'Your sign-in has ended. Sign in again.',
+  sync: 'Sync',
+  status: {
+    idle: 'Up to date',
+    syncing: 'Syncing…',
+    failed: "Couldn't sync. We'll keep trying.",
+    offline: 'Waiting for a connection',
+  },
+  unsent_one: '{{count, number}} entry not synced yet',
+  unsent_other: '{{count, number}} entries not synced yet',
+  pending: 'Not synced yet',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutText:
+    'Your diary leaves this phone and stays in your account. An unfinished reflection or unsaved writing is discarded.',
+  signOutUnsent:
+    '{{unsent}}. Unsent changes stay hidden on this phone until you sign in here again.',
+  delete: 'Delete account',
+  deleteTitle: 'Delete your account?',
+  deleteText:
+    'Every entry is erased from our server and from this phone, for good. Export your diary first if you want to keep it.',
+  deleteFailed:
+    "The server didn't confirm, so nothing was erased from this phone. Try again.",
+};

@@ -1,0 +1,30 @@
+import type { about as english } from '../en/about';
+import type { Translation } from '../translation';
+
+export const about: Translation<typeof english, 'ms'> = {
+  title: 'Perihal',
+  version: 'Versi {{version}}',
+  leaves: 'Apa yang keluar dari telefon anda',
+  chat: {
+    title: 'Semasa bermuhasabah',
+    text: 'Mesej, nama, kata sapaan, niat semalam dan nombor ayat terkini anda dihantar ke pelayan kami untuk dijawab. Semuanya tidak disimpan di sana.',
+  },
+  sync: {
+    title: 'Apabila log masuk',
+    text: 'Alamat e-mel dan catatan anda disimpan dalam pelayan kami sehingga anda memadamnya. Data disulitkan semasa dihantar, tetapi bukan hujung ke hujung.',
+  },
+  report: {
+    title: 'Apabila melaporkan teks',
+    text: 'Teks itu sahaja dihantar melalui e-mel kepada pasukan kami.',
+  },
+  never: {
+    title: 'Tiada yang lain',
+    text: 'Tiada iklan, analitik atau penjejak. Aplikasi hanya menyemak sama ada pelayan kami dapat dihubungi.',
+  },
+  credits: 'Penghargaan',
+  quranText: 'Teks al-Quran',
+  translations: 'Terjemahan',
+  fonts: 'Fon dan ikon',
+  notScholar:
+    'Teman anda ialah AI dan boleh tersilap. Ia bukan ulama dan tidak memberi fatwa.',
+};

@@ -1,0 +1,10 @@
+import type { lock as english } from '../en/lock';
+import type { Translation } from '../translation';
+
+export const lock: Translation<typeof english, 'tr'> = {
+  name: 'Uygulama kilidi',
+  text: 'Parmak izi, yüz ya da telefon şifresiyle açılır',
+  unavailable: 'Önce telefonuna bir ekran kilidi ayarla.',
+  locked: 'Günlüğün kilitli',
+  unlock: 'Kilidi aç',
+};

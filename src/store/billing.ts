@@ -1,0 +1,47 @@
+import {
+  type Entitlement,
+  FREE_TIER,
+  freeSessionsLeft,
+  hasExpired,
+} from '@muhasabah/core';
+import type { Billing } from '../services/billing';
+import { entitlementChanged } from './entitlement';
+import type { AsyncThunk, RootState } from './types';
+import { type Watcher, watchState } from './watchState';
+
+/** Null on a paid plan. */
+export const selectSessionsLeft = ({
+  entitlement,
+  usage,
+  device,
+}: RootState) =>
+  entitlement.isPro ? null : freeSessionsLeft(usage, device.month);
+
+/** Stores what Billing answers, and tells whether that is a paid plan. No answer changes nothing. */
+export const askBilling =
+  (
+    ask: (billing: Billing) => Promise<Entitlement | null>,
+  ): AsyncThunk<boolean> =>
+  async (dispatch, _, { services }) => {
+    const answer = services.billing && (await ask(services.billing));
+    if (!answer) {
+      return false;
+    }
+    const entitlement = hasExpired(answer, services.now().getTime())
+      ? FREE_TIER
+      : answer;
+    dispatch(entitlementChanged(entitlement));
+    return entitlement.isPro;
+  };
+
+export const keepEntitlementFresh: Watcher = store =>
+  watchState(
+    store,
+    state => [state.device.visits],
+    () => {
+      // Offline, the stored entitlement stands until it expires.
+      store
+        .dispatch(askBilling(billing => billing.getEntitlement()))
+        .catch(() => {});
+    },
+  );

@@ -1,0 +1,86 @@
+import {
+  BackupError,
+  MAX_BACKUP_BYTES,
+  openBackup,
+  readBackupEntry,
+  type SyncedEntry,
+} from '@muhasabah/core';
+import type { PickedFile } from '../../services/files';
+import { inSteps, type Progress } from '../../utils/steps';
+import { type EntryKey, idOfKey, keyOf } from '../diary/keys';
+import { asLocalEntry, asUnsent, type StoredEntry } from '../diary/storedEntry';
+import { refreshStreak, updateEntries } from '../diary/thunks';
+import type { AsyncThunk } from '../types';
+
+export interface RestorePlan {
+  entries: SyncedEntry[];
+  counts: { added: number; updated: number; kept: number };
+}
+
+/** A restore never replaces a newer edit or an unreadable row, and never deletes. */
+const shouldRestore = (
+  entry: SyncedEntry,
+  stored: StoredEntry | null | undefined,
+) =>
+  stored === undefined ||
+  (stored !== null && !entry.deleted && entry.updatedAt > stored.updatedAt);
+
+/** Checks the whole file and changes nothing. Rejects with a `BackupError` that names the cause. */
+export const planRestore =
+  (file: PickedFile, onProgress: Progress): AsyncThunk<RestorePlan> =>
+  async (_, getState, { rows }) => {
+    if (file.bytes > MAX_BACKUP_BYTES) {
+      throw new BackupError('tooLarge');
+    }
+    const items = openBackup(await file.read());
+    const keysById = new Map<string, EntryKey>(
+      getState().diary.keys.map(key => [idOfKey(key), key]),
+    );
+    const seen = new Set<string>();
+    const plan: RestorePlan = {
+      entries: [],
+      counts: { added: 0, updated: 0, kept: 0 },
+    };
+
+    await inSteps(items, onProgress, async batch => {
+      const entries = batch.map(readBackupEntry);
+      const present = await rows.read(entries.map(keyOf));
+      for (const entry of entries) {
+        const key = keyOf(entry);
+        // The app never repeats an id, or moves an entry to another night.
+        if (seen.has(entry.id) || (keysById.get(entry.id) ?? key) !== key) {
+          throw new BackupError('damaged');
+        }
+        seen.add(entry.id);
+        const stored = present[key];
+        const isRestored = shouldRestore(entry, stored);
+        if (isRestored) {
+          plan.entries.push(entry);
+        }
+        if (!entry.deleted) {
+          const outcome = stored && !stored.deleted ? 'updated' : 'added';
+          plan.counts[isRestored ? outcome : 'kept'] += 1;
+        }
+      }
+    });
+    return plan;
+  };
+
+export const restore =
+  ({ entries }: RestorePlan, onProgress: Progress): AsyncThunk =>
+  async (dispatch, getState) => {
+    await inSteps(entries, onProgress, batch =>
+      dispatch(
+        updateEntries(batch.map(keyOf), (stored, index) => {
+          const entry = {
+            ...asLocalEntry(batch[index]!),
+            baseUpdatedAt: stored?.baseUpdatedAt ?? null,
+          };
+          return shouldRestore(entry, stored)
+            ? asUnsent(entry, getState().account.userId)
+            : undefined;
+        }),
+      ),
+    );
+    dispatch(refreshStreak());
+  };

@@ -1,0 +1,51 @@
+import { addDays } from '@muhasabah/core';
+import { notificationsChecked } from './device';
+import { dateOfKey, keysBetween } from './diary/keys';
+import type { AsyncThunk, RootState } from './types';
+import { type Watcher, watchState } from './watchState';
+
+// After a flight west, tomorrow can be saved already.
+const savedNightsOf = ({ diary, device: { tonight } }: RootState) =>
+  keysBetween(diary.keys, tonight, addDays(tonight, 1)).map(dateOfKey);
+
+const wantsReminders = ({ profile }: RootState) =>
+  profile.profileComplete && profile.reminderEnabled;
+
+const replan =
+  (): AsyncThunk =>
+  async (dispatch, getState, { services: { reminders } }) => {
+    dispatch(notificationsChecked(await reminders.hasPermission()));
+    const state = getState();
+    const { reminderTime, language } = state.profile;
+    await (wantsReminders(state)
+      ? reminders.schedule(reminderTime, language, savedNightsOf(state))
+      : reminders.cancel());
+  };
+
+// A failure is put right by the next plan, which every return to the app makes.
+const ignoreFailure = () => {};
+
+export const askForNotifications =
+  (): AsyncThunk =>
+  (dispatch, _, { services }) =>
+    services.reminders
+      .requestPermission()
+      .then(() => dispatch(replan()))
+      .catch(ignoreFailure);
+
+export const keepRemindersPlanned: Watcher = store =>
+  watchState(
+    store,
+    state => [
+      wantsReminders(state),
+      savedNightsOf(state).join(),
+      state.profile.reminderTime,
+      state.profile.language,
+      state.device.tonight,
+      state.device.utcOffset,
+      state.device.visits,
+    ],
+    () => {
+      store.dispatch(replan()).catch(ignoreFailure);
+    },
+  );
