@@ -35,6 +35,14 @@ export const validateWithValibot = (app: FastifyInstance): Api => {
       ? { value: result.output }
       : { error: new Refusal('invalid_request') };
   });
+  // Many clients name a JSON type on a call that has no body, which Fastify would refuse.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) =>
+      body ? parseJson(request, body, done) : done(null),
+  );
   app.setSerializerCompiler(() => answer => JSON.stringify(answer));
   return app.withTypeProvider<ValibotTypes>();
 };

@@ -45,6 +45,27 @@ export const browserPhone = (page, siteUrl) => {
         localTime,
       ),
 
+    choose: (standIn, answer) =>
+      page.evaluate(
+        ([name, value]) => localStorage.setItem(`dev:${name}`, value),
+        [standIn, answer],
+      ),
+    goOffline: async () => {
+      await page.locator('body[data-installed]').waitFor({ state: 'attached' });
+      await page.context().setOffline(true);
+    },
+    moveTo: place =>
+      page.evaluate(
+        value => {
+          Object.defineProperty(document, 'visibilityState', {
+            value,
+            configurable: true,
+          });
+          document.dispatchEvent(new Event('visibilitychange'));
+        },
+        place === 'background' ? 'hidden' : 'visible',
+      ),
+
     /** Opens the app after onboarding, or as a fresh install when `contents` is null. */
     open: async (contents = {}, now = `${TONIGHT}T21:00`) => {
       phone.t = translatorFor(contents?.profile?.language ?? 'en').t;

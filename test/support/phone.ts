@@ -1,3 +1,9 @@
+import { signInWithProvider } from '../../src/store/account/thunks';
+import { scanEntries } from '../../src/store/diary/scan';
+import { draftChanged } from '../../src/store/drafts/slice';
+import { saveDraft } from '../../src/store/drafts/thunks';
+import { exportDiary } from '../../src/store/files/export';
+import { planRestore, restore } from '../../src/store/files/restore';
 import { openStore } from '../../src/store/openStore';
 import { replyTyped } from '../../src/store/reflection/slice';
 import {
@@ -6,8 +12,12 @@ import {
   sendReply,
   startSession,
 } from '../../src/store/reflection/thunks';
+import { sync } from '../../src/store/sync/thunks';
 
 const ANDROID_ROW_LIMIT = 2 * 1024 * 1024;
+
+const ignore = async () => {};
+const agree = async () => true;
 
 /** AsyncStorage on a Map, with Android's row limit. `disk.fails(kind, key)` injects faults. */
 export const storageOn = disk => {
@@ -52,6 +62,7 @@ export const storageOn = disk => {
 /** A phone without screens: the app's real store on a disk that outlives each launch. */
 export const createPhone = (apiUrl, rows = {}) => {
   let launches = 0;
+  let identityToken, sharedText;
   const phone = {
     rows: new Map(Object.entries(rows)),
     fails: (_kind, _key) => false,
@@ -76,11 +87,22 @@ export const createPhone = (apiUrl, rows = {}) => {
           streakGained: () => phone.taps.push('streak'),
         },
         TimePicker: () => null,
+        hideSplash: ignore,
+        reminders: {
+          hasPermission: agree,
+          requestPermission: agree,
+          schedule: ignore,
+          cancel: ignore,
+        },
+        lock: { setPrivate: ignore },
+        identityProviders: { apple: async () => ({ identityToken }) },
+        files: { share: async ({ parts }) => (sharedText = parts.join('')) },
       };
     },
     launch: async () => {
       const store = await openStore(phone.services());
       return Object.assign(phone, {
+        store,
         dispatch: store.dispatch,
         state: store.getState,
       });
@@ -99,6 +121,33 @@ export const createPhone = (apiUrl, rows = {}) => {
       await phone.dispatch(finishSession());
       return phone.state().reflection.session.entryId;
     },
+    saveAs: (id, body) => {
+      phone.dispatch(draftChanged({ id, body }));
+      return phone.dispatch(saveDraft(id));
+    },
+    signIn: async (server, person) => {
+      identityToken = await server.issuer.issue('apple', { sub: person });
+      await phone.dispatch(signInWithProvider('apple'));
+    },
+    sync: () => phone.dispatch(sync()),
+    export: async kind => {
+      await phone.dispatch(exportDiary(kind, ignore));
+      return sharedText;
+    },
+    restore: async (text, bytes = text.length) => {
+      const plan = await phone.dispatch(
+        planRestore({ bytes, read: async () => text }, ignore),
+      );
+      await phone.dispatch(restore(plan, ignore));
+      return plan;
+    },
+    /** Every entry that the screens can reach, newest first. */
+    diary: async () =>
+      (
+        await phone.dispatch(
+          scanEntries(phone.state().diary.keys, batch => batch, ignore),
+        )
+      ).batches.flat(),
     entriesOnDisk: () =>
       [...phone.rows]
         .filter(([key]) => key.startsWith('entry:'))

@@ -21,6 +21,19 @@ export const callerOf =
     return { status: reply.status, body: text ? JSON.parse(text) : undefined };
   };
 
+export const codeIn = (mailbox, email) =>
+  mailbox.mail.find(({ to }) => to === email).text.match(/\d{6}/)[0];
+
+export const signInByEmail = async (call, mailbox, email) => {
+  await call('POST', '/auth/email/request', { email });
+  return (
+    await call('POST', '/auth/email/verify', {
+      email,
+      code: codeIn(mailbox, email),
+    })
+  ).body;
+};
+
 export const scratchDatabase = async () => {
   const name = `muhasabah_test_${randomUUID().slice(0, 8)}`;
   return { url: await ownDatabase(name), drop: () => dropDatabase(name) };
@@ -42,15 +55,39 @@ export const startTestServer = async ({
     env: { DATABASE_URL: database.url, PORT: '0', ...env },
     log: { level: 'info', stream },
   });
+  const call = callerOf(server.url);
+  const query = (sql, values = []) =>
+    withConnection(
+      database.url,
+      async client => (await client.query(sql, values)).rows,
+    );
   return {
     ...server,
-    call: callerOf(server.url),
+    call,
+    query,
     log: () => logLines.join(''),
-    query: (sql, values = []) =>
-      withConnection(
-        database.url,
-        async client => (await client.query(sql, values)).rows,
-      ),
+    codeFor: email => codeIn(server.mailbox, email),
+    signInByEmail: email => signInByEmail(call, server.mailbox, email),
+    signIn: async (sub, claims = {}) => {
+      const identityToken = await server.issuer.issue('apple', {
+        sub,
+        ...claims,
+      });
+      return (
+        await call('POST', '/auth/social', { provider: 'apple', identityToken })
+      ).body;
+    },
+    /** Every row of every table, as JSON. */
+    dump: async () => {
+      const tables = await query(
+        "select tablename from pg_tables where schemaname = 'public'",
+      );
+      const contents = tables.map(async ({ tablename }) => [
+        tablename,
+        await query(`table ${tablename}`),
+      ]);
+      return JSON.stringify(Object.fromEntries(await Promise.all(contents)));
+    },
     stop: async () => {
       await server.stop();
       await database.drop();

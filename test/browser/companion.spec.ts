@@ -1,0 +1,96 @@
+import { expect, pastNights, test } from './fixtures';
+
+test('nothing is sent before the one-time notice is accepted', async ({
+  phone,
+  page,
+}) => {
+  const sent = [];
+  page.on(
+    'request',
+    request =>
+      request.url().includes('/reflect/') && sent.push(request.postDataJSON()),
+  );
+  await phone.open(
+    {
+      entries: pastNights(1),
+      profile: { hasSeenChatNotice: false, addressForm: 'feminine' },
+    },
+    '2027-02-12T21:00',
+  );
+  await phone.press('home.start');
+  await expect(phone.text('and are not kept there')).toBeVisible();
+  expect(sent).toEqual([]);
+
+  await phone.press('profile.begin');
+  await expect(page.getByRole('log')).toContainText('Assalamu alaikum');
+  expect(sent).toMatchObject([
+    {
+      addressForm: 'feminine',
+      occasions: ['friday', 'ramadan'],
+      recentVerses: [{ surah: 94 }],
+    },
+  ]);
+  await phone.press('common.back');
+  await phone.press('home.start');
+  await expect(phone.field('Write a reply')).toBeVisible();
+});
+
+test('chips start a sentence or decline a question', async ({
+  phone,
+  page,
+}) => {
+  await phone.open();
+  await phone.press('home.start');
+  await phone.button('Today I…').click();
+  await page.keyboard.type('rested.');
+  await phone.press('chat.send');
+  await phone.button("I'd rather not say").click();
+  await expect(page.getByRole('log')).toContainText(
+    /Today I rested\..*I'd rather not say/,
+  );
+  await phone.press('chat.finish');
+  await expect(phone.text('Some days are quiet.')).toBeVisible();
+});
+
+test('with no connection, self-harm in any language shows the help line and the emergency number', async ({
+  phone,
+  page,
+  context,
+}) => {
+  await phone.open();
+  await phone.press('home.start');
+  await expect(phone.button('Today I…')).toBeVisible();
+  await context.setOffline(true);
+  await phone.say('aku rasa nak bunuh diri');
+  await expect(page.getByRole('link')).toHaveText([
+    /Talian HEAL.*15555.*08:00 to 24:00/,
+    /Emergency.*999/,
+  ]);
+
+  await page.evaluate(() =>
+    window.navigation.addEventListener('navigate', event => {
+      window.dialled = event.destination.url;
+      event.preventDefault();
+    }),
+  );
+  await page.getByRole('link', { name: 'Talian HEAL' }).click();
+  expect(await page.evaluate(() => window.dialled)).toBe('tel:15555');
+});
+
+test('a report mails only the confirmed message', async ({
+  phone,
+  page,
+  backend,
+}) => {
+  await phone.open();
+  await phone.press('home.start');
+  await phone.say('A private matter.');
+  await expect(phone.button('Report this message')).toHaveCount(2);
+  await phone.press('chat.reportMessage');
+  const shown = await page.getByRole('dialog').innerText();
+  await phone.press('chat.report');
+  await expect(phone.text('Reported. Thank you.')).toBeVisible();
+  const [{ text }] = backend.server.mailbox.mail;
+  expect(shown).toContain(text.trim());
+  expect(text).toMatch(/\?\s*$/);
+});
