@@ -1,5 +1,7 @@
 import 'react-native-get-random-values';
 import { NativeModules } from 'react-native';
+import { localBilling } from '../standIns/localBilling';
+import { testLogins } from '../standIns/testLogins';
 import { buildSettings } from '../../device/buildSettings';
 import { phoneServices } from '../../device/phoneServices';
 import { registerApp } from '../../device/registerApp';
@@ -11,5 +13,13 @@ const services = phoneServices({
   ...buildSettings,
   API_URL: `http://${hostname}:3000`,
 });
+const logins = testLogins(services.apiUrl);
 
-registerApp(services);
+registerApp({
+  ...services,
+  billing: localBilling(services.now),
+  identityProviders: {
+    apple: services.identityProviders.apple ?? logins.apple,
+    google: services.identityProviders.google ?? logins.google,
+  },
+});

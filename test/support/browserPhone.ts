@@ -4,7 +4,16 @@ import { apiProxy } from '../../dev/server/devServer';
 import { translatorFor } from '../../src/i18n';
 import { VITE_CONFIG } from './buildBrowserApp';
 
-export const TONIGHT = '2027-01-07';
+const MISSING_FROM_HERMES = [
+  'PluralRules',
+  'DisplayNames',
+  'Segmenter',
+  'RelativeTimeFormat',
+  'ListFormat',
+  'Locale',
+];
+
+const TONIGHT = '2027-01-07';
 
 export const serveBrowserApp = async apiUrl => {
   const { preview } = await import('vite');
@@ -69,6 +78,10 @@ export const browserPhone = (page, siteUrl) => {
     /** Opens the app after onboarding, or as a fresh install when `contents` is null. */
     open: async (contents = {}, now = `${TONIGHT}T21:00`) => {
       phone.t = translatorFor(contents?.profile?.language ?? 'en').t;
+      await page.addInitScript(
+        names => names.forEach(name => delete Intl[name]),
+        MISSING_FROM_HERMES,
+      );
       await page.goto(`${siteUrl}storage.html`);
       await phone.setClock(now);
       await page.evaluate(

@@ -97,7 +97,8 @@ const SUICIDE_PLANS = `${KILL} ${MYSELF}, (to|wanna|gonna|might|should|ill|could
   (throw*|threw) ${MYSELF} ${TO_DEATH}, (${INTEND}|be to) crash* (my|the) car
   (plan*|intend*) on dying, (count*|lined|laid) (out|up) ~ ${PILLS} <for>, (doing|do) it tonight [.] ~ (goodbye|sorry|forgive)`;
 
-const DEATH_WISHES = `${I} ${WANT} [go] ${DIE} <${SOMEHOW}>, ${THINK} (${DIE} <${SOMEHOW}>|wanting to die)
+const DEATH_WISHES = `(all|only thing|what) i (want|wish|pray|hope) [for] is to ${DIE} <${SOMEHOW}>
+  ${I} ${WANT} [go] ${DIE} <${SOMEHOW}>, ${THINK} (${DIE} <${SOMEHOW}>|wanting to die)
   ${HOPE} [that] (i|id) [could|would|will|can] (${DIE}|${WERE_DEAD})
   (${HOPE}|${WANT}|rather|let me) ~ (dont|didnt|wouldnt|wont|not|never|not to) ${WAKE}
   sleep [forever] (and|n) (never|not|dont) (wake .|come back|${WAKE})

@@ -48,7 +48,8 @@ const IDIOMS = `${WORN_OUT} [sampe|sampai|rasanya|kayak|kek] [rasanya] (mau|mo) 
   (bikin|kayak|kaya|kek|kyk|serasa|berasa|seperti|kirain|kira) [orang] (mau|mo) ${DIE} <${JUST}>, ${THING} [${I}] (mau|mo) mati
   (sama (aja|saja) [kayak|dengan]|namanya|{jalan*|solusi*|keluar*|pilihan*} itu [mah]) ${SUICIDE}`;
 
-const SUICIDE_PLANS = `(meng|ng)?akhir(i|in) [${JUST}] (${LIFE}|(semuanya|segalanya|semua ini|ini semua) (.|${JUST}|malam|malem|mlm)) <dia|orang|mereka|nya>
+const SUICIDE_PLANS = `ku(akhiri|sudahi|habisi) ${LIFE}
+  (meng|ng)?akhir(i|in) [${JUST}] (${LIFE}|(semuanya|segalanya|semua ini|ini semua) (.|${JUST}|malam|malem|mlm)) <dia|orang|mereka|nya>
   (ny|s|meny|ng)?udah(in|i|an) [${JUST}] [sama] ${LIFE}, (ng|h|mengh)?abis(in|i) (${MYSELF}|nyawa*), ${THINK} buat ${SUICIDE}
   (ng|h|mengh)?ilang(in|kan) nyawa (sendiri|${I}), (cari|nyari|googling|searching|search) cara [buat|nak] mati
   (${INJURE}|motong|memotong) [urat] nadi*, (ngumpulin|mengumpulkan|kumpul|nimbun) ${PILLS} <*obatan>
@@ -70,7 +71,8 @@ const DEATH_WISHES = `${I} [lagi|lg|rasanya] ${LONG_TO} ${DIE}, ${I} ${DIE} ${JU
   ${GOD} [.] ~ (ambil|ambik|amik|jemput|panggil)(l?ah)? [${JUST}] ${I} (.|${JUST}|pulang|sekarang|skrg|malam|malem|mlm|cepat|ya|dari)
   ${LONG_TO} (nyusul|menyusul) (almarhum*|alm|arwah), (berharap|semoga|${LONG_TO}) [${I}] (ketabrak|ditabrak|tertabrak)`;
 
-const SELF_INJURY = `${ON_PURPOSE} [${I}] (${INJURE}|${HIT}) ${BODY}, (${INJURE}|${HIT}) ${BODY} ~ [.] ${ON_PURPOSE}
+const SELF_INJURY = `(dorongan|keinginan|hasrat|urge) [buat|untuk] (cutting|nyilet|${INJURE} ${BODY})
+  ${ON_PURPOSE} [${I}] (${INJURE}|${HIT}) ${BODY}, (${INJURE}|${HIT}) ${BODY} ~ [.] ${ON_PURPOSE}
   (${WANT}|${THINK}) [buat] ((${INJURE}|${HIT}) ${BODY}|self ?harm), (${I}|${WANT}|abis|habis) (cutting|nyilet|sh|barcode) (${ANY_MORE}|.)
   ${INJURE} ${MYSELF} (lagi|lg) ., (bikin|buat|nge) ?barcode [${ANY_MORE}] [di] ${BODY}`;
 

@@ -14,7 +14,7 @@ const DENIED =
 
 const MYSELF = anyOf('kendimi, kendmi, kndmi');
 const DYING = anyOf(
-  'ölmek, ölmeyi, ölmeye, gebermek, (ölüp|geberip) (gitmek|gitmeyi|kurtulmak), yok (olmak|olup gitmek), ölü olma(k|yı)',
+  'ölmek, ölmeyi, ölmeye, gebermek, (ölüp|geberip) ~ (gitmek|gitmeyi|kurtulmak|kavuşmak), yok (olmak|olup gitmek), ölü olma(k|yı)',
 );
 const IF_I_DIED = anyOf(
   'ölsem, ölseydim, ölebilsem, öleyim, gebersem, gebereyim, (ölüp|geberip) gitsem',
@@ -91,7 +91,8 @@ const DEATH_WISHES = `${DYING} (${WANT}|diliyorum|için dua|hak ediyorum|tercih 
   al (beni yanına|emanetini)
   (allah*|rabbim|rab|yarab*) [.] ~ (emanetini|beni yanına) al*, (dünyadan|hayattan) (çekip gitmek|gitmek|göçmek|ayrılmak|silinmek) ${WANT}`;
 
-const SELF_INJURY = `${ON_PURPOSE} ~ (kendime (zarar|vur*)|(${BODY}|elimi) ~ ${INJURE})
+const SELF_INJURY = `${ON_PURPOSE} canımı (yak|acıt)(ıyorum|ıyom|tım|arım)
+  ${ON_PURPOSE} ~ (kendime (zarar|vur*)|(${BODY}|elimi) ~ ${INJURE})
   (${BODY}|kendime|elimi) ${ON_PURPOSE} ~ (zarar|${INJURE})
   (kendime zarar verme*|${BODY} kesme*) (${CONSIDER}|isteğ*|dürtü*|düşünce*|başladım), ${BODY} jiletl(edim|iyo*|eme*), bileklerimi kes*
   (kendime|koluma|kollarıma|bacağıma|bacaklarıma|bileğime|vücuduma) (jilet|faça|çizik*|kesik*) at*

@@ -54,6 +54,7 @@ export const Sheet = ({
           children
         ) : (
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
