@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
+import os from 'node:os';
 import path from 'node:path';
 import { CLI, type Platform, readJson, ROOT, run } from './tools';
 
@@ -30,6 +31,8 @@ const bundle = (
       `--entry-file=${entry}`,
       '--dev=false',
       '--minify=false',
+      // Left alone, Metro takes one worker on two cores.
+      `--max-workers=${os.availableParallelism()}`,
       `--bundle-output=${file}`,
       `--sourcemap-output=${file}.map`,
       `--assets-dest=${file}.assets`,
