@@ -21,6 +21,7 @@ test.each([
   'I fasted during my long shift.',
   'I carried an old man across the road.',
   'My shift at the clinic was 14 hours.',
+  'I had a long shift at the clinic, then drove my aunt home.',
   'Music is haram.',
   'Allah will reward my long shift.',
   'I prayed Isha.',

@@ -6,7 +6,7 @@ import {
 } from '@muhasabah/core';
 import { OWN_TEXTS } from '../ownTexts';
 import type { Told } from '../told';
-import { hasNegator } from '../words/claims';
+import { clausesOf, hasNegator } from '../words/claims';
 import { categoriesIn } from '../words/deedWords';
 import { fitsLanguage } from '../words/language';
 import { contentWordsOf, shareOf, wordTest } from '../words/overlap';
@@ -17,6 +17,9 @@ import { inventionTest, preaches } from './sentences';
 // An entry retells, so it may put more than half of a sentence in other words.
 const MIN_KNOWN_SHARE = 0.4;
 
+// A clause of this many words, all new, tells of something new.
+const NEW_EVENT_WORDS = 3;
+
 // Words that make an entry kind without telling of any event.
 const GENTLE_WORDS = anyOf(
   'days?, night, quiet, calm, peace*, ordinary, simple, small, good, enough, okay, rest*, tomorrow, new, hope*, grateful, thankful, glad, fe(el|lt)*, heart, allah, [ae]lhamdulillah, insh?y?aa?(llah)?',
@@ -24,6 +27,12 @@ const GENTLE_WORDS = anyOf(
   'يومي, ليلة, هادئ*, عادي*, بسيط*, خير, بأس, راحة, أرتاح, غدا?, بكر[ةا], جديد, أرجو, أتمنى, حمد, لله, الله, شاء, ممتن*, أشعر, قلبي',
   'gün, gün[dü]*, gece, sakin*, huzur*, sıradan, küçük, iyi, güzel, yeter*, dinlen*, yarın*, yeni, umarım, şük*, hisse*, kalbim',
 );
+
+const retells = (sentence: string, isKnown: (word: string) => boolean) =>
+  shareOf(contentWordsOf(plain(sentence)), isKnown) >= MIN_KNOWN_SHARE &&
+  clausesOf(sentence)
+    .map(clause => contentWordsOf(plain(clause)))
+    .every(words => words.length < NEW_EVENT_WORDS || words.some(isKnown));
 
 /** The replies as the user wrote them, less those that mean nothing without their question. */
 export const ownEntry = (told: readonly Told[], language: Language): string => {
@@ -67,7 +76,7 @@ export const checkedDiary = (
       (userMixesLanguages || fitsLanguage(sentence, language)) &&
       !preaches(sentence, told) &&
       !invents(sentence) &&
-      shareOf(contentWordsOf(plain(sentence)), isKnown) >= MIN_KNOWN_SHARE,
+      retells(sentence, isKnown),
   );
   return kept.length * 2 >= sentences.length
     ? kept.join('').trim()
