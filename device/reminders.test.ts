@@ -131,3 +131,12 @@ test('each platform opens its own settings page', async () => {
   await ios.reminders.openSystemSettings();
   expect(ios.Linking.openSettings).toHaveBeenCalled();
 });
+
+test('only Android asks the user to allow exact timing', async () => {
+  const { reminders, system } = openOn('android');
+  system.android = { alarm: 0 };
+  expect(await reminders.exactTiming.isAllowed()).toBe(false);
+  system.android = { alarm: 1 };
+  expect(await reminders.exactTiming.isAllowed()).toBe(true);
+  expect(openOn('ios').reminders.exactTiming).toBeUndefined();
+});

@@ -3,6 +3,7 @@ import notifications, {
   AlarmType,
   AndroidCategory,
   AndroidImportance,
+  AndroidNotificationSetting,
   AuthorizationStatus,
   TriggerType,
 } from 'react-native-notify-kit';
@@ -48,6 +49,14 @@ const hasPermission = async () => {
   );
 };
 
+const exactTiming: Reminders['exactTiming'] = {
+  isAllowed: async () => {
+    const { android } = await notifications.getNotificationSettings();
+    return android.alarm !== AndroidNotificationSetting.DISABLED;
+  },
+  openSystemSettings: () => notifications.openAlarmPermissionSettings(),
+};
+
 export const createReminders = (now: () => Date): Reminders => {
   const inTurn = createQueue();
   // A tap only opens the app, but the library expects a handler.
@@ -55,6 +64,7 @@ export const createReminders = (now: () => Date): Reminders => {
 
   return {
     hasPermission,
+    exactTiming: Platform.OS === 'android' ? exactTiming : undefined,
     requestPermission: async () => {
       await notifications.requestPermission({ badge: false, carPlay: false });
       return hasPermission();

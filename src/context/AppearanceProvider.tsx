@@ -1,7 +1,14 @@
 import type { Language, ThemeChoice } from '@muhasabah/core';
-import { type PropsWithChildren, useMemo } from 'react';
+import { type PropsWithChildren, useEffect, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
+import {
+  Appearance,
+  Platform,
+  StatusBar,
+  StyleSheet,
+  useColorScheme,
+  View,
+} from 'react-native';
 import { useSelector } from 'react-redux';
 import { PALETTES, type Scheme } from '../constants/theme';
 import { translatorFor } from '../i18n';
@@ -56,6 +63,13 @@ export const AppearanceProvider = ({
 export const ProfileAppearance = ({ children }: PropsWithChildren) => {
   const language = useSelector((state: RootState) => state.profile.language);
   const theme = useSelector((state: RootState) => state.profile.theme);
+
+  // The system's own dialogs and bars follow the chosen theme too.
+  useEffect(() => {
+    if (Platform.OS !== 'web') {
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+    }
+  }, [theme]);
   return (
     <AppearanceProvider language={language} theme={theme}>
       {children}

@@ -12,4 +12,9 @@ export interface Reminders {
     savedNights: LocalDate[],
   ): Promise<void>;
   cancel(): Promise<void>;
+  /** Present where the system delays reminders until the user allows exact ones. */
+  exactTiming?: {
+    isAllowed(): Promise<boolean>;
+    openSystemSettings(): Promise<void>;
+  };
 }

@@ -17,6 +17,7 @@ export const deviceSlice = createSlice({
     isOnline: true,
     isStorageFailing: false,
     mayNotify: true,
+    mayNotifyOnTime: true,
   },
   reducers: {
     clockRead: (device, { payload: now }: PayloadAction<number>) => {
@@ -31,8 +32,13 @@ export const deviceSlice = createSlice({
     storageFailingChanged: (device, { payload }: PayloadAction<boolean>) => {
       device.isStorageFailing = payload;
     },
-    notificationsChecked: (device, { payload }: PayloadAction<boolean>) => {
-      device.mayNotify = payload;
+    notificationsChecked: (
+      device,
+      {
+        payload,
+      }: PayloadAction<{ mayNotify: boolean; mayNotifyOnTime: boolean }>,
+    ) => {
+      Object.assign(device, payload);
     },
   },
 });

@@ -14,7 +14,12 @@ const wantsReminders = ({ profile }: RootState) =>
 const replan =
   (): AsyncThunk =>
   async (dispatch, getState, { services: { reminders } }) => {
-    dispatch(notificationsChecked(await reminders.hasPermission()));
+    dispatch(
+      notificationsChecked({
+        mayNotify: await reminders.hasPermission(),
+        mayNotifyOnTime: (await reminders.exactTiming?.isAllowed()) ?? true,
+      }),
+    );
     const state = getState();
     const { reminderTime, language } = state.profile;
     await (wantsReminders(state)

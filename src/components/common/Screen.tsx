@@ -1,7 +1,11 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../context/AppearanceContext';
@@ -12,7 +16,7 @@ interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
   /** Pinned to the bottom, above the keyboard. */
   footer?: ReactNode;
-  /** `list` leaves the scrolling to the children. */
+  /** `list` leaves the scrolling to the children, and shrinks for the keyboard. */
   variant?: 'scroll' | 'list';
 }
 
@@ -28,9 +32,12 @@ export const Screen = ({
   const isStorageFailing = useAppSelector(
     state => state.device.isStorageFailing,
   );
+  const [footerHeight, setFooterHeight] = useState(0);
+  const isList = variant === 'list';
 
   return (
     <KeyboardAvoidingView
+      enabled={isList}
       behavior="padding"
       keyboardVerticalOffset={-bottom}
       style={[styles.screen, { paddingHorizontal: Math.max(left, right) }]}
@@ -41,10 +48,11 @@ export const Screen = ({
           <Notice variant="error" text={t('common.storageFailing')} />
         </View>
       )}
-      {variant === 'list' ? (
+      {isList ? (
         children
       ) : (
-        <ScrollView
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + SPACE.md}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,
@@ -52,12 +60,21 @@ export const Screen = ({
           ]}
         >
           {children}
-        </ScrollView>
+        </KeyboardAwareScrollView>
       )}
       {footer && (
-        <View style={[styles.footer, { paddingBottom: bottom }]}>
-          <View style={styles.pinned}>{footer}</View>
-        </View>
+        <KeyboardStickyView
+          enabled={!isList}
+          offset={{ opened: bottom }}
+          style={[styles.footer, { paddingBottom: bottom }]}
+        >
+          <View
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+            style={styles.pinned}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
       )}
     </KeyboardAvoidingView>
   );

@@ -13,8 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { DEED_ICONS } from '../../constants/icons';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useAppSelector } from '../../hooks/useStore';
-import { Button, Chip, ChipGroup, Field, Sheet } from '../common';
-import { DiscardChangesDialog } from './DiscardChangesDialog';
+import { Button, Chip, ChipGroup, Field, Notice, Sheet } from '../common';
 
 interface DeedSheetProps {
   /** The deed to correct, or none to add one. */
@@ -67,6 +66,14 @@ export const DeedSheet = ({
         description === deed.description ? onClose : () => setLeaving(true)
       }
     >
+      {/* Not a dialog: iOS can freeze when two nested modals close at once. */}
+      {isLeaving && (
+        <Notice
+          variant="error"
+          text={t('entry.discardText')}
+          action={{ label: t('common.discard'), onPress: onClose }}
+        />
+      )}
       <ChipGroup role="radiogroup" aria-label={t('entry.deedCategory')}>
         {DEED_CATEGORIES.map(choice => (
           <Chip
@@ -96,12 +103,6 @@ export const DeedSheet = ({
         />
       )}
       <Button label={t('common.done')} onPress={handleDone} />
-      {isLeaving && (
-        <DiscardChangesDialog
-          onConfirm={onClose}
-          onClose={() => setLeaving(false)}
-        />
-      )}
     </Sheet>
   );
 };

@@ -5,8 +5,7 @@ import { useAppDispatch } from '../../hooks/useStore';
 import type { StoredEntry } from '../../store/diary/storedEntry';
 import { differsFrom, isBlank } from '../../store/drafts/rules';
 import { type Draft, draftDropped } from '../../store/drafts/slice';
-import { IconButton } from '../common';
-import { DiscardChangesDialog } from './DiscardChangesDialog';
+import { ConfirmDialog, IconButton } from '../common';
 import { EntryEditor } from './EntryEditor';
 import { NightHeader } from './NightHeader';
 
@@ -51,7 +50,10 @@ export const DraftEditor = ({ draft, saved }: DraftEditorProps) => {
       }
     >
       {isAsking && (
-        <DiscardChangesDialog
+        <ConfirmDialog
+          title={t('entry.discardTitle')}
+          consequence={t('entry.discardText')}
+          confirmLabel={t('common.discard')}
           onConfirm={handleDiscard}
           onClose={() => setAsking(false)}
         />

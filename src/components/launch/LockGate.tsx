@@ -1,6 +1,6 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { LockedContext } from '../../context/LockedContext';
 import { useAppLock } from '../../hooks/useAppLock';
 import { EmptyState } from '../common';
@@ -9,6 +9,20 @@ import { EmptyState } from '../common';
 export const LockGate = ({ children }: PropsWithChildren) => {
   const { t } = useTranslation();
   const { isLocked, unlock } = useAppLock();
+
+  // Otherwise the back button would close the hidden screens one by one.
+  useEffect(() => {
+    if (isLocked && Platform.OS === 'android') {
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          BackHandler.exitApp();
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }
+  }, [isLocked]);
   return (
     <LockedContext value={isLocked}>
       <View collapsable={false} style={isLocked ? styles.hidden : styles.shown}>

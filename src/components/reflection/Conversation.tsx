@@ -1,6 +1,13 @@
-import { memo, type RefObject, useRef } from 'react';
+import { memo, type RefObject, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, type TextInput, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  type TextInput,
+  View,
+} from 'react-native';
 import { COLUMN, SPACE } from '../../constants/theme';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { Session } from '../../store/reflection/session';
@@ -58,6 +65,15 @@ const CallState = ({ status }: Pick<Session, 'status'>) => {
 export const Conversation = memo(
   ({ messages, status, input }: ConversationProps) => {
     const scroller = useRef<ScrollView>(null);
+    const newest = messages.at(-1);
+
+    // VoiceOver has no live regions.
+    useEffect(() => {
+      if (Platform.OS === 'ios' && newest?.role === 'ai') {
+        AccessibilityInfo.announceForAccessibility(newest.text);
+      }
+    }, [newest]);
+
     const showNewest = () => scroller.current?.scrollToEnd({ animated: false });
     return (
       <ScrollView

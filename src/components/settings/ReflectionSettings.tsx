@@ -55,12 +55,24 @@ export const ReflectionSettings = () => {
   const { t } = useTranslation();
   const { profile, changeProfile } = useProfile();
   const { reminderTime, dailyGoal } = useProfileSettings();
+  const { reminders } = useServices();
+  const mayBeLate = useAppSelector(
+    ({ device }) => device.mayNotify && !device.mayNotifyOnTime,
+  );
   return (
     <SettingsGroup
       caption={t('settings.reflection')}
       settings={[
         useReminderSwitch(),
         profile.reminderEnabled && reminderTime,
+        profile.reminderEnabled &&
+          mayBeLate && {
+            icon: 'alarm',
+            tone: 'gold',
+            title: t('reminder.exact'),
+            detail: t('reminder.exactText'),
+            onPress: () => reminders.exactTiming?.openSystemSettings(),
+          },
         profile.language === 'ar' && {
           icon: 'account-voice',
           tone: 'teal',

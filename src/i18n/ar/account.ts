@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const account: Translation<typeof english, 'ar'> = {
   title: 'الحساب',
-  guest: 'بلا حساب · اليوميات على هذا الهاتف فقط',
+  guest: 'بلا حساب',
   signIn: 'تسجيل الدخول',
   signInWhy: 'يومياتك معك على كل هاتف',
   signInText: 'تنتقل معك اليوميات الموجودة على هذا الهاتف.',

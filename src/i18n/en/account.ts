@@ -1,6 +1,6 @@
 export const account = {
   title: 'Account',
-  guest: 'Guest · diary on this phone only',
+  guest: 'Guest',
   signIn: 'Sign in',
   signInWhy: 'Keep your diary on every phone',
   signInText: 'The entries on this phone come with you.',

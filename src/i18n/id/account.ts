@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const account: Translation<typeof english, 'id'> = {
   title: 'Akun',
-  guest: 'Tamu · jurnal hanya di ponsel ini',
+  guest: 'Tamu',
   signIn: 'Masuk',
   signInWhy: 'Simpan jurnalmu di setiap ponsel',
   signInText: 'Catatan di ponsel ini ikut terbawa.',

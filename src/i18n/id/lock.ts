@@ -4,7 +4,8 @@ import type { Translation } from '../translation';
 export const lock: Translation<typeof english, 'id'> = {
   name: 'Kunci aplikasi',
   text: 'Buka dengan sidik jari, wajah, atau kode sandi',
-  unavailable: 'Atur kunci layar di ponselmu dulu.',
+  unavailable:
+    'Atur kunci layar di ponselmu dulu. Di Android, kunci aplikasi butuh versi 11 ke atas.',
   locked: 'Jurnalmu terkunci',
   unlock: 'Buka kunci',
 };

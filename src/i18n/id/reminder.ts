@@ -6,4 +6,7 @@ export const reminder: Translation<typeof english, 'id'> = {
   title: 'Waktunya muhasabah',
   body: 'Luangkan lima menit untuk merenungkan harimu.',
   denied: 'Aktifkan di pengaturan sistem.',
+  exact: 'Ingatkan tepat waktu',
+  exactText:
+    'Izinkan “Alarm & pengingat”, atau pengingat bisa terlambat hingga satu jam.',
 };

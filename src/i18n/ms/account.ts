@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const account: Translation<typeof english, 'ms'> = {
   title: 'Akaun',
-  guest: 'Tetamu · diari dalam telefon ini sahaja',
+  guest: 'Tetamu',
   signIn: 'Log masuk',
   signInWhy: 'Simpan diari anda dalam setiap telefon',
   signInText: 'Catatan dalam telefon ini akan dibawa bersama.',

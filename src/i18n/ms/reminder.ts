@@ -6,4 +6,7 @@ export const reminder: Translation<typeof english, 'ms'> = {
   title: 'Masa untuk muhasabah',
   body: 'Luangkan lima minit untuk merenung hari anda.',
   denied: 'Benarkan dalam tetapan sistem.',
+  exact: 'Ingatkan tepat pada waktunya',
+  exactText:
+    'Benarkan “Penggera & peringatan”, jika tidak ia mungkin lewat sehingga sejam.',
 };

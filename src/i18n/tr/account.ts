@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const account: Translation<typeof english, 'tr'> = {
   title: 'Hesap',
-  guest: 'Misafir · günlük yalnızca bu telefonda',
+  guest: 'Misafir',
   signIn: 'Giriş yap',
   signInWhy: 'Günlüğün her telefonda seninle',
   signInText: 'Bu telefondaki kayıtlar da seninle gelir.',

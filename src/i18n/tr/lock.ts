@@ -4,7 +4,8 @@ import type { Translation } from '../translation';
 export const lock: Translation<typeof english, 'tr'> = {
   name: 'Uygulama kilidi',
   text: 'Parmak izi, yüz ya da telefon şifresiyle açılır',
-  unavailable: 'Önce telefonuna bir ekran kilidi ayarla.',
+  unavailable:
+    "Önce telefonuna bir ekran kilidi ayarla. Android'de uygulama kilidi için 11 veya üstü gerekir.",
   locked: 'Günlüğün kilitli',
   unlock: 'Kilidi aç',
 };

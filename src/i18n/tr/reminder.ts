@@ -6,4 +6,7 @@ export const reminder: Translation<typeof english, 'tr'> = {
   title: 'Muhasebe vakti',
   body: 'Gününe dönüp bakmak için beş dakika ayır.',
   denied: 'Sistem ayarlarından etkinleştir.',
+  exact: 'Tam saatinde hatırlat',
+  exactText:
+    '“Alarmlar ve hatırlatıcılar” iznini ver; yoksa bir saate kadar gecikebilir.',
 };
