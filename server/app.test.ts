@@ -8,9 +8,7 @@ afterAll(() => server.stop());
 
 test('/health answers, also after the database has cut every connection', async () => {
   expect((await server.call('GET', '/health')).status).toBe(200);
-  await server.query(
-    'select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = current_database() and pid <> pg_backend_pid()',
-  );
+  await server.cutConnections();
   expect((await server.call('GET', '/health')).status).toBe(200);
 });
 

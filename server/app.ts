@@ -1,5 +1,4 @@
 import type { Writable } from 'node:stream';
-import helmet from '@fastify/helmet';
 import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyInstance } from 'fastify';
 import * as v from 'valibot';
@@ -9,6 +8,7 @@ import { closeRoutesByDefault, OPEN_TO_GUESTS } from './auth/signIns';
 import { openDatabase } from './db/database';
 import { addEntryRoutes } from './entries/routes';
 import { answerErrorsByCode } from './http/errors';
+import { setCommonHeaders } from './http/headers';
 import { describeApi } from './http/openapi';
 import { validateWithValibot } from './http/validation';
 import { createLimiter } from './limits/limiter';
@@ -56,7 +56,7 @@ export const buildServer = async ({
 
   answerErrorsByCode(app);
   const api = validateWithValibot(app);
-  await app.register(helmet);
+  await setCommonHeaders(app);
   closeRoutesByDefault(app, db);
   await describeApi(app);
 

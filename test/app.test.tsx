@@ -39,6 +39,7 @@ test('the whole app mounts as a phone app and saves a night', async () => {
   fireEvent.changeText(screen.getByLabelText('Your name'), 'Tester');
   await press('Begin');
   await press('Start reflection');
+  await press('Begin');
   await find('Question 0');
   fireEvent.changeText(screen.getByLabelText('Write a reply'), 'I prayed Fajr');
   await press('Send');

@@ -75,8 +75,8 @@ export const browserPhone = (page, siteUrl) => {
         place === 'background' ? 'hidden' : 'visible',
       ),
 
-    /** Opens the app after onboarding, or as a fresh install when `contents` is null. */
-    open: async (contents = {}, now = `${TONIGHT}T21:00`) => {
+    /** Leaves the phone as it is after onboarding, or as a fresh install when `contents` is null. */
+    install: async (contents = {}, now = `${TONIGHT}T21:00`) => {
       phone.t = translatorFor(contents?.profile?.language ?? 'en').t;
       await page.addInitScript(
         names => names.forEach(name => delete Intl[name]),
@@ -88,6 +88,9 @@ export const browserPhone = (page, siteUrl) => {
         rows => window.appStorage.setMany(rows),
         contents ? storedRows(contents) : {},
       );
+    },
+    open: async (...setUp) => {
+      await phone.install(...setUp);
       await phone.relaunch();
     },
     relaunch: () => page.goto(`${siteUrl}app.html`),

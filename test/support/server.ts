@@ -36,15 +36,27 @@ export const signInByEmail = async (call, mailbox, email) => {
 
 export const scratchDatabase = async () => {
   const name = `muhasabah_test_${randomUUID().slice(0, 8)}`;
-  return { url: await ownDatabase(name), drop: () => dropDatabase(name) };
+  const url = await ownDatabase(name);
+  const query = (sql, values = []) =>
+    withConnection(url, async client => (await client.query(sql, values)).rows);
+  return {
+    url,
+    query,
+    cutConnections: () =>
+      query(
+        'select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = current_database() and pid <> pg_backend_pid()',
+      ),
+    drop: () => dropDatabase(name),
+  };
 };
 
 /** The real server on a loopback port, with a database of its own. */
 export const startTestServer = async ({
   companion = scriptedCompanion,
   env = {},
+  database = undefined,
 } = {}) => {
-  const database = await scratchDatabase();
+  database ??= await scratchDatabase();
   const logLines = [];
   const stream = new PassThrough().on('data', line =>
     logLines.push(String(line)),
@@ -56,13 +68,10 @@ export const startTestServer = async ({
     log: { level: 'info', stream },
   });
   const call = callerOf(server.url);
-  const query = (sql, values = []) =>
-    withConnection(
-      database.url,
-      async client => (await client.query(sql, values)).rows,
-    );
+  const { query, cutConnections } = database;
   return {
     ...server,
+    cutConnections,
     call,
     query,
     log: () => logLines.join(''),

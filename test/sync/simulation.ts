@@ -1,4 +1,4 @@
-import { addDays, entryOf } from '@muhasabah/core';
+import { addDays } from '@muhasabah/core';
 import { seededRandom } from '../../dev/samples/diary';
 import { signOut } from '../../src/store/account/thunks';
 import { keyOf } from '../../src/store/diary/keys';
@@ -6,6 +6,7 @@ import { deleteEntry, dismissVersion } from '../../src/store/diary/thunks';
 import { startByHand } from '../../src/store/drafts/byHand';
 import { draftOf } from '../../src/store/drafts/rules';
 import { draftDropped, draftOpened } from '../../src/store/drafts/slice';
+import { comparable } from '../support/entries';
 import { createPhone } from '../support/phone';
 
 const HOUR_MS = 3_600_000;
@@ -14,15 +15,6 @@ const textsOf = entries =>
   entries
     .flatMap(entry => [entry, ...entry.otherVersions].map(({ body }) => body))
     .filter(Boolean);
-
-const comparable = entries =>
-  entries
-    .map(entry => ({
-      ...entryOf(entry),
-      deviceCopy: entry.deviceCopy,
-      otherVersions: entry.otherVersions,
-    }))
-    .sort((a, b) => a.id.localeCompare(b.id));
 
 /** Three phones and two accounts, through a seeded run of edits and faults. */
 export const simulate = async (seed, server, networks) => {
