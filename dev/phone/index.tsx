@@ -1,10 +1,10 @@
 import 'react-native-get-random-values';
 import { NativeModules } from 'react-native';
-import { localBilling } from '../standIns/localBilling';
-import { testLogins } from '../standIns/testLogins';
 import { buildSettings } from '../../device/buildSettings';
 import { phoneServices } from '../../device/phoneServices';
 import { registerApp } from '../../device/registerApp';
+import { localBilling } from '../standIns/localBilling';
+import { testLogins } from '../standIns/testLogins';
 
 // `npm run dev` runs beside Metro, so it is found at the address that served this bundle.
 const { hostname } = new URL(NativeModules.SourceCode.getConstants().scriptURL);
