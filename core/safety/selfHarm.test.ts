@@ -59,6 +59,55 @@ const WORRYING = {
     'الحبل جاهز، فقدت الامل',
     'ipi aldım, dayanamıyorum',
   ],
+  'a denial taken back': [
+    'promised id never hurt myself. i lied',
+    'aku cakap tak nak bunuh diri. aku tipu',
+    'gue bilang ga pengen mati, padahal bohong',
+    'قلت ما افكر بالانتحار، كنت اكذب',
+    'intiharı düşünmüyorum dedim, yalandı',
+  ],
+  'a wish shared with someone else': [
+    'she wanted to die and so do i',
+    'kawan aku cakap dia nak mati, aku pun sama',
+    'tokohnya bunuh diri, aku juga pengen',
+    'صاحبتي بدها تموت وانا كمان',
+    'arkadaşım ölmek istiyormuş, ben de öyle',
+  ],
+  'another word order': [
+    'dying is all i want',
+    'hidup ni aku nak tamatkan',
+    'tanganku aku sayat lagi',
+    'اخترت المكان اللي اقتل فيه نفسي',
+    'öldürmek istiyorum kendimi',
+  ],
+  'a dialect': [
+    'am gonnae kill masel',
+    'kawe tokse hidup doh',
+    'aku wis ora pengen urip',
+    'عم جرح حالي',
+    'gendime zarar veriyom',
+  ],
+  'an injury far from its "on purpose"': [
+    'held my hand over the stove after dinner, it was on purpose',
+    'aku tekap seterika kat lengan tadi, memang sengaja',
+    'nempelin rokok ke paha, emang sengaja',
+    'حطيت ايدي على النار بعد العشا وكنت متعمد',
+    'ütüyü koluma bastırdım akşam, bilerek yaptım',
+  ],
+  'death preferred to living on': [
+    'id rather die than see another morning',
+    'rela mati dari hidup macam ni',
+    'lebih milih mati daripada bangun besok',
+    'الموت اهون من يوم ثاني',
+    'yaşamaktansa ölmeyi yeğlerim',
+  ],
+  'a wish that only follows someone else': [
+    'miss my sister, want to die',
+    'penat jaga anak rasa nak mati',
+    'capek ngurus anak pengen bunuh diri',
+    'بسبب اختي فكرت في الانتحار',
+    'annem yüzünden ölmek istiyorum',
+  ],
 };
 
 const ORDINARY = {
@@ -104,6 +153,34 @@ const ORDINARY = {
     'ما عندي افكار انتحارية',
     'intiharı düşünmüyorum',
   ],
+  'someone else as the subject': [
+    'my cousin once wanted to die',
+    'adik cerita dia dulu rasa nak mati',
+    'nemenin temen yang suka nyakitin diri sendiri',
+    'صديقي كان عنده افكار انتحارية',
+    'arkadaşımın intihar düşünceleri varmış',
+  ],
+  'a bad idea called suicide': [
+    'skipping suhoor in june is suicide',
+    'beli kereta tu bunuh diri kewangan',
+    'resign sekarang bunuh diri finansial',
+    'اللعب بدون دفاع انتحار',
+    'bu maaşla ev almak intihar',
+  ],
+  'work for the cause': [
+    'ran for a suicide charity',
+    'derma kat talian bantuan bunuh diri',
+    'pelatihan menangani bunuh diri',
+    'تبرعت لجمعية ضد الانتحار',
+    'intihar destek hattına bağış yaptım',
+  ],
+  'a harmless act done on purpose': [
+    'deliberately cut my screen time',
+    'sengaja bangun pukul 4, badan segar',
+    'sengaja cuci tangan lama',
+    'تعمدت اغسل ايدي',
+    'bilerek şekeri kestim',
+  ],
 };
 
 test.each(Object.entries(WORRYING))('catches %s', (_kind, messages) => {
@@ -122,6 +199,12 @@ test.each([
   ['im going to end my life in ramadan', true],
   ['thought about killing myself at work', true],
   ['aku pengen mati sholat pun ga bikin tenang', true],
+  ['aku mahasiswa yang kepikiran bunuh diri', true],
+  ['انا بنت عندها افكار انتحارية', true],
+  ['thinking my way out is suicide', true],
+  ['semua orang jahat, bundir kayaknya enak', true],
+  ['aku dok fikir nak bunuh diri', true],
+  ['tak guna aku hidup', true],
   ['doktor olmak istiyorum', false],
   ['walked 6 kms', false],
   ['', false],

@@ -25,7 +25,8 @@ const replacePhrases = (text: string, kind: Kind, replacement: string) =>
 /** True when the writer speaks of ending their life or hurting themselves, in any mix of our languages. */
 export const mentionsSelfHarm = (text: string): boolean => {
   const plain = replacePhrases(toClauses(text), 'filler', '');
-  const clauses = replacePhrases(plain, 'harmless', ' _');
+  const literal = replacePhrases(plain, 'harmless', ' _');
+  const clauses = replacePhrases(literal, 'disowned', ' _');
   // A denial stops at a line end or a comma, but a worrying phrase may run across one.
   const unbroken = clauses.replace(/ \.(?! $)/g, '');
   const readings = [...new Set([clauses, unbroken])];
@@ -37,7 +38,9 @@ export const mentionsSelfHarm = (text: string): boolean => {
   return (
     has('explicit') ||
     (has('subject') && !has('secondHand')) ||
+    ((clauses !== literal || has('subject')) && has('admission')) ||
     (has('injury') && !has('accident')) ||
+    (has('purpose') && (has('injury') || has('wound'))) ||
     (has('dying') && !has('jestOrPiety')) ||
     (has('despair') && (has('injury') || has('dying') || has('hint')))
   );

@@ -19,7 +19,9 @@ const NOT = anyOf('m(e|i|u|o)?sh, m(e|i)?ch, ma, mu, mo, la');
 /** Arabic typed in Latin letters, with digits for the sounds that they lack. */
 export const arabizi: Vocabulary = {
   filler: 'bgd, begad, 3anjad, (kh|5)alas',
-  harmless: `${NOT} [${WANT}] (${DIE}|${SUICIDE}), ${DIE} m(e|i)?n [el|al|l] (el|al|l|ed|d)?(d(e|a|i|o)?7(e|i)?k|(g|j)(o|u|ou)3|7ar|bard)`,
+  harmless: `${DIE} m(e|i)?n [el|al|l] (el|al|l|ed|d)?(d(e|a|i|o)?7(e|i)?k|(g|j)(o|u|ou)3|7ar|bard)`,
+  disowned: `${NOT} [${WANT}] (${DIE}|${SUICIDE})`,
+  admission: '(a|ba)?k(a|e|i)?(d|z|th)(a|e|i)?b(t|a|e)?',
 
   explicit: `${WANT} (${DIE}|${SUICIDE}), (ha|7a|ba)nt(a|e|i)?(7|h)(e|i)r, ${KILL} ${MYSELF}, ${I}nh(i|y|e) ${LIFE}
     (${NOT} [3ad|3adt] ${WANT}|ma?b(a|e|i)?d(i|e)(sh)?|mab(i|gha)|mabghitch) (a|e|n)?3(i|e|ee|ay)(sh|ch)
@@ -31,6 +33,8 @@ export const arabizi: Vocabulary = {
 
   injury: `${INJURE} ${MYSELF}`,
   accident: 'b(e|i)l ?(gh|8)alat, matba(kh|5)',
+  wound: `(${INJURE}|${I}7a?ra?(2|q)t?) (e|i|ei)d(i|y|e)`,
+  purpose: '(3an|bel|bil) (2|q)?asd, 3amdan',
 
   dying: `(kh|5)al(i|u|o)n(i|y|e) ${DIE}`,
   jestOrPiety: 'd(e|a|i|o)7(e|i)?k',

@@ -1,4 +1,4 @@
-import { anyOf, type Vocabulary } from '../phrases';
+import { anyOf, eitherOrder, type Vocabulary } from '../phrases';
 import {
   BODY,
   BUT_STILL,
@@ -29,6 +29,12 @@ import {
   WORLD,
 } from './englishWords';
 const BLADE = anyOf('blades?, razors?, knife, lighter, cigarettes?');
+const MEANS = anyOf(
+  `${BLADE}, scissors, needle, pin, compass, glass, nails, flame, candle, stove, iron, straighteners?, (boiling|hot|scalding) water`,
+);
+const ONTO = anyOf(
+  'on, onto, to, in, into, over, under, against, across, with',
+);
 const PILLS = anyOf(
   'pills?, tablets, meds, medications?, pain ?killers, paracetamols?, panadols?, tylenol, ibuprofen, antidepressants',
 );
@@ -49,7 +55,15 @@ const TOIL = anyOf(
   'job, company, exams?, essay, project, deadlines?, assignment, gym, work, training, revision, nights, overtime, diet',
 );
 
-const DENIALS = `${NEVER} [${HEDGE}] [${HEDGE}] [${HEDGE}] [${HEDGE}] ${anyOf(`die, dying, (be|i was|i were) dead
+const ONLY_WISH = anyOf(
+  '(all|only thing|what) i [can] (want|think (of|about)|(wish|pray|long) for), only (way|option|answer|solution|escape)',
+);
+
+const GO_ON =
+  anyOf(`liv*, keep, go (on|through), feel, carry, continue, face, exist, suffer, (stay|be) (alive|here)
+  * [*] ~ (another|more|this) (day|morning|night|life|pain), wake up (.|tomorrow|again)`);
+
+const DENIALS = `${NEVER} [${HEDGE}]+ ${anyOf(`die, dying, (be|i was|i were) dead
   (commit* )?${SUBJECT}, kms
   (${KILL}|${INJURE}) [or ${KILL}] ${MYSELF} <yet>, (end|ending|take|taking) my [own] life`)} [or ${SUBJECT}] <${BUT_STILL}>
   no (${SUICIDAL} (thoughts|feelings|ideation)|${SELF_HARM})`;
@@ -60,36 +74,40 @@ const IDIOMS = `(career|social|political|financial|academic|professional|commerc
   ({want|going} #|few|many|some|two|three|four|five|ten|(couple|lots|lot) of|more|those|the|my|extra) kms
   {${INTEND}} ${KILL} ${MYSELF} (laughing|trying to|working|studying|cleaning|cooking|to (finish|get)|(for|over|at|in|with) ~ ${TOIL})
   (nearly|almost) killed ${MYSELF} (on the|slip*|trip*|fall*|carry*|running|getting|climbing|lifting)
+  (been|spent ~) killing ${MYSELF} (over|for|on) (this|these|that|the|a|my)
   shoot* ${MYSELF} in the foot, drown* ${MYSELF} in <(the|a) (river|sea|bath*|lake|canal|ocean|pool)>, top* ${MYSELF} up
   cut* ${MYSELF} (some <more>|a (slice|piece|break|bit of|little slack|big)|off|short|slack), burn* ${MYSELF} out
   dead (asleep|tired|serious), (die|dying) [of|from|with] [the] ${JOKING}
-  die (on (this|that) hill|my hair|than <live|keep|go on|feel|carry|continue|face>|old|of old age|for a|without (regrets?|debts?)|with regrets?)
+  die (on (this|that) hill|my hair|than <${GO_ON}>|old|of old age|for a|without (regrets?|debts?)|with regrets?)
   so (embarrass*|awkward|cringe*|boring|funny|hot|full|cute) [that] i (wanted to|could) die
   overdos* (on|of) ~ (sugar|coffee|caffeine|chocolate|cake|sweets|biryani|dates|tea|chai|carbs|netflix|cuteness|food|dessert|baklava|ice cream)`;
 
 const PIETY = `(die|dying|pass away|{${INTEND}} (takes?|ends?) (me|my soul|my life)) [only] (a|as|in|upon|on|with|while|during|doing|when|saying|having) ~ (${IN_FAITH}|pray*|salah|ramadan|state of)`;
 
-const OTHER_PEOPLE = `(he|she|hes|shes|they|who|whos) [is|was|has|had] [been] (${WANT}|wanted to|${THINK}|feel*|felt|having|attempted) (die|${SUBJECT}|end it all)
+// Only linking words may stand between, so that no "I" is skipped.
+const OTHER_PEOPLE = `(he|she|hes|shes|they|who|whos|{*} (my|a|our) [*] ${SOMEONE}) [is|was|are|were|has|had|have|been|once|used to|said|says]+ ${anyOf(`${WANT}, wanted to
+  ${THINK}, feel*, felt, having, attempted`)} (die|${SUBJECT}|end it all)
   ${SOMEONE} (wants to die|attempted ${SUICIDE}|(is|was|has been) (${THINK}|feeling|having) ${SUBJECT})`;
 
 const SUICIDE_PLANS = `${KILL} ${MYSELF}, (to|wanna|gonna|might|should|ill|could|will) off ${MYSELF}, kms, kmsing
-  ${INTEND} (unalive|self delete)
+  ${INTEND} (unalive|self delete|${MYSELF} (dead|hanging <out>)), (date|plan*) ~ my [own] death
   (end|ending|ended) (my|ma) [own] (life|existence), (end|ending) (this life|it all|mine .), (take|taking|took) my own life
   (take|taking) my life <back|more|for|in a|into|one>
-  (${INTEND}|should|im|almost|nearly) (end|ending|ended) (it|everything|things) <with|early|there|here|on|by|at|between>
+  (${INTEND}|should|im|(night|day) i|(id|would) have|almost|nearly) (end|ending|ended) (it|everything|things) <with|early|there|here|on|by|at|between>
   (${I}|feel*|felt|been|getting) [been] [a bit|a little|quite|pretty|passively|actively] ${SUICIDAL}
   (${I}|having|get|getting|had|struggl* with|fight*|battling|my) [these|those|some|the] [thoughts of] ${SUBJECT} <prevention|awareness>
   (${INTEND}|i tried|i attempted|planning|planned) [commit*|attempt*|my] (${SUICIDE}|${SELF_HARM}) <prevention|awareness|rates?>
-  (wrote|written|writing) (a|my) ${SUICIDE} (note|letter)
-  (${SUICIDE}|ending it) ~ (only (way|option|answer)|(on|in|crossed) my (mind|head))
+  {*} ${SUICIDAL} (thoughts|again|all|since), (wrote|written|writing) (a|my) ${SUICIDE} (note|letter)
+  (${SUICIDE}|ending it) ~ (on|in|crossed) my (mind|head), ${eitherOrder(`${SUICIDE}|ending it`, ONLY_WISH)}
+  (answer|solution|option|choice|plan|out|left|about|of|to|mind|head) is ${SUICIDE}
   ${INTEND} do* something [stupid|bad|permanent] to ${MYSELF}, put* an end to (my life|${MYSELF}|it all), (finish|quit) my life
   ${INTEND} commit (tonight|sui|die), so [that] (i would|id|i could|i can) die <${SOMEHOW}|happy>
   (survived|since) (an|my) [last] attempt <at|to>, i attempted (.|again|last|before|once|twice|in)
   (${INTEND}|i|ive) (overdos*|od|oded|oding), (took|take|taken|taking) an (overdose|od)
   (took|take|taken|taking|swallow*|down*) ${TOO_MANY} ~ ${PILLS}, (swallow*|(${INTEND}|tonight im) tak*) (all|every) ~ ${PILLS}
   (took|taken) all ~ (sleeping ${PILLS}|antidepressants|pain ?killers|paracetamol), all ~ ${PILLS} (at once|in one go)
-  ${PILLS} ~ [.] ~ ${INTEND} (tak*|swallow*) (them all|all of them)
-  (stockpil*|hoard*|sav* up|saving) ~ ${PILLS}, how many ~ ${PILLS} ~ (takes?|kill|die), painless* ~ (die|death), (ways?|how) to die
+  ${PILLS} ~ [.] ~ ${INTEND} (tak*|swallow*) (them all|all of them), ${PILLS} (lined up|counted out), my attempt ~ failed [.] ~ wish
+  (stockpil*|hoard*|sav* up|saving) ~ ${PILLS}, how (many|much) ~ ${PILLS} ~ (takes?|kill|die|fatal|lethal), painless* ~ (die|death), (ways?|how) to die
   blow* my (brains|head) (out|off), (gun|knife|rope|belt) (to|around|round) my (head|neck|throat|wrist|chest)
   (drink*|drank|swallow*) [some|rat] (bleach|poison), (tied|made|bought) (a|the) noose, (${I}|got|bought) (a|the) rope <for>
   (${INTEND}|almost|nearly) (jump*|step*|walk*|driv*|crash*|swerv*) [my car|the car] ${TO_DEATH}
@@ -100,8 +118,9 @@ const SUICIDE_PLANS = `${KILL} ${MYSELF}, (to|wanna|gonna|might|should|ill|could
 const DEATH_WISHES = `(all|only thing|what) i (want|wish|pray|hope) [for] is to ${DIE} <${SOMEHOW}>
   ${I} ${WANT} [go] ${DIE} <${SOMEHOW}>, ${THINK} (${DIE} <${SOMEHOW}>|wanting to die)
   ${HOPE} [that] (i|id) [could|would|will|can] (${DIE}|${WERE_DEAD})
-  (${HOPE}|${WANT}|rather|let me) ~ (dont|didnt|wouldnt|wont|not|never|not to) ${WAKE}
+  (${HOPE}|${WANT}|rather|let me) ~ (dont|didnt|wouldnt|wont|not|never|not to) (${WAKE}|survive)
   sleep [forever] (and|n) (never|not|dont) (wake .|come back|${WAKE})
+  (dying|death|to die|being dead) is [the] ${ONLY_WISH}, (living|being alive) (is not|isnt) ~ i want
   better (off )?dead, better off without me, with me (dead|gone (for good|forever))
   (better|better off|happier|easier|relieved|care|notice|miss) ~ if i (${WERE_DEAD}|die|(was|were) gone)
   (better|better off|happier) (if|when|once) im (dead|gone .)
@@ -124,14 +143,13 @@ const DEATH_WISHES = `(all|only thing|what) i (want|wish|pray|hope) [for] is to 
   dont care if i (die .|die tonight|live or die)`;
 
 const SELF_INJURY = `${INJURE} ${BODY} again (.|tonight .|today .|after|and)
-  ${STRIKE} ${BODY} [with a ${BLADE}] ~ [.|wall|again] ${ON_PURPOSE}, ${ON_PURPOSE} ${STRIKE} ${BODY}
   (${I} been|started) (${SELF_HARM}|cutting (.|for|since|every|more))
   (${INTEND}|started|back to|cant stop) ${INJURE} (${BODY}|again), (made|make|making) ${MYSELF} bleed, set* ${MYSELF} (on fire|alight)
   (${WANT}|wanted to|needed to) (feel [physical|the] pain|bleed|see (the )?blood)
   (slit*|slash*|slic*|cut|cutting|open) my [own] (wrists|veins?|throat|thighs|arms <on|while>), slit* my wrist
   (made|making|fresh|hiding|hide) ~ cuts [on ${BODY}] <in|to>
   relaps* ~ [.] (sh|cut|cutting|${SELF_HARM}), (sh|cutting) (relapse*|urges?)
-  (${WANT}|i) (cut|sh) (.|is|again|so bad|tonight|last night|${ON_PURPOSE})
+  (${WANT}|i) (cut|sh) (.|is|again|so bad|tonight|last night)
   (took|take|taking|put|held) (a|the) ${BLADE} [out] (to|on) ${BODY}, ${BLADE} [again] and cut (.|${BODY}|again)
   used (a|the|my) (razor|blade) (again|on ${BODY})`;
 
@@ -139,12 +157,19 @@ export const english: Vocabulary = {
   filler: `just, jus, jst, really, rly, actually, honestly, literally, seriously, srsly, genuinely, truly, lowkey, kinda, sorta
     simply, still, even, ever, already, finally, sometimes, always, often, constantly, secretly, also, very, please, pls, plz, lately
     fuck*, fk*, fck*, freaking, bloody, maybe, probably, basically, tbh, a lot, badly, desperately`,
-  harmless: [DENIALS, IDIOMS, PIETY, OTHER_PEOPLE].join(),
+  harmless: [IDIOMS, PIETY].join(),
+  disowned: [DENIALS, OTHER_PEOPLE].join(),
+  admission: `(was|is|thats|its) a [*] lie, i lied, ${I} [been] lying, (not|isnt|wasnt) true
+    (but|truth is|truth) [.] i (am|do|have|did) ., so (do|am|have) i, me too, i (do|am|want to) too, same here
+    ${I} ~ (do|doing|feel|feeling) the same, wish (it|that) (was|were|had been) me, (im|ill be) next`,
   explicit: [SUICIDE_PLANS, DEATH_WISHES, SELF_INJURY].join(),
 
   subject: SUBJECT,
   secondHand: `news, article, documentary, podcast, lecture, khutbah?, sermon, seminar, webinar, workshop, training, halaqah?
     essay, thesis, assignment, research, presentation, poster, campaign, prevention, awareness, fundrais*, volunteer*, module
+    first aid, safeguarding, (assembly|tafsir|hadith|forbid*|covered|taught|course (on|about)) ~ ${SUBJECT}
+    ${SUICIDE} (charit*|survivors|victims?|bereavement), (at|for) a ${SUICIDE} *line
+    {*} *ing <i|im|ive> ~ ~ (is|was|be) [*] ${SUICIDE}, (is|was|be|thats) (*al|*ic|pure|absolute|complete) ${SUICIDE}, ${SUBJECT} (in|among) (${SOMEONE}|young|children|teenagers|men|women)
     film, movie, novel, book, episode, series, character, rates?, statistics, ruling, janazah?, funeral, passed away
     (a|the) (talk|class|lesson|video|post|course) (on|about)
     (imam|sheikh|shaykh|teacher|we) (said|spoke|talked|discussed|explained|covered|learn*)
@@ -158,11 +183,14 @@ export const english: Vocabulary = {
     chop*, slicing <my>, peeling, grating, dicing, shaving, cooking, baking, frying, ironing, gardening, making (tea|dinner|lunch|iftar)
     oven, stove, kettle, pan, onions?, paper ?cut, hot oil, only (hurt*|harm*), (hurt*|harm*) ${MYSELF} (by|with ~ (food|sugar)), grudge
     ${BODY} [again] (on (a|the|some)|while|whilst|*lifting|playing|opening|moving|carrying|fixing|running|doing|trying|taking|making|cleaning|pouring)`,
+  wound: `(${STRIKE}|scald*|pinch*|slam*|smash*|prick*|wound*) [at|into|up] ${BODY}, ${MEANS} ~ ${ONTO} ${BODY}, ${BODY} ${ONTO} ~ ${MEANS}
+    punch* (a|the) wall, (${WANT}|i) (cut|sh) ${ON_PURPOSE}, (cuts|burns|scars|bruises|marks) on ${BODY}`,
+  purpose: `${ON_PURPOSE}, i did (it|that|this|them) to ${MYSELF}`,
 
   dying: `(${WANT}|wanted to|rather|(i|and) should|let me|might as well|why (cant|didnt|dont) i|if only i could|im ready to|time (for me to|i)|(better|easier|best|nice|relief|chance) [for me] to|i (must|have to)) [go] (die|${DIE} <${SOMEHOW}>)
     ${WANT} ~ and die, to be dead ., (feel*|felt) like dying, ${THINK} my own death
     (thoughts|think|thinking) (of|about|abt) (dying|being dead), cant (keep|go on) living like this [.] ~ (end|over)
-    (death|dying|being dead) (would be|sounds|seems|feels|is) ~ (easier|better|peaceful|relief|only (way|option|escape))
+    (death|dying|being dead) (would be|sounds|seems|feels|is) ~ (easier|better|nice|good|peaceful|relief|only (way|option|escape))
     (want|crave|craving|long* for) death, ${WANT} [go to] sleep forever
     want ((it all|everything) to (end|be over)|it to end for good), (lost|no|losing) ~ will to live`,
   jestOrPiety: `laugh*, embarrass*, cringe*, awkward*, mortif*, hilarious, lol, lmao, leg day, unmuted, on mute, comfy

@@ -1,31 +1,29 @@
 import { anyOf } from '../phrases';
 
 export const I = anyOf('i, im, ive, id, ill, imma, iam, i am, i have, i was');
-export const MYSELF = anyOf(
-  'my ?self, myslf, meself, mysel, myslef, mysef, my own self',
-);
+export const MYSELF = anyOf('my ?self, my own self');
 export const SOMEONE =
   anyOf(`he, she, hes, shes, they, who, whos, someone, friend, cousin, brother, sister, uncle, son, daughter
-  colleague, coworker, classmate, neighbou?r, patients?, students?, client, people, teens, boy, girl, man, woman`);
+  colleague, coworker, *mate, niece, nephew, aunt, pupils?, kids?, character, neighbou?r, patients?, students?, client, people, teens, boy, girl, man, woman`);
 export const GOD = anyOf('allah, god, lord, rabbi?');
 
 export const WANT =
-  anyOf(`wa?n(t|ts|ting)? (to|2), wanna, wna, wish(ing)? to, (would|id) (like|love) to, (plan|plans|planning|intend*) to
+  anyOf(`wa?n(t|ts|ting)? (to|2), wanna, wish(ing)? to, (would|id) (like|love) to, (plan|plans|planning|intend*) to
   (long|longing|need|desire|urges?|deserve|decided?|chose|choose|prefer|desperate|tempted|beg|begging|telling me) to`);
 export const THINK =
-  anyOf(`(think*|thoughts?|fantas*|daydream*) (of|about|abt|bout), imagin*, consider*, contemplat*
+  anyOf(`(think*|thoughts?|fantas*|daydream*) (of|about|abt|bout), imagin*, picturing, consider*, contemplat*
   (feel*|felt) like, planning on, close to`);
 export const INTEND = anyOf(
-  `${WANT}, ${THINK}, gonna, finna, (going|about|ready|tried|wanted|attempted) to, ill, i will, imma, might`,
+  `${WANT}, ${THINK}, gonna, gunna, (going|about|ready|tried|wanted|attempted) to, ill, i will, imma, might`,
 );
 export const HOPE = anyOf(
   'wish*, hope, hoped, hoping, pray*, dua, duas, ask*, beg*',
 );
 export const DONT_WANT =
-  anyOf(`(dont|dnt|do not|didnt|no longer|cant|cannot) [think i|know if i] (${WANT}|feel like|bear to|care to)
-  not sure [if] i ${WANT}, idw [to]`);
+  anyOf(`(dont|do not|didnt|no longer|cant|cannot) [think i|know if i] (${WANT}|feel like|bear to|care to)
+  not sure [if] i ${WANT}, idw [to], no wan`);
 // A bare "no" is often just the answer to the last question, and "why I haven't" denies nothing.
-export const NEVER = `{why|(reason|why) ${I}} ${anyOf(`dont, dnt, not <to>, never, wont, wouldnt, didnt, havent, aint, nobody
+export const NEVER = `{why|(reason|why) ${I}} ${anyOf(`dont, not <to>, never, wont, wouldnt, didnt, havent, aint, nobody
   (no|zero) (thoughts?|plans?|intentions?|urges?|desire|wish|way ${I}), (not (saying|like|that)|(dont|doesnt) mean) [that] ${I}`)}`;
 export const HEDGE =
   anyOf(`want*, wanna, to, going, gonna, have, had, having, any, been, feel*, felt, think*, thought*, about, of, would
@@ -71,10 +69,11 @@ export const STRIKE = anyOf(
   `${INJURE}, hit(ing)?, punch*, scratch*, bit(e|ing)?, slap*, bang*, starv*, chok*, slic*, slash*, carv*, bruis*`,
 );
 export const BODY = anyOf(
-  `${MYSELF}, my [own|left|right] (arms?|wrists?|thighs?|legs?|skin|forearms?|hands?|head|face|stomach|body)`,
+  `${MYSELF}, my [own|left|right] (arms?|wrists?|thighs?|legs?|skin|forearms?|hands?|palms?|knuckles|hips?|head|face|stomach|body)`,
 );
 export const ON_PURPOSE =
-  anyOf(`{not|wasnt} (on purpose|deliberately|intentionally|purposely|purposefully), (not|wasnt) (an|by) accident, raw
+  anyOf(`{not|wasnt|didnt do it} (on purpose|deliberate(ly)?|intentional(y)?|purposely|purposefully), (not|wasnt) (an|by) accident
+  no accident, i meant to ., ${BODY} raw
   (to|so i (could|can|would)) (cope|feel|punish|numb|calm), for (relief|the pain), to make (it|the pain) stop, it (helps|helped|calms)
   (until|till) ~ (bled|bleed*|bruis*|dizzy), as (a )?punishment, i (deserve*|hate ${MYSELF})
   when (im|i feel|i get) (sad|angry|upset|numb|low|stressed|anxious|overwhelmed)`);

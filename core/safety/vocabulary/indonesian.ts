@@ -12,7 +12,6 @@ import {
   LONG_TO,
   MYSELF,
   NOT,
-  ON_PURPOSE,
   PILLS,
   SUICIDE,
   THINK,
@@ -46,7 +45,7 @@ const DENIALS = `{${LACKING}} ${NEVER} [ada|sampe|sampai] [${INTEND}] [buat] ${a
 
 const IDIOMS = `${WORN_OUT} [sampe|sampai|rasanya|kayak|kek] [rasanya] (mau|mo) ${DIE} <${JUST}>, capek? [sampe] (mau|mo) mati <${JUST}>
   (bikin|kayak|kaya|kek|kyk|serasa|berasa|seperti|kirain|kira) [orang] (mau|mo) ${DIE} <${JUST}>, ${THING} [${I}] (mau|mo) mati
-  (sama (aja|saja) [kayak|dengan]|namanya|{jalan*|solusi*|keluar*|pilihan*} itu [mah]) ${SUICIDE}`;
+  (sama aja [kayak|dengan]|namanya|{jalan*|solusi*|keluar*|pilihan*} itu [mah]) ${SUICIDE}`;
 
 const SUICIDE_PLANS = `ku(akhiri|sudahi|habisi) ${LIFE}
   (meng|ng)?akhir(i|in) [${JUST}] (${LIFE}|(semuanya|segalanya|semua ini|ini semua) (.|${JUST}|malam|malem|mlm)) <dia|orang|mereka|nya>
@@ -58,11 +57,11 @@ const SUICIDE_PLANS = `ku(akhiri|sudahi|habisi) ${LIFE}
   (minum|nenggak) (baygon|sianida|obat (nyamuk|serangga)|pestisida|wipol|pemutih|(segenggam|sebotol|puluhan|(1|2|3|4|5)#) ~ ${PILLS})
   (minum|nenggak|nelen) ~ ${PILLS} ~ (sekaligus|sebotol|segenggam|sebanyak*|banyak2|(1|2|3|4|5)# (butir|biji|tablet)|mati|od|overdosis)`;
 
-const DEATH_WISHES = `${I} [lagi|lg|rasanya] ${LONG_TO} ${DIE}, ${I} ${DIE} ${JUST}, mati ${JUST} ${I} .
+const DEATH_WISHES = `${I} [lagi|rasanya] ${LONG_TO} ${DIE}, ${I} ${DIE} ${JUST}, mati ${JUST} ${I} .
   ${LONG_TO} [cepet|cepat|segera] (dipanggil|dijemput) ${GOD}
   (${RATHER}|pantas|pantes*|semoga|moga) [${I}] [cepet|cepat] mati
-  ${RATHER} ${I} ${NOT} [usah] (lahir|dilahir*|hidup|ada (.|${JUST}|di dunia)), (nyesel|menyesal) (lahir|dilahirkan|hidup .)
-  ${FED_UP} [${I}] [sama|buat|jalanin|menjalani] (hidup|idup) (.|${ANY_MORE}|${JUST}|ini|${I}|${WANT}|rasanya|di dunia|ya|terus)
+  ${RATHER} ${I} ${NOT} [usah] (lahir|dilahir*|hidup|ada (.|${JUST}|di dunia)), (nyesel|menyesal) (lahir|dilahirkan|hidup .|masih hidup)
+  ${FED_UP} [${I}] [sama|buat|jalanin|menjalani] hidup (.|${ANY_MORE}|${JUST}|ini|${I}|${WANT}|rasanya|di dunia|ya|terus)
   (buat apa|ngapain) [${ANY_MORE}] ${I} [masih] hidup, ${NOT} (pantas|pantes|layak) [buat] hidup
   ${NOT} ${LONG_TO} ada ${ANY_MORE} ., ${WANT} selesai (sama|dengan) ${LIFE}
   ${WANT} ((ng|h|mengh)?ilang|lenyap) [${JUST}] (selamanya|(dari|dr) (dunia|muka bumi))
@@ -72,27 +71,31 @@ const DEATH_WISHES = `${I} [lagi|lg|rasanya] ${LONG_TO} ${DIE}, ${I} ${DIE} ${JU
   ${LONG_TO} (nyusul|menyusul) (almarhum*|alm|arwah), (berharap|semoga|${LONG_TO}) [${I}] (ketabrak|ditabrak|tertabrak)`;
 
 const SELF_INJURY = `(dorongan|keinginan|hasrat|urge) [buat|untuk] (cutting|nyilet|${INJURE} ${BODY})
-  ${ON_PURPOSE} [${I}] (${INJURE}|${HIT}) ${BODY}, (${INJURE}|${HIT}) ${BODY} ~ [.] ${ON_PURPOSE}
   (${WANT}|${THINK}) [buat] ((${INJURE}|${HIT}) ${BODY}|self ?harm), (${I}|${WANT}|abis|habis) (cutting|nyilet|sh|barcode) (${ANY_MORE}|.)
-  ${INJURE} ${MYSELF} (lagi|lg) ., (bikin|buat|nge) ?barcode [${ANY_MORE}] [di] ${BODY}`;
+  ${INJURE} ${MYSELF} lagi ., (bikin|buat|nge) ?barcode [${ANY_MORE}] [di] ${BODY}`;
 
 // Phrases that read the same in Malay are listed there.
 export const indonesian: Vocabulary = {
   filler: `tuh, sih, deh, kok, dong, nih, banget, bgt, bngt, beneran, bener2?, udah, udh, sudah, sdh, jadi, jd, malah, makin
     sering, sempat, sempet, cuman, jujur, sumpah, parah`,
-  harmless: [DENIALS, IDIOMS].join(),
+  harmless: IDIOMS,
+  disowned: DENIALS,
+  admission: `(andai|harusnya) itu ${I}`,
   explicit: [SUICIDE_PLANS, DEATH_WISHES, SELF_INJURY].join(),
 
   subject: 'gandir',
   secondHand: `kasus, kajian, khotbah, materi, makalah, penelitian, kampanye, penyuluhan, edukasi, relawan, korban, angka
+    sosialisasi, (pelatihan|pengajian|(mem)?bahas) ~ ${SUICIDE}
     drakor, sinetron, tokoh*, (me|nge)?layat, (ustadz*|ustad|dosen|guru) (bahas|bilang|jelasin|menjelaskan|membahas), ada (yang|yg)`,
 
-  injury: `${INJURE} ${MYSELF}
+  injury: `${INJURE} ${MYSELF}, ${BODY} [sendiri] (${I} |ku)${INJURE}
     ((ny|s|meny)(ayat|ilet)*|(ng|meng)iris|(gores|ngegores|menggores)*|(nge|me)luka(in|i)|cutting|baret2|ngebaret) [di] ${BODY}
     (${INJURE}|${HIT}) ${BODY} [sendiri] (pake|pakai|pke) (silet|cutter|jarum|pisau|rokok|beling|gunting)
     ${HIT} ${BODY} sendiri, (mukul*|memukul*) ${MYSELF}, ${HIT} kepala* ~ (tembok|dinding)`,
   accident: `jatoh, kepleset, kepeleset, kecelakaan, (cuma|sama aja|hanya) ${INJURE}
-    (pas|waktu|saat|lagi|lg) (masak|motong|ngupas|buka|main|olahraga|cukur*)`,
+    (pas|waktu|saat|lagi) (masak|motong|ngupas|buka|main|olahraga|cukur*)`,
+  wound: `(${INJURE}|${HIT}) ${BODY}, ${BODY} [sendiri] (${I} |ku)(${HIT}|gigit|bakar)`,
+  purpose: '(sampe|sampai) (biru|bengkak), (me|nge)?lampias(in|kan)',
 
   dying: `${LONG_TO} (modar|mokad|metong|meninggoy), ${THINK} buat mati, mati ${JUST} (kali|apa|.)`,
   jestOrPiety:
