@@ -2,7 +2,12 @@ import type { Files } from '../../src/services/files';
 
 export const browserFiles: Files = {
   share: async ({ name, mimeType, parts }) => {
-    const href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
+    const written: Blob[] = [];
+    for (const part of parts) {
+      written.push(new Blob([part]));
+      await new Promise(resolve => setTimeout(resolve));
+    }
+    const href = URL.createObjectURL(new Blob(written, { type: mimeType }));
     Object.assign(document.createElement('a'), {
       href,
       download: name,

@@ -4,11 +4,11 @@ import {
   searchableText,
 } from '@muhasabah/core';
 import { useCallback } from 'react';
-import { keyOf } from '../store/diary/keys';
+import { RECENT_ENTRIES } from '../store/diary/entryRows';
+import { type EntryKey, keyOf } from '../store/diary/keys';
 import { scanEntries } from '../store/diary/scan';
 import { isLive, type StoredEntry } from '../store/diary/storedEntry';
-import type { Progress } from '../utils/steps';
-import { useLoaded } from './useLoaded';
+import { type Load, useLoaded } from './useLoaded';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 export interface Search {
@@ -16,34 +16,40 @@ export interface Search {
   category: DeedCategory | null;
 }
 
+type Found = { keys: EntryKey[]; query: string } | undefined;
+
 const TYPING_PAUSE_MS = 200;
 
 /** Gives the keys of the matching entries, or no value while there is nothing to search for. */
 export const useDiarySearch = ({ query, category }: Search) => {
   const dispatch = useAppDispatch();
-  const keys = useAppSelector(state => state.diary.keys);
+  const allKeys = useAppSelector(state => state.diary.keys);
 
-  const search = useCallback(
-    async (onProgress: Progress) => {
+  const search = useCallback<Load<Found>>(
+    async (onProgress, showEarly) => {
       if (!query.trim() && !category) {
         return undefined;
       }
       await new Promise<void>(resolve => setTimeout(resolve, TYPING_PAUSE_MS));
       onProgress(0);
+
       const matches = (entry: StoredEntry) =>
         isLive(entry) &&
         (!category || entry.deeds.some(deed => deed.category === category)) &&
         matchesSearch(query, searchableText(entry));
-      const { batches } = await dispatch(
-        scanEntries(
-          keys,
-          entries => entries.filter(matches).map(keyOf),
-          onProgress,
-        ),
-      );
-      return { keys: batches.flat(), query };
+      const keys: EntryKey[] = [];
+      const collect = (entries: StoredEntry[]) => {
+        const before = keys.length;
+        keys.push(...entries.filter(matches).map(keyOf));
+        // The first screenful shows while the older years are still being read.
+        if (before < RECENT_ENTRIES && keys.length > before) {
+          showEarly({ keys: [...keys], query });
+        }
+      };
+      await dispatch(scanEntries(allKeys, collect, onProgress));
+      return { keys, query };
     },
-    [category, dispatch, keys, query],
+    [allKeys, category, dispatch, query],
   );
 
   return useLoaded(search);

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import type { Progress } from '../utils/steps';
 
 interface Loaded<Value> {
@@ -8,11 +8,13 @@ interface Loaded<Value> {
   share: number;
 }
 
+export type Load<Value> = (
+  onProgress: Progress,
+  showEarly: (value: Value) => void,
+) => Promise<Value>;
+
 /** Runs `load` whenever it or `revision` changes, and drops the results of earlier runs. Memoise it. */
-export const useLoaded = <Value>(
-  load: (onProgress: Progress) => Promise<Value>,
-  revision = 0,
-) => {
+export const useLoaded = <Value>(load: Load<Value>, revision = 0) => {
   const [loaded, setLoaded] = useState<Loaded<Value>>({
     status: 'loading',
     share: 0,
@@ -22,15 +24,17 @@ export const useLoaded = <Value>(
   useEffect(() => {
     let isWanted = true;
     const update = (change: Partial<Loaded<Value>>) =>
-      isWanted && setLoaded(last => ({ ...last, ...change }));
-
-    update({ status: 'loading', share: 0 });
-    load(share => {
+      isWanted &&
+      startTransition(() => setLoaded(last => ({ ...last, ...change })));
+    const onProgress: Progress = share => {
       if (!isWanted) {
         throw new Error('No longer wanted');
       }
-      update({ share });
-    }).then(
+      update({ status: 'loading', share });
+    };
+
+    onProgress(0);
+    load(onProgress, value => update({ value })).then(
       value => update({ status: 'done', value }),
       () => update({ status: 'failed', value: undefined }),
     );

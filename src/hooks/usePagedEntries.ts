@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { RECENT_ENTRIES } from '../store/diary/entryRows';
 import { type EntryKey, hasKey } from '../store/diary/keys';
 import { loadEntries } from '../store/diary/thunks';
@@ -14,10 +14,8 @@ export const usePagedEntries = (keys: EntryKey[]) => {
   const { entries, unreadable, isLoading } = useEntries(all =>
     keys.slice(0, limit).filter(key => hasKey(all, key)),
   );
-  const canLoadMore = !isLoading && limit < keys.length;
-
   const loadMore = () => {
-    if (canLoadMore) {
+    if (!isLoading && limit <= keys.length) {
       setLimit(limit + PAGE);
     }
   };
@@ -26,9 +24,12 @@ export const usePagedEntries = (keys: EntryKey[]) => {
     loadMore();
   }
 
+  // Lets React draw new rows in slices, between frames.
+  const shown = useDeferredValue(entries);
+
   return {
-    entries,
-    isLoading,
+    entries: shown,
+    isLoading: isLoading || shown !== entries,
     loadMore,
     unreadableCount: unreadable.length,
     retryUnreadable: () => dispatch(loadEntries(unreadable)),

@@ -24,14 +24,16 @@ export const TRANSLATORS: Record<Language, string> = {
   tr: 'Diyanet Vakfı',
 };
 
+const openSurahs: Awaited<ReturnType<(typeof surahLoaders)[number]>>[] = [];
+
 /** Loads only the surah that holds the verse. */
 export const loadVerse = async (
   ref: VerseRef,
   language: Language,
 ): Promise<Verse> => {
   const { surah, ayah } = isVerseInRange(ref) ? ref : DEFAULT_VERSE;
-  const { arabicName, latinName, verses } = (await surahLoaders[surah - 1]!())
-    .default;
+  const { arabicName, latinName, verses } = (openSurahs[surah] ??=
+    await surahLoaders[surah - 1]!()).default;
   const isArabic = language === 'ar';
   return {
     surah,

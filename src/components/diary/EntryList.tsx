@@ -91,6 +91,8 @@ export const EntryList = memo(({ keys, query }: EntryListProps) => {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         initialNumToRender={7}
+        maxToRenderPerBatch={2}
+        updateCellsBatchingPeriod={16}
         windowSize={5}
         onEndReached={loadMore}
         onEndReachedThreshold={0.5}
