@@ -6,65 +6,102 @@ import {
   screen,
 } from '@testing-library/react-native';
 import { App } from '../App';
+import { sampleEntries } from '../dev/samples/diary';
 import { storedRows } from '../dev/samples/storedRows';
+import { uploadedEntries } from './support/fakeApi';
 import { createPhone } from './support/phone';
 
-jest.mock('../src/api/reflect', () => ({
-  reflectApi: () => ({
-    turn: async ({ chat }) => ({
-      end: false,
-      message: `Question ${chat.messages.length}`,
-    }),
-    close: async () => ({
-      deeds: [{ category: 'salah', description: 'Prayed Fajr', points: 10 }],
-      diary: 'Today I prayed Fajr.',
-      verse: { surah: 55, ayah: 60 },
-    }),
-  }),
-}));
+jest.mock('../src/api', () => require('./support/fakeApi'));
+jest.setTimeout(180_000);
 
-const PATIENCE = { timeout: 20_000 };
-const find = text => screen.findByText(text, {}, PATIENCE);
-const press = async name =>
-  fireEventAsync.press(await screen.findByRole('button', { name }, PATIENCE));
+const QUERY_OPTIONS = { timeout: 20_000 };
+const [GUEST_ENTRY] = sampleEntries({
+  count: 1,
+  lastNight: '2027-01-06',
+  languages: ['en'],
+});
 
-beforeEach(() => jest.useFakeTimers());
+const findText = text => screen.findByText(text, {}, QUERY_OPTIONS);
+const pressButton = async name =>
+  fireEventAsync.press(
+    await screen.findByRole('button', { name }, QUERY_OPTIONS),
+  );
+const openTab = async name =>
+  fireEventAsync.press(await screen.findByRole('tab', { name }, QUERY_OPTIONS));
+
+const renderApp = phone => renderAsync(<App services={phone.services()} />);
+const createOnboardedPhone = () =>
+  createPhone(
+    '',
+    storedRows({ profile: { displayName: 'Tester' }, entries: [GUEST_ENTRY] }),
+  );
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  uploadedEntries.clear();
+});
 afterEach(() => act(async () => jest.runOnlyPendingTimers()));
 
-test('the whole app mounts as a phone app and saves a night', async () => {
+test('a new user completes onboarding and saves a night', async () => {
   const phone = createPhone('');
-  await renderAsync(<App services={phone.services()} />);
+  await renderApp(phone);
 
-  await find('Begin');
+  await findText('Begin');
   fireEvent.changeText(screen.getByLabelText('Your name'), 'Tester');
-  await press('Begin');
-  await press('Start reflection');
-  await press('Begin');
-  await find('Question 0');
+  await pressButton('Begin');
+  await pressButton('Start reflection');
+  await pressButton('Begin');
+  await findText('Question 0');
   fireEvent.changeText(screen.getByLabelText('Write a reply'), 'I prayed Fajr');
-  await press('Send');
-  await find('Question 2');
-  await press('Finish');
-  await find('Is the reward of goodness anything but goodness?');
-  await press('Save');
+  await pressButton('Send');
+  await findText('Question 2');
+  await pressButton('Finish');
+  await findText('Is the reward of goodness anything but goodness?');
+  await pressButton('Save');
 
-  expect(await find('1-night streak')).toBeOnTheScreen();
+  expect(await findText('1-night streak')).toBeOnTheScreen();
   expect(phone.entriesOnDisk()).toMatchObject([
     { body: 'Today I prayed Fajr.', totalPoints: 10 },
   ]);
   expect(phone.taps).toEqual(['saved', 'streak']);
-}, 180_000);
+});
 
-test('a failed read shows a retry screen, and the retry opens the diary', async () => {
-  const phone = createPhone(
-    '',
-    storedRows({ profile: { displayName: 'Tester' } }),
-  );
+test('sign-in uploads the guest entries', async () => {
+  await renderApp(createOnboardedPhone());
+
+  await openTab('Settings');
+  await pressButton(/Sign in/);
+  await pressButton('Continue with Apple');
+  await findText('Up to date');
+
+  expect([...uploadedEntries.keys()]).toEqual([GUEST_ENTRY.id]);
+});
+
+test('the Calendar tab renders sacred dates', async () => {
+  await renderApp(createOnboardedPhone());
+
+  await openTab('Calendar');
+
+  expect(await findText('Laylatul Qadr')).toBeOnTheScreen();
+});
+
+test('the Diary tab opens the reports', async () => {
+  await renderApp(createOnboardedPhone());
+
+  await openTab('Diary');
+  await pressButton('Looking back');
+
+  expect(await findText('Deeds by category')).toBeOnTheScreen();
+});
+
+test('a retry after a failed storage read opens the diary', async () => {
+  const phone = createOnboardedPhone();
   phone.fails = kind => kind === 'read';
-  await renderAsync(<App services={phone.services()} />);
+  await renderApp(phone);
 
-  await find("Couldn't open your diary");
+  await findText("Couldn't open your diary");
   phone.fails = () => false;
-  await press('Try again');
-  expect(await find('Tester')).toBeOnTheScreen();
+  await pressButton('Try again');
+
+  expect(await findText('Tester')).toBeOnTheScreen();
 });
