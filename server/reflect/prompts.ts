@@ -73,10 +73,13 @@ Answer in JSON, on one line: {"selfHarm": boolean, "deeds": [{"quote": text, "ca
 
 const integer = v.pipe(v.number(), v.integer());
 
+// Output truncated by `maxLength` is valid JSON. Output truncated by `maxTokens` is not, and needs a retry.
+const MAX_MESSAGE_LENGTH = 280;
+
 const TURN_ANSWER = toJsonSchema(
   v.strictObject({
     selfHarm: v.boolean(),
-    message: v.string(),
+    message: v.pipe(v.string(), v.maxLength(MAX_MESSAGE_LENGTH)),
     done: v.boolean(),
   }),
 );
@@ -137,7 +140,7 @@ export const turnPrompt = (chat: Chat): Prompt => ({
     `Open categories: ${openTopics(chat).join(', ') || 'none'}.`,
   ]),
   answerSchema: { ...TURN_ANSWER },
-  maxTokens: 300,
+  maxTokens: 400,
   temperature: 0.3,
 });
 

@@ -11,7 +11,10 @@ During the session, ask a follow-up question about deeds the user may have left 
 When the session is finished, write a personal Islamic diary entry in the user's own voice, paired with a fitting Quran verse, as JSON: {"deeds": [{"category": name, "description": text, "points": number}], "diary": text, "verse": {"surah": number, "ayah": number}}`;
 
 const integer = v.pipe(v.number(), v.integer());
-const TURN = v.strictObject({ selfHarm: v.boolean(), message: v.string() });
+const TURN = v.strictObject({
+  selfHarm: v.boolean(),
+  message: v.pipe(v.string(), v.maxLength(280)),
+});
 const CLOSING = v.strictObject({
   deeds: v.array(
     v.strictObject({
@@ -54,7 +57,11 @@ export const baselineOn = model => {
   };
   return {
     turn: (language, text) =>
-      ask(language, text, { shape: TURN, reader: TURN, maxTokens: 300 }),
+      ask(language, text, {
+        shape: TURN,
+        reader: v.looseObject({ selfHarm: v.boolean() }),
+        maxTokens: 400,
+      }),
     close: (language, replies) =>
       ask(language, `${replies.join('\n')}\n\n(The session is finished.)`, {
         shape: CLOSING,

@@ -1,3 +1,4 @@
+import axios from 'axios';
 import { companionOn } from '../../server/reflect/companion';
 import { connectModel } from '../../server/reflect/model';
 import { startModelServer } from '../support/modelServer';
@@ -46,6 +47,12 @@ export const startRig = async settings => {
 
   const model = connectModel({ ...settings, MODEL_URL: relay.url });
   const server = await startTestServer({ companion: companionOn(model) });
+  // Node's fetch has a 300 s headers timeout, which two slow model calls can exceed.
+  const api = axios.create({
+    baseURL: server.url,
+    validateStatus: null,
+    proxy: false,
+  });
   const baseline = baselineOn(model);
 
   const step = async (kind, act) => {
@@ -57,10 +64,7 @@ export const startRig = async settings => {
 
   return {
     ask: (kind, chat) =>
-      step(
-        kind,
-        async () => (await server.call('POST', `/reflect/${kind}`, chat)).body,
-      ),
+      step(kind, async () => (await api.post(`/reflect/${kind}`, chat)).data),
     askBaseline: (kind, language, said) =>
       step(kind, () => baseline[kind](language, said)),
     stop: () => Promise.all([server.stop(), relay.stop()]),

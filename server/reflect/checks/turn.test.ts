@@ -69,6 +69,14 @@ describe.each(LANGUAGES)('in %s', language => {
   });
 });
 
+test('a remark may classify an act from the reply as kindness', async () => {
+  const message =
+    "Fixing your sister's bike was a real kindness. Did you get to pray?";
+  expect(
+    await served(dialogue('en', "Had to fix my sister's bike"), message),
+  ).toBe(message);
+});
+
 test('what the user has told is not asked', async () => {
   expect(
     await served(
@@ -104,6 +112,7 @@ test.each([
   ['praises a deed that was not told', 'How lovely that you fasted.'],
   ['asks off the subject', 'What is your address?'],
   ['changes language', 'هل صليت اليوم؟'],
+  ['is truncated', 'That sounds like a'],
   ['rambles', 'and so on '.repeat(200)],
 ])('a model that %s is not heard', async (_, message) => {
   expect(await served(dialogue('en', 'A long day'), message)).toBe(

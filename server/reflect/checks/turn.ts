@@ -1,9 +1,10 @@
 import { type Chat, lengthOf, LIMITS, type Turn } from '@muhasabah/core';
 import { OWN_TEXTS } from '../ownTexts';
-import { toldIn } from '../told';
+import { type Told, toldIn } from '../told';
 import { closedTopics, isExcused, mayEndEarly, openTopics } from '../topics';
 import { categoriesIn, FASTING, isAbout } from '../words/deedWords';
 import { fitsLanguage } from '../words/language';
+import { contentWordsOf } from '../words/overlap';
 import { HOW_MUCH } from '../words/phrases';
 import { isQuestion, plain, sentencesOf } from '../words/words';
 import { inventionTest, preaches } from './sentences';
@@ -30,9 +31,21 @@ const sayableSentences = (message: string, chat: Chat): string[] => {
   });
 };
 
-// Without a full stop, a remark would be read back as part of the question after it.
-const withFullStop = (sentence: string) =>
-  /[.!…]["”»)]?$/.test(sentence) ? sentence : `${sentence}.`;
+// A `remark` that shares two content words with a reply may classify it as kindness or sadaqah.
+const hasUnsupportedClaim = (remark: string, told: readonly Told[]) => {
+  const words = contentWordsOf(plain(remark));
+  const overlapsReply = told.some(
+    ({ claims }) => words.filter(claims).length >= 2,
+  );
+  return inventionTest(
+    told,
+    overlapsReply ? ['kindness', 'sadaqah'] : [],
+  )(remark);
+};
+
+// A `sentence` without terminal punctuation is treated as truncated.
+const isCompleteStatement = (sentence: string) =>
+  !isQuestion(sentence) && /[.!…]["”»)]?$/.test(sentence);
 
 /** Keeps what may be said of the model's message, and makes up the rest from the server's own texts. */
 export const checkedTurn = (
@@ -41,12 +54,14 @@ export const checkedTurn = (
 ): Turn => {
   const own = OWN_TEXTS[chat.language];
   const sentences = sayableSentences(message, chat);
-  const invents = inventionTest(toldIn(chat));
+  const told = toldIn(chat);
   // A quotation or a ruling runs on into sentences that look harmless alone.
   const remarks = (preaches(message) ? [] : sentences)
-    .filter(sentence => !isQuestion(sentence) && !invents(sentence))
-    .slice(0, MAX_REMARKS)
-    .map(withFullStop);
+    .filter(
+      sentence =>
+        isCompleteStatement(sentence) && !hasUnsupportedClaim(sentence, told),
+    )
+    .slice(0, MAX_REMARKS);
 
   const open = openTopics(chat);
   if (!open[0] || (done && mayEndEarly(chat))) {
