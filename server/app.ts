@@ -12,7 +12,6 @@ import { setCommonHeaders } from './http/headers';
 import { describeApi } from './http/openapi';
 import { validateWithValibot } from './http/validation';
 import { createLimiter } from './limits/limiter';
-import { createModelBudget } from './limits/modelBudget';
 import { connectMailer } from './mail/mailer';
 import type { Companion } from './reflect/companion';
 import { addReflectRoutes } from './reflect/routes';
@@ -74,7 +73,7 @@ export const buildServer = async ({
       return { ok: true };
     },
   );
-  addReflectRoutes(api, companion, createModelBudget(limiter, settings));
+  addReflectRoutes(api, context, companion);
   addReportRoutes(api, context);
   addAuthRoutes(api, context, identityTrust);
   addEntryRoutes(api, context);

@@ -37,6 +37,8 @@ const mailbox = v.pipe(
 
 export const databaseUrlSchema = address('postgres', 'postgresql');
 
+const modelConcurrencySchema = wholeNumber(16, 1, 10_000);
+
 export const serverSettingsSchema = v.object({
   DATABASE_URL: databaseUrlSchema,
   HOST: v.optional(v.string(), '127.0.0.1'),
@@ -62,6 +64,8 @@ export const serverSettingsSchema = v.object({
   ),
   CALLS_PER_ADDRESS_MINUTE: wholeNumber(300, 1, 1e9),
   GUEST_DAILY_CALLS: wholeNumber(50_000, 0, 1e9),
+  MODEL_CONCURRENCY: modelConcurrencySchema,
+  MODEL_QUEUE: wholeNumber(64, 0, 10_000),
 });
 export type ServerSettings = v.InferOutput<typeof serverSettingsSchema>;
 
@@ -69,8 +73,7 @@ export const modelSettingsSchema = v.object({
   MODEL_URL: address('http', 'https'),
   MODEL_NAME: v.string(),
   MODEL_KEY: v.optional(v.string()),
-  MODEL_CONCURRENCY: wholeNumber(16, 1, 10_000),
-  MODEL_QUEUE: wholeNumber(64, 0, 10_000),
+  MODEL_CONCURRENCY: modelConcurrencySchema,
   MODEL_TIMEOUT_MS: wholeNumber(90_000, 1, 120_000),
 });
 export type ModelSettings = v.InferOutput<typeof modelSettingsSchema>;

@@ -21,7 +21,7 @@ const guestBudgets = (network: string, max: number): Limit[] => [
   { subject: 'reflect-day:guests', max, seconds: DAY },
 ];
 
-export type SpendModelBudget = (request: FastifyRequest) => Promise<void>;
+type SpendModelBudget = (request: FastifyRequest) => Promise<void>;
 
 /** Carriers put many guests behind one address, so daily budgets bound the cost, not the address limit. */
 export const createModelBudget =

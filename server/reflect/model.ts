@@ -28,7 +28,7 @@ const isBrokenAnswer = (error: unknown) =>
 
 export const connectModel = (settings: ModelSettings): Model => {
   forgetTracingVariables();
-  const enqueue = createQueue(settings.MODEL_CONCURRENCY, settings.MODEL_QUEUE);
+  const enqueue = createQueue(settings.MODEL_CONCURRENCY);
 
   const request: Model = async (
     { messages, answerSchema, maxTokens, temperature },

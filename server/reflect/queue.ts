@@ -1,7 +1,5 @@
-export class QueueFullError extends Error {}
-
-/** Runs `concurrency` tasks at a time, lets `capacity` more wait in order, and refuses the rest at once. */
-export const createQueue = (concurrency: number, capacity: number) => {
+/** FIFO queue that runs `concurrency` tasks at a time. The caller bounds its length. */
+export const createQueue = (concurrency: number) => {
   const waiting = new Set<() => void>();
   let running = 0;
 
@@ -20,11 +18,9 @@ export const createQueue = (concurrency: number, capacity: number) => {
       };
       if (running < concurrency) {
         start();
-      } else if (waiting.size < capacity) {
+      } else {
         waiting.add(start);
         signal.addEventListener('abort', leave, { once: true });
-      } else {
-        reject(new QueueFullError());
       }
     });
 

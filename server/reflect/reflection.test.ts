@@ -3,7 +3,7 @@ import { closeChat, nextTurn } from './reflection';
 
 const untouchedCall = () => ({
   companion: { turn: jest.fn(), close: jest.fn() },
-  admit: jest.fn(),
+  runWithinLimits: jest.fn(),
   signal: new AbortController().signal,
 });
 
@@ -29,7 +29,10 @@ test.each([
       reason: 'support',
     });
     await expect(closeChat(chat, call)).rejects.toThrow('support');
-    for (const untouched of [call.admit, ...Object.values(call.companion)]) {
+    for (const untouched of [
+      call.runWithinLimits,
+      ...Object.values(call.companion),
+    ]) {
       expect(untouched).not.toHaveBeenCalled();
     }
   },

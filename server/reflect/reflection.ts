@@ -11,6 +11,7 @@ import {
 } from '@muhasabah/core';
 import * as v from 'valibot';
 import { Refusal } from '../http/errors';
+import type { RunTask } from '../limits/concurrencyLimit';
 import { checkedDeeds } from './checks/deeds';
 import { checkedDiary } from './checks/diary';
 import { checkedTurn } from './checks/turn';
@@ -21,11 +22,11 @@ import { toldIn } from './told';
 export interface Call {
   companion: Companion;
   signal: AbortSignal;
-  /** Runs once before the companion is asked, and may refuse. */
-  admit: () => Promise<void>;
+  /** Applies the concurrency limit and the rate limits once per request, retries included. */
+  runWithinLimits: RunTask;
 }
 
-const TRIES = 2;
+const MAX_ATTEMPTS = 2;
 
 const selfHarmSchema = v.object({ selfHarm: v.literal(true) });
 
@@ -39,22 +40,25 @@ const turnAnswerSchema = v.union([
 
 const closingAnswerSchema = v.union([selfHarmSchema, repairedClosingSchema]);
 
-const ask = async <Answer>(
+const requestAnswer = <Answer>(
   step: keyof Companion,
   chat: Chat,
   schema: v.GenericSchema<unknown, Answer>,
-  { companion, signal, admit }: Call,
-): Promise<Answer> => {
-  await admit();
-  for (let tries = 0; tries < TRIES; tries++) {
-    const text = await companion[step](chat, signal);
-    const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), text);
-    if (result.success) {
-      return result.output;
+  { companion, signal, runWithinLimits }: Call,
+): Promise<Answer> =>
+  runWithinLimits(async () => {
+    for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
+      const text = await companion[step](chat, signal);
+      const result = v.safeParse(
+        v.pipe(v.string(), v.parseJson(), schema),
+        text,
+      );
+      if (result.success) {
+        return result.output;
+      }
     }
-  }
-  throw new Refusal('model_invalid');
-};
+    throw new Refusal('model_invalid');
+  });
 
 const needsSupport = ({ messages }: Chat) =>
   repliesOf(messages).some(reply => mentionsSelfHarm(reply));
@@ -72,7 +76,7 @@ export const nextTurn = async (chat: Chat, call: Call): Promise<Turn> => {
   if (repliesOf(chat.messages).length === LIMITS.replies) {
     return { end: true, reason: 'done' };
   }
-  const answer = await ask('turn', chat, turnAnswerSchema, call);
+  const answer = await requestAnswer('turn', chat, turnAnswerSchema, call);
   if ('selfHarm' in answer) {
     return { end: true, reason: 'support' };
   }
@@ -86,7 +90,7 @@ export const closeChat = async (chat: Chat, call: Call): Promise<Closing> => {
   if (needsSupport(chat)) {
     throw new Refusal('support');
   }
-  const answer = await ask('close', chat, closingAnswerSchema, call);
+  const answer = await requestAnswer('close', chat, closingAnswerSchema, call);
   if ('selfHarm' in answer) {
     throw new Refusal('support');
   }

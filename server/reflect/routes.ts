@@ -1,23 +1,35 @@
 import { chatSchema, closingSchema, turnSchema } from '@muhasabah/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { OPEN_TO_GUESTS } from '../auth/signIns';
+import type { Context } from '../context';
 import type { Api } from '../http/validation';
-import type { SpendModelBudget } from '../limits/modelBudget';
+import { createConcurrencyLimit } from '../limits/concurrencyLimit';
+import { createModelBudget } from '../limits/modelBudget';
 import type { Companion } from './companion';
 import { type Call, closeChat, nextTurn } from './reflection';
 
 export const addReflectRoutes = (
   api: Api,
+  { limiter, settings }: Context,
   companion: Companion,
-  spendBudget: SpendModelBudget,
 ): void => {
+  const spendBudget = createModelBudget(limiter, settings);
+  const limitConcurrency = createConcurrencyLimit(
+    settings.MODEL_CONCURRENCY + settings.MODEL_QUEUE,
+  );
+
   const callFor = (request: FastifyRequest, reply: FastifyReply): Call => {
     const clientLeft = new AbortController();
     reply.raw.once('close', () => clientLeft.abort());
     return {
       companion,
       signal: clientLeft.signal,
-      admit: () => spendBudget(request),
+      // Concurrency is checked first, so an excess request uses no budget and no database connection.
+      runWithinLimits: task =>
+        limitConcurrency(async () => {
+          await spendBudget(request);
+          return task();
+        }),
     };
   };
 

@@ -43,7 +43,7 @@ export const startModelServer = async (env = {}) => {
 /** A call to a model that gives this answer, whatever it is asked. */
 export const callAnswering = answer => ({
   companion: companionOn(async () => JSON.stringify(answer)),
-  admit: async () => {},
+  runWithinLimits: task => task(),
   signal: new AbortController().signal,
 });
 
