@@ -4,6 +4,7 @@ import { categoriesIn } from './words/deedWords';
 import { wordTest } from './words/overlap';
 import { DECLINE, NO, YES } from './words/phrases';
 import { type Prayer, prayersIn } from './words/prayers';
+import { removeTimeOfDayClauses } from './words/timeOfDay';
 import { isQuestion, plain, sentencesOf } from './words/words';
 
 /** What one reply tells, read together with the question before it. */
@@ -57,7 +58,7 @@ const readReply = (reply: string, question: string): Told => {
     named,
     answered,
     prayers: [...named, ...answered].includes('salah')
-      ? prayersIn(claimed)
+      ? prayersIn(`${claimsIn(removeTimeOfDayClauses(reply))} ${agreed}`.trim())
       : [],
   };
 };

@@ -227,3 +227,38 @@ test.each([
     });
   },
 );
+
+test.each([
+  ['en', 'I prayed Fajr. We walked by the river at sunset.', 'Prayed Maghrib'],
+  ['ar', 'صليت الفجر. قضيت العصر مع أمي.', 'صلاة العصر'],
+  ['ar', 'صليت الفجر، وطبخت العشاء لأهلي', 'صلاة العشاء'],
+  ['tr', 'Sabah namazını kıldım. Akşam annemi aradım.', 'Akşam namazı'],
+])(
+  'a time-of-day word is not evidence of a prayer (%s: %s)',
+  async (language, reply, description) => {
+    expect(
+      await kept(dialogue(language, reply), deed('salah', description)),
+    ).not.toContain(description);
+  },
+);
+
+test.each([
+  ['ar', 'صليت الفجر، والظهر، والعصر', 'صلاة العصر'],
+  ['ar', 'صليت الفجر في البيت، والعشاء في المسجد', 'صلاة العشاء'],
+  ['tr', 'Sabah, öğle, akşam namazlarını kıldım', 'Öğle namazı'],
+  ['tr', 'Sabah namazını kıldım, öğleyi de camide', 'Öğle namazı'],
+])(
+  'a prayer in a comma-separated list is kept (%s: %s)',
+  async (language, reply, description) => {
+    expect(
+      await kept(dialogue(language, reply), deed('salah', description)),
+    ).toEqual([description]);
+  },
+);
+
+test('an exception in a separate clause excludes that prayer', async () => {
+  const chat = dialogue('ar', 'صليت الصلوات الخمس، إلا العصر نمت عنها');
+  const descriptions = await kept(chat, deed('salah', 'الصلوات الخمس'));
+  expect(descriptions).toHaveLength(4);
+  expect(descriptions).not.toContain(OWN_TEXTS.ar.prayers.asr);
+});

@@ -1,0 +1,39 @@
+import { clausesOf } from './claims';
+import { isAbout } from './deedWords';
+import { contentWordsOf, shareOf } from './overlap';
+import { EXCEPT } from './phrases';
+import { namedPrayersIn } from './prayers';
+import { anyOf, plain } from './words';
+
+const PRAYER_QUALIFIER = anyOf(
+  'mosque, masjid, congregation, home, time',
+  'مسجد, جامع, جماعة, بيت, وقت*',
+  'cami*, mesci*, cemaat*, evde, vaktinde, hariç',
+);
+
+const hasPrayerName = (plainText: string) =>
+  namedPrayersIn(plainText).length > 0;
+
+const isTimeOfDayClause = (plainClause: string) => {
+  const prayerWordRatio = shareOf(
+    contentWordsOf(plainClause),
+    word => hasPrayerName(word) || PRAYER_QUALIFIER.test(word),
+  );
+  return (
+    hasPrayerName(plainClause) &&
+    !isAbout('salah', plainClause) &&
+    !EXCEPT.test(plainClause) &&
+    prayerWordRatio <= 0.5
+  );
+};
+
+/**
+ * Removes each clause of `reply` in which an ambiguous prayer name ("akşam", "العصر") is a time of day.
+ * A `reply` with no explicit prayer word is returned unchanged, because its question supplies the topic.
+ */
+export const removeTimeOfDayClauses = (reply: string): string =>
+  isAbout('salah', plain(reply))
+    ? clausesOf(reply)
+        .filter(clause => !isTimeOfDayClause(plain(clause)))
+        .join('\n')
+    : reply;
