@@ -1,9 +1,14 @@
-import { ERASED_CONTENT, nightOf, replayStreak } from '@muhasabah/core';
+import {
+  ERASED_CONTENT,
+  type LocalDate,
+  nightOf,
+  replayStreak,
+} from '@muhasabah/core';
 import { draftDropped } from '../drafts/slice';
 import { streakReplayed } from '../streak';
 import type { AsyncThunk, Thunk } from '../types';
 import type { Diary } from './entryRows';
-import { dateOfKey, type EntryKey, idOfKey } from './keys';
+import { dateOfKey, type EntryKey, getKeysSince, idOfKey } from './keys';
 import { diaryOpened, entriesRead, entriesWritten } from './slice';
 import { asUnsent, type StoredEntry, withoutVersion } from './storedEntry';
 
@@ -14,11 +19,13 @@ export const loadEntries =
       dispatch(entriesRead(await rows.readWhatOpens(keys)));
     });
 
+/** Replays the stored streak over the entries dated `startDate` or later, or over all entries by default. */
 export const refreshStreak =
-  (): Thunk =>
+  (startDate?: LocalDate): Thunk =>
   (dispatch, getState, { services }) => {
     const { streak, diary } = getState();
-    const nights = diary.keys.map(dateOfKey);
+    const keys = startDate ? getKeysSince(diary.keys, startDate) : diary.keys;
+    const nights = keys.map(dateOfKey);
     dispatch(
       streakReplayed(replayStreak(streak, nights, nightOf(services.now()))),
     );

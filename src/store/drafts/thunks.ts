@@ -81,7 +81,11 @@ export const saveDraft =
     );
     dispatch(completeSavedSession());
     dispatch(draftDropped(id));
-    dispatch(refreshStreak());
+    // Only a `localDate` before `lastDate` can join two runs and so needs a full replay.
+    const { lastDate } = getState().streak;
+    dispatch(
+      refreshStreak(lastDate && localDate >= lastDate ? lastDate : undefined),
+    );
 
     services.haptics.saved();
     if (shownStreak(getState()) > shownStreak(before)) {
