@@ -1,19 +1,18 @@
 import {
   firstWeekdayOf,
-  type LocalDate,
   monthAfter,
   monthBefore,
   type MonthKey,
   weekdayOnOrAfter,
 } from '@muhasabah/core';
-import { createContext, type ReactNode, useContext } from 'react';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { Calendar, type DateData } from 'react-native-calendars';
 import { SPACE, TOUCH_TARGET } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useAppSelector } from '../../hooks/useStore';
 import { Card, IconButton, Text } from '../common';
+import { DayGrid, type RenderDay } from './DayGrid';
 
 interface MonthGridProps {
   month: MonthKey;
@@ -22,24 +21,11 @@ interface MonthGridProps {
   /** Shown under the month's name. */
   subtitle?: string;
   /** Fills a seventh of the width, which is never less than a touch target. */
-  renderDay: (date: LocalDate) => ReactNode;
+  renderDay: RenderDay;
 }
 
 const WEEK = [0, 1, 2, 3, 4, 5, 6];
 const PADDING = 2;
-
-// The library reads its theme once, so the colours come from the card and the days.
-const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
-
-// A day component made anew on each render would remount every day, and lose the focus.
-const RenderDayContext = createContext<MonthGridProps['renderDay']>(() => null);
-
-const Day = ({ date }: { date?: DateData }) => {
-  const renderDay = useContext(RenderDayContext);
-  return <View style={styles.day}>{date && renderDay(date.dateString)}</View>;
-};
-
-const NoHeader = () => null;
 
 /** A card with a Gregorian month, its weeks starting as they do in the user's country. */
 export const MonthGrid = ({
@@ -57,6 +43,10 @@ export const MonthGrid = ({
   const firstDate = `${month}-01`;
   // Arabic doesn't shorten the names of days.
   const weekdayName = language === 'ar' ? format.weekdayLetter : format.weekday;
+
+  // Deferring both props lets React render the day cells in interruptible slices.
+  const deferredMonth = useDeferredValue(month);
+  const deferredRenderDay = useDeferredValue(renderDay);
 
   const turnTo = (other: MonthKey) => {
     onChangeMonth(other);
@@ -104,19 +94,11 @@ export const MonthGrid = ({
           </Text>
         ))}
       </View>
-      <RenderDayContext value={renderDay}>
-        {/* Without the key, the library would announce each new month in English. */}
-        <Calendar
-          key={month}
-          current={firstDate}
-          firstDay={firstWeekday}
-          hideExtraDays
-          customHeader={NoHeader}
-          dayComponent={Day}
-          theme={THEME}
-          style={styles.weeks}
-        />
-      </RenderDayContext>
+      <DayGrid
+        month={deferredMonth}
+        firstWeekday={firstWeekday}
+        renderDay={deferredRenderDay}
+      />
     </Card>
   );
 };
@@ -133,6 +115,4 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   share: { flex: 1 },
   weekdays: { flexDirection: 'row', paddingVertical: SPACE.sm },
-  weeks: { paddingLeft: 0, paddingRight: 0 },
-  day: { alignSelf: 'stretch' },
 });
