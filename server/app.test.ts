@@ -32,3 +32,14 @@ test('an unknown path is named in neither the answer nor the log', async () => {
   });
   expect(server.log()).not.toContain('words');
 });
+
+test.each(['/health', '/entries', '/unknown'])(
+  '%s responds with security and no-store headers',
+  async path => {
+    const { headers } = await fetch(server.url + path);
+    expect(Object.fromEntries(headers)).toMatchObject({
+      'cache-control': 'no-store',
+      'x-content-type-options': 'nosniff',
+    });
+  },
+);

@@ -55,7 +55,7 @@ export const buildServer = async ({
 
   answerErrorsByCode(app);
   const api = validateWithValibot(app);
-  await setCommonHeaders(app);
+  setCommonHeaders(app);
   closeRoutesByDefault(app, db);
   await describeApi(app);
 

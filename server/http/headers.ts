@@ -1,8 +1,12 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
-export const setCommonHeaders = async (app: FastifyInstance): Promise<void> => {
-  await app.register(helmet);
+export const setCommonHeaders = (app: FastifyInstance): void => {
+  // @fastify/helmet would rebuild this middleware on every request.
+  const setSecurityHeaders = helmet();
+  app.addHook('onRequest', (request, reply, done) => {
+    setSecurityHeaders(request.raw, reply.raw, () => done());
+  });
   app.addHook('onSend', async (_, reply) => {
     reply.header('cache-control', 'no-store');
     // A connection kept alive after its last answer would hold up the shutdown for over a minute.
