@@ -50,3 +50,15 @@ test('a verse out of range gives 94:5, and Arabic readers get no translation', a
     translation: '',
   });
 });
+
+test.each([
+  [1, 'Fâtiha · 1:1'],
+  [94, 'İnşirâh · 94:1'],
+  [114, 'Nâs · 114:1'],
+])(
+  'surah %i has its Turkish name in the reference',
+  async (surah, expectedReference) => {
+    const { reference } = await loadVerse({ surah, ayah: 1 }, 'tr');
+    expect(reference).toBe(expectedReference);
+  },
+);

@@ -6,6 +6,7 @@ import {
 } from '@muhasabah/core';
 import { surahLoaders } from '../../assets/quran';
 import { formatsFor } from '../i18n/formats';
+import { TURKISH_SURAH_NAMES } from '../i18n/tr/surahNames';
 
 export interface Verse extends VerseRef {
   /** Such as "Ash-Sharh · 94:5". */
@@ -34,15 +35,18 @@ export const loadVerse = async (
   const { surah, ayah } = isVerseInRange(ref) ? ref : DEFAULT_VERSE;
   const { arabicName, latinName, verses } = (openSurahs[surah] ??=
     await surahLoaders[surah - 1]!()).default;
-  const isArabic = language === 'ar';
+  const localizedNames: Partial<Record<Language, string>> = {
+    ar: arabicName,
+    tr: TURKISH_SURAH_NAMES[surah - 1],
+  };
   return {
     surah,
     ayah,
     reference: formatsFor(language).digits(
-      `${isArabic ? arabicName : latinName} · ${surah}:${ayah}`,
+      `${localizedNames[language] ?? latinName} · ${surah}:${ayah}`,
     ),
     arabic: verses.ar[ayah - 1]!,
-    translation: isArabic ? '' : verses[language][ayah - 1]!,
+    translation: language === 'ar' ? '' : verses[language][ayah - 1]!,
     translator: TRANSLATORS[language],
   };
 };
