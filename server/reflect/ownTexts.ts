@@ -60,7 +60,7 @@ export const OWN_TEXTS: Record<Language, OwnTexts> = {
     },
     prayers: {
       fajr: 'Solat Subuh',
-      dhuhr: 'Solat Zuhur',
+      dhuhr: 'Solat Zohor',
       asr: 'Solat Asar',
       maghrib: 'Solat Maghrib',
       isha: 'Solat Isyak',

@@ -28,7 +28,7 @@ export const WONT = anyOf(
 export const THINK =
   anyOf(`(ter|ber|ke|me)?(f|p|m)iki?r(an|in|kan)?, (ter)?fkr, terlintas, terdetik, terbesit, kebayang
   (be)?rencana, (me)?rancang, dorongan, keinginan, bisikan`);
-export const TRY = anyOf(
+const TRY = anyOf(
   'cuba, (men)?coba, nyoba, hampir, nyaris, akan, bakal, memutuskan, mutusin, keputusan, nekad, nekat',
 );
 export const INTEND = anyOf(`${WANT}, ${THINK}, ${TRY}`);

@@ -262,3 +262,10 @@ test('an exception in a separate clause excludes that prayer', async () => {
   expect(descriptions).toHaveLength(4);
   expect(descriptions).not.toContain(OWN_TEXTS.ar.prayers.asr);
 });
+
+test('a fallback description is capitalized by the rules of its language', async () => {
+  const chat = dialogue('tr', 'Evet, işte salavat çektim');
+  expect(await kept(chat, deed('dhikr', 'Camide uzun tesbihat'))).toEqual([
+    'İşte salavat çektim',
+  ]);
+});

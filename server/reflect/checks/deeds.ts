@@ -47,6 +47,9 @@ const isSameDeed = (a: Suggestion, b: Suggestion): boolean => {
   return first && second ? first === second : isWithin(a, b) || isWithin(b, a);
 };
 
+const capitalizeText = (text: string, language: Language) =>
+  text.replace(/^\p{Ll}/u, letter => letter.toLocaleUpperCase(language));
+
 /** The user's own clauses about a category, or its bare name when all they said was "yes". */
 export const ownDescriptions = (
   { reply }: Told,
@@ -57,7 +60,9 @@ export const ownDescriptions = (
     isAbout(category, claimsIn(clause)),
   );
   return clauses.length > 0
-    ? clauses.map(clause => clipText(clause, LIMITS.deedLength).trimEnd())
+    ? clauses.map(clause =>
+        clipText(capitalizeText(clause, language), LIMITS.deedLength).trimEnd(),
+      )
     : [OWN_TEXTS[language].deeds[category]];
 };
 

@@ -18,7 +18,7 @@ const leave =
     dispatch(accountLeft({ isErased }));
   };
 
-export const enterAccount =
+const enterAccount =
   (signIn: SignIn, label: string): AsyncThunk =>
   (dispatch, getState) => {
     const { userId } = getState().account;
