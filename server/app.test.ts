@@ -43,3 +43,15 @@ test.each(['/health', '/entries', '/unknown'])(
     });
   },
 );
+
+test('a request is logged with its route pattern and status code in one line', async () => {
+  await server.call('PUT', '/entries/123', {});
+  const logRecords = server
+    .log()
+    .trim()
+    .split('\n')
+    .map(line => JSON.parse(line));
+  expect(
+    logRecords.filter(record => record.req?.method === 'PUT'),
+  ).toMatchObject([{ req: { url: '/entries/:id' }, statusCode: 401 }]);
+});

@@ -10,6 +10,7 @@ import { addEntryRoutes } from './entries/routes';
 import { answerErrorsByCode } from './http/errors';
 import { setCommonHeaders } from './http/headers';
 import { describeApi } from './http/openapi';
+import { RequestLogController } from './http/requestLog';
 import { validateWithValibot } from './http/validation';
 import { createLimiter } from './limits/limiter';
 import { connectMailer } from './mail/mailer';
@@ -39,6 +40,7 @@ export const buildServer = async ({
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: 60_000,
     trustProxy: settings.TRUSTED_PROXIES,
+    logController: new RequestLogController(),
     logger: {
       ...log,
       serializers: {
