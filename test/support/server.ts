@@ -4,6 +4,7 @@ import { dropDatabase, ownDatabase } from '../../dev/server/databases';
 import { startDevServer } from '../../dev/server/devServer';
 import { scriptedCompanion } from '../../dev/server/scriptedCompanion';
 import { withConnection } from '../../server/db/database';
+import { createQueue } from '../../src/utils/queue';
 
 export const callerOf =
   url =>
@@ -39,12 +40,16 @@ export const scratchDatabase = async () => {
   const url = await ownDatabase(name);
   const query = (sql, values = []) =>
     withConnection(url, async client => (await client.query(sql, values)).rows);
+  // Concurrent `cutConnections` calls would terminate each other's connection.
+  const runSerially = createQueue();
   return {
     url,
     query,
     cutConnections: () =>
-      query(
-        'select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = current_database() and pid <> pg_backend_pid()',
+      runSerially(() =>
+        query(
+          'select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = current_database() and pid <> pg_backend_pid()',
+        ),
       ),
     drop: () => dropDatabase(name),
   };
