@@ -269,3 +269,10 @@ test('a fallback description is capitalized by the rules of its language', async
     'İşte salavat çektim',
   ]);
 });
+
+test('a fallback description omits a second deed in the same clause', async () => {
+  const chat = dialogue('en', 'I prayed Fajr and helped my mum.');
+  expect(await kept(chat, deed('kindness', 'Helped 30 orphans'))).toEqual([
+    'Helped my mum',
+  ]);
+});

@@ -9,7 +9,7 @@ import {
 import { OWN_TEXTS } from '../ownTexts';
 import type { Told } from '../told';
 import { claimsIn, clausesOf } from '../words/claims';
-import { isAbout } from '../words/deedWords';
+import { categoriesIn, isAbout } from '../words/deedWords';
 import { contentWordsOf, wordTest } from '../words/overlap';
 import { isVoluntary, prayersIn } from '../words/prayers';
 import { plain } from '../words/words';
@@ -47,6 +47,17 @@ const isSameDeed = (a: Suggestion, b: Suggestion): boolean => {
   return first && second ? first === second : isWithin(a, b) || isWithin(b, a);
 };
 
+const CONJUNCTION = /\s(?:and|dan|ve)\s|\s(?=و)/i;
+
+/** Splits `clause` at conjunctions if each part names a different deed category. */
+const splitByCategory = (clause: string): string[] => {
+  const parts = clause.split(CONJUNCTION);
+  const categories = parts.flatMap(part =>
+    categoriesIn(plain(part)).slice(0, 1),
+  );
+  return new Set(categories).size === parts.length ? parts : [clause];
+};
+
 const capitalizeText = (text: string, language: Language) =>
   text.replace(/^\p{Ll}/u, letter => letter.toLocaleUpperCase(language));
 
@@ -56,9 +67,12 @@ export const ownDescriptions = (
   category: DeedCategory,
   language: Language,
 ): string[] => {
-  const clauses = clausesOf(reply).filter(clause =>
-    isAbout(category, claimsIn(clause)),
-  );
+  const claimsCategory = (text: string) => isAbout(category, claimsIn(text));
+  // The first filter applies a negation whose scope crosses a conjunction.
+  const clauses = clausesOf(reply)
+    .filter(claimsCategory)
+    .flatMap(splitByCategory)
+    .filter(claimsCategory);
   return clauses.length > 0
     ? clauses.map(clause =>
         clipText(capitalizeText(clause, language), LIMITS.deedLength).trimEnd(),
