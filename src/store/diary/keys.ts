@@ -33,12 +33,6 @@ export const keysBetween = (
   to: LocalDate,
 ): EntryKey[] => keys.slice(countAfter(keys, `${to}~`), countAfter(keys, from));
 
-/** Returns the `keys` dated `startDate` or later. */
-export const getKeysSince = (
-  keys: readonly EntryKey[],
-  startDate: LocalDate,
-): EntryKey[] => keys.slice(0, countAfter(keys, startDate));
-
 export const withKeys = (keys: EntryKey[], more: EntryKey[]): EntryKey[] => {
   const added = new Set(more.filter(key => !hasKey(keys, key)));
   if (added.size === 0) {

@@ -1,4 +1,5 @@
 import {
+  addDays,
   ERASED_CONTENT,
   type LocalDate,
   nightOf,
@@ -8,7 +9,7 @@ import { draftDropped } from '../drafts/slice';
 import { streakReplayed } from '../streak';
 import type { AsyncThunk, Thunk } from '../types';
 import type { Diary } from './entryRows';
-import { dateOfKey, type EntryKey, getKeysSince, idOfKey } from './keys';
+import { dateOfKey, type EntryKey, idOfKey, keysBetween } from './keys';
 import { diaryOpened, entriesRead, entriesWritten } from './slice';
 import { asUnsent, type StoredEntry, withoutVersion } from './storedEntry';
 
@@ -19,16 +20,20 @@ export const loadEntries =
       dispatch(entriesRead(await rows.readWhatOpens(keys)));
     });
 
-/** Replays the stored streak over the entries dated `startDate` or later, or over all entries by default. */
+/** Replays the stored streak over the entry dates. Pass `savedNight` if no other date changed. */
 export const refreshStreak =
-  (startDate?: LocalDate): Thunk =>
+  (savedNight?: LocalDate): Thunk =>
   (dispatch, getState, { services }) => {
     const { streak, diary } = getState();
-    const keys = startDate ? getKeysSince(diary.keys, startDate) : diary.keys;
+    const { lastDate } = streak;
+    const tonight = nightOf(services.now());
+    // A `savedNight` on or after `lastDate` cannot join an older run, so older keys are skipped.
+    const keys =
+      savedNight && lastDate && savedNight >= lastDate
+        ? keysBetween(diary.keys, lastDate, addDays(tonight, 1))
+        : diary.keys;
     const nights = keys.map(dateOfKey);
-    dispatch(
-      streakReplayed(replayStreak(streak, nights, nightOf(services.now()))),
-    );
+    dispatch(streakReplayed(replayStreak(streak, nights, tonight)));
   };
 
 export const openDiary =

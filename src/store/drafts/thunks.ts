@@ -81,11 +81,7 @@ export const saveDraft =
     );
     dispatch(completeSavedSession());
     dispatch(draftDropped(id));
-    // Only a `localDate` before `lastDate` can join two runs and so needs a full replay.
-    const { lastDate } = getState().streak;
-    dispatch(
-      refreshStreak(lastDate && localDate >= lastDate ? lastDate : undefined),
-    );
+    dispatch(refreshStreak(localDate));
 
     services.haptics.saved();
     if (shownStreak(getState()) > shownStreak(before)) {
