@@ -45,16 +45,16 @@ test('a rejected task releases its slot', async () => {
   expect(await secondResult).toBe('completed');
 });
 
-test('a task aborted while queued never starts', async () => {
+test('a task aborted while queued is removed from the queue', async () => {
   const enqueue = createQueue(1);
   const controller = new AbortController();
   const abortedTask = jest.fn();
-  const results = [
-    enqueue(() => sleep(10), UNABORTED_SIGNAL),
-    enqueue(abortedTask, controller.signal),
-  ];
+  enqueue(() => sleep(10), UNABORTED_SIGNAL);
+  const abortedResult = enqueue(abortedTask, controller.signal);
+  const nextResult = enqueue(async () => 'completed', UNABORTED_SIGNAL);
   controller.abort();
-  await Promise.allSettled(results);
+  await expect(abortedResult).rejects.toBe(controller.signal.reason);
+  expect(await nextResult).toBe('completed');
   expect(abortedTask).not.toHaveBeenCalled();
 });
 
