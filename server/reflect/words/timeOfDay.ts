@@ -15,16 +15,18 @@ const hasPrayerName = (plainText: string) =>
   namedPrayersIn(plainText).length > 0;
 
 const isTimeOfDayClause = (plainClause: string) => {
+  if (
+    !hasPrayerName(plainClause) ||
+    isAbout('salah', plainClause) ||
+    EXCEPT.test(plainClause)
+  ) {
+    return false;
+  }
   const prayerWordRatio = shareOf(
     contentWordsOf(plainClause),
     word => hasPrayerName(word) || PRAYER_QUALIFIER.test(word),
   );
-  return (
-    hasPrayerName(plainClause) &&
-    !isAbout('salah', plainClause) &&
-    !EXCEPT.test(plainClause) &&
-    prayerWordRatio <= 0.5
-  );
+  return prayerWordRatio <= 0.5;
 };
 
 /**
