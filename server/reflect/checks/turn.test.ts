@@ -77,6 +77,14 @@ test('a remark may classify an act from the reply as kindness', async () => {
   ).toBe(message);
 });
 
+test('a remark that overlaps the reply cannot add a donation', async () => {
+  const message =
+    "You donated money for your sister's bike. Did you get to pray?";
+  expect(
+    await served(dialogue('en', "Had to fix my sister's bike"), message),
+  ).toBe('Did you get to pray?');
+});
+
 test('what the user has told is not asked', async () => {
   expect(
     await served(

@@ -31,16 +31,13 @@ const sayableSentences = (message: string, chat: Chat): string[] => {
   });
 };
 
-// A `remark` that shares two content words with a reply may classify it as kindness or sadaqah.
+// A `remark` that shares two content words with a reply may classify it as kindness.
 const hasUnsupportedClaim = (remark: string, told: readonly Told[]) => {
   const words = contentWordsOf(plain(remark));
   const overlapsReply = told.some(
     ({ claims }) => words.filter(claims).length >= 2,
   );
-  return inventionTest(
-    told,
-    overlapsReply ? ['kindness', 'sadaqah'] : [],
-  )(remark);
+  return inventionTest(told, overlapsReply ? ['kindness'] : [])(remark);
 };
 
 // A `sentence` without terminal punctuation is treated as truncated.
