@@ -263,6 +263,19 @@ test('an exception in a separate clause excludes that prayer', async () => {
   expect(descriptions).not.toContain(OWN_TEXTS.ar.prayers.asr);
 });
 
+test.each([
+  ['Öğle hariç beş vakit namazı kıldım', ['fajr', 'asr', 'maghrib', 'isha']],
+  ['Beş vakit namazı kıldım, öğle dışında', ['fajr', 'asr', 'maghrib', 'isha']],
+  ['Sabah ve öğle namazları hariç hepsini kıldım', ['asr', 'maghrib', 'isha']],
+])(
+  'a Turkish exception excludes the prayers before it (%s)',
+  async (reply, expectedPrayers) => {
+    expect(
+      await kept(dialogue('tr', reply), deed('salah', 'Beş vakit namaz')),
+    ).toEqual(expectedPrayers.map(prayer => OWN_TEXTS.tr.prayers[prayer]));
+  },
+);
+
 test('a fallback description is capitalized by the rules of its language', async () => {
   const chat = dialogue('tr', 'Evet, işte salavat çektim');
   expect(await kept(chat, deed('dhikr', 'Camide uzun tesbihat'))).toEqual([

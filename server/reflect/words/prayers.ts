@@ -30,10 +30,31 @@ export const isVoluntary = (plainText: string): boolean =>
 export const namedPrayersIn = (plainText: string): Prayer[] =>
   PRAYERS.filter(prayer => NAMES[prayer].test(plainText));
 
+const EXCEPT_POSTPOSITION = anyOf('hariç, dışında');
+const PRAYER_LIST_WORD = anyOf('ve, ile, namaz*');
+
+/** Returns the prayers listed directly before a Turkish "except", as in "sabah ve öğle hariç". */
+export const getPrayersBeforeExcept = (plainText: string): Prayer[] => {
+  const words = plainText.split(' ');
+  const endIndex = words.findIndex(word => EXCEPT_POSTPOSITION.test(word));
+  if (endIndex < 0) {
+    return [];
+  }
+  const precedingWords = words.slice(0, endIndex);
+  const startIndex =
+    precedingWords.findLastIndex(
+      word => namedPrayersIn(word).length === 0 && !PRAYER_LIST_WORD.test(word),
+    ) + 1;
+  return namedPrayersIn(precedingWords.slice(startIndex).join(' '));
+};
+
 export const prayersIn = (plainText: string): Prayer[] => {
   if (!ALL_FIVE.test(plainText)) {
     return namedPrayersIn(plainText);
   }
-  const excepted = namedPrayersIn(plainText.split(EXCEPT)[1] ?? '');
+  const excepted = [
+    ...namedPrayersIn(plainText.split(EXCEPT)[1] ?? ''),
+    ...getPrayersBeforeExcept(plainText),
+  ];
   return PRAYERS.filter(prayer => !excepted.includes(prayer));
 };

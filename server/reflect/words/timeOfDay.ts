@@ -2,13 +2,13 @@ import { clausesOf } from './claims';
 import { isAbout } from './deedWords';
 import { contentWordsOf, shareOf } from './overlap';
 import { EXCEPT } from './phrases';
-import { namedPrayersIn } from './prayers';
+import { getPrayersBeforeExcept, namedPrayersIn } from './prayers';
 import { anyOf, plain } from './words';
 
 const PRAYER_QUALIFIER = anyOf(
   'mosque, masjid, congregation, home, time',
   'مسجد, جامع, جماعة, بيت, وقت*',
-  'cami*, mesci*, cemaat*, evde, vaktinde, hariç',
+  'cami*, mesci*, cemaat*, evde, vaktinde',
 );
 
 const hasPrayerName = (plainText: string) =>
@@ -18,7 +18,8 @@ const isTimeOfDayClause = (plainClause: string) => {
   if (
     !hasPrayerName(plainClause) ||
     isAbout('salah', plainClause) ||
-    EXCEPT.test(plainClause)
+    EXCEPT.test(plainClause) ||
+    getPrayersBeforeExcept(plainClause).length > 0
   ) {
     return false;
   }
