@@ -8,14 +8,14 @@ const WORDS: Record<Language, { subject: string; note: string }> = {
   },
   ms: {
     subject: 'Kod log masuk Muhasabah Diary anda',
-    note: `Kod ini sah sekali sahaja, selama ${CODE_MINUTES} minit. Jangan kongsikannya. Jika anda tidak memintanya, abaikan e-mel ini.`,
+    note: `Kod ini sah sekali sahaja, selama ${CODE_MINUTES} minit. Jangan kongsi kod ini dengan sesiapa. Jika anda tidak memintanya, abaikan e-mel ini.`,
   },
   id: {
     subject: 'Kode masuk Muhasabah Diary',
-    note: `Kode ini berlaku sekali, selama ${CODE_MINUTES} menit. Jangan bagikan ke siapa pun. Jika kamu tidak memintanya, abaikan email ini.`,
+    note: `Kode ini hanya bisa dipakai satu kali dan berlaku selama ${CODE_MINUTES} menit. Jangan bagikan ke siapa pun. Jika kamu tidak memintanya, abaikan email ini.`,
   },
   ar: {
-    subject: 'رمز الدخول إلى يوميات المحاسبة',
+    subject: 'رمز الدخول إلى تطبيق محاسبة النفس',
     note: `يصلح الرمز مرة واحدة خلال ${CODE_MINUTES} دقائق. يُرجى عدم مشاركته، وتجاهل هذه الرسالة إن لم يكن الطلب منك.`,
   },
   tr: {

@@ -47,10 +47,10 @@ const GREETINGS: Record<Language, Greeting> = {
     openings: {
       ordinary: 'Tarik napas sejenak.',
       friday: 'Jumat berkah.',
-      ramadan: 'Selamat menjalani Ramadan.',
+      ramadan: 'Selamat menjalankan ibadah Ramadan.',
       lastTenNights: 'Sepuluh malam terakhir sudah tiba.',
-      eidAlFitr: 'Selamat Idulfitri!',
-      eidAlAdha: 'Selamat Iduladha!',
+      eidAlFitr: 'Selamat Idul Fitri!',
+      eidAlAdha: 'Selamat Idul Adha!',
     },
     askDay: 'Bagaimana harimu?',
     askIntention: intention =>

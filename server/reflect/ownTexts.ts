@@ -110,7 +110,7 @@ export const OWN_TEXTS: Record<Language, OwnTexts> = {
       quran: 'وقت مع القرآن',
       dhikr: 'ذكر أو دعاء',
       sadaqah: 'صدقة',
-      kindness: 'مساعدة أحد',
+      kindness: 'مساعدة شخص',
       other: 'عمل طيب آخر',
     },
     prayers: {
@@ -126,7 +126,7 @@ export const OWN_TEXTS: Record<Language, OwnTexts> = {
     questions: {
       salah: 'Bugün hangi namazları kılabildin?',
       quran: "Kur'an'a vakit ayırabildin mi?",
-      dhikr: 'Zikir ya da dua için sakin bir anın oldu mu?',
+      dhikr: 'Zikir ya da dua için sakin bir vakit bulabildin mi?',
       sadaqah: 'Az da olsa sadaka verebildin mi?',
       kindness: 'Bugün birine yardım ettin mi?',
       other: 'Bugün faydalı bir şey öğrendin mi?',
@@ -135,7 +135,7 @@ export const OWN_TEXTS: Record<Language, OwnTexts> = {
     deeds: {
       salah: 'Namaz kıldım',
       quran: "Kur'an'a vakit ayırdım",
-      dhikr: 'Zikir ya da dua ettim',
+      dhikr: 'Zikir çektim ya da dua ettim',
       sadaqah: 'Sadaka verdim',
       kindness: 'Birine yardım ettim',
       other: 'Başka bir hayır işledim',

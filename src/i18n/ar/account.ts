@@ -27,7 +27,7 @@ export const account: Translation<typeof english, 'ar'> = {
   sync: 'المزامنة',
   status: {
     idle: 'كل شيء محدَّث',
-    syncing: 'جارٍ المزامنة…',
+    syncing: 'تجري المزامنة…',
     failed: 'تعذّرت المزامنة، وسنواصل المحاولة.',
     offline: 'في انتظار الاتصال',
   },
@@ -43,7 +43,7 @@ export const account: Translation<typeof english, 'ar'> = {
   signOutText:
     'تُزال يومياتك من هذا الهاتف وتبقى في حسابك، وتُحذف أي محادثة لم تكتمل أو كتابة لم تُحفظ.',
   signOutUnsent:
-    '{{unsent}}. تبقى التعديلات غير المرسلة مخفية على هذا الهاتف إلى حين عودتك إلى حسابك.',
+    '{{unsent}}. تبقى التعديلات غير المرسلة مخفية على هذا الهاتف إلى حين تسجيل دخولك عليه من جديد.',
   delete: 'حذف الحساب',
   deleteTitle: 'حذف حسابك؟',
   deleteText:

@@ -9,7 +9,7 @@ export const chat: Translation<typeof english, 'ar'> = {
   reply: 'كتابة رد',
   send: 'إرسال',
   waiting: 'في انتظار الرد',
-  writing: 'جارٍ كتابة يوميتك…',
+  writing: 'تجري كتابة يوميتك…',
   writeEntry: 'كتابة يوميتي',
   turnFailed: 'تعذّر الحصول على رد. كلماتك محفوظة.',
   closeFailed: 'تعذّرت كتابة يوميتك — يُرجى إعادة المحاولة.',

@@ -2,7 +2,7 @@ import type { common as english } from '../en/common';
 import type { Translation } from '../translation';
 
 export const common: Translation<typeof english, 'ar'> = {
-  appName: 'يوميات المحاسبة',
+  appName: 'محاسبة النفس',
   tabs: {
     home: 'الرئيسية',
     diary: 'اليوميات',

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const diary: Translation<typeof english, 'ar'> = {
   empty: 'لا يوميات بعد — لنبدأ بمحاسبة الليلة.',
-  goHome: 'الذهاب إلى الليلة',
+  goHome: 'إلى محاسبة الليلة',
   deviceCopy: '{{date}} (الجهاز)',
   unreadable_zero: 'كل اليوميات مقروءة.',
   unreadable_one: 'تعذّرت قراءة يومية واحدة، وما زالت على هذا الهاتف.',

@@ -2,7 +2,7 @@ import type { plans as english } from '../en/plans';
 import type { Translation } from '../translation';
 
 export const plans: Translation<typeof english, 'ar'> = {
-  title: 'محاسبة بلا حدود',
+  title: 'جلسات غير محدودة',
   screen: 'الخطط',
   text: 'حديث عن يومك في كل ليلة. يومياتك والكتابة بنفسك والتصدير مجانية دائمًا.',
   names: {

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const reminder: Translation<typeof english, 'ar'> = {
   name: 'التذكير الليلي',
-  title: 'حان وقت المحاسبة',
+  title: 'حان وقت محاسبة النفس',
   body: 'خمس دقائق للتأمل في يومك.',
   denied: 'يلزم التفعيل من إعدادات النظام.',
   exact: 'التذكير في موعده تمامًا',

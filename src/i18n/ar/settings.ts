@@ -6,7 +6,7 @@ export const settings: Translation<typeof english, 'ar'> = {
   reflection: 'المحاسبة',
   privacy: 'الخصوصية والبيانات',
   quiet: 'الوضع الهادئ',
-  quietText: 'يخفي النقاط والحلقة والليالي المتتالية',
+  quietText: 'يخفي النقاط ودائرة التقدّم وعدد الليالي المتتالية',
   address: 'صيغة المخاطبة',
   addressForms: {
     none: 'غير محددة',

@@ -7,11 +7,11 @@ export const about: Translation<typeof english, 'id'> = {
   leaves: 'Apa yang dikirim dari ponselmu',
   chat: {
     title: 'Saat bermuhasabah',
-    text: 'Pesan, nama, bentuk sapaan, niat kemarin, dan nomor ayat terbarumu dikirim ke server kami untuk dijawab. Semuanya tidak disimpan di sana.',
+    text: 'Pesan, nama, bentuk sapaan, niatmu kemarin, dan nomor ayat yang baru ditampilkan dikirim ke server kami untuk dijawab. Semuanya tidak disimpan di sana.',
   },
   sync: {
     title: 'Saat masuk ke akun',
-    text: 'Alamat email dan catatanmu disimpan di server kami sampai kamu menghapusnya. Data dienkripsi saat dikirim, tetapi tidak ujung ke ujung.',
+    text: 'Alamat email dan catatanmu disimpan di server kami sampai kamu menghapusnya. Data dienkripsi saat dikirim, tetapi tidak secara end-to-end.',
   },
   report: {
     title: 'Saat melaporkan teks',

@@ -6,7 +6,7 @@ export const account: Translation<typeof english, 'id'> = {
   guest: 'Tamu',
   signIn: 'Masuk',
   signInWhy: 'Simpan jurnalmu di setiap ponsel',
-  signInText: 'Catatan di ponsel ini ikut terbawa.',
+  signInText: 'Catatan di ponsel ini ikut tersimpan di akunmu.',
   email: 'Alamat email',
   emailInvalid: 'Masukkan alamat seperti nama@example.com.',
   sendCode: 'Kirim kode ke emailku',

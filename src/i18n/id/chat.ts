@@ -11,7 +11,7 @@ export const chat: Translation<typeof english, 'id'> = {
   waiting: 'Menunggu balasan',
   writing: 'Sedang menulis catatanmu…',
   writeEntry: 'Tulis catatanku',
-  turnFailed: 'Balasan tidak diterima. Tulisanmu tetap tersimpan.',
+  turnFailed: 'Gagal mendapat balasan. Tulisanmu tetap tersimpan.',
   closeFailed: 'Catatanmu gagal ditulis — coba lagi.',
   busy: 'Kami belum bisa membalas sekarang. Tulisanmu tetap tersimpan; coba lagi nanti.',
   discard: 'Buang muhasabah',

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const diary: Translation<typeof english, 'id'> = {
   empty: 'Belum ada catatan — mulai muhasabah malam ini.',
-  goHome: 'Ke malam ini',
+  goHome: 'Ke muhasabah malam ini',
   deviceCopy: '{{date}} (perangkat)',
   unreadable_other:
     '{{count, number}} catatan tidak bisa dibaca, tetapi masih ada di ponsel ini.',

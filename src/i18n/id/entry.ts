@@ -8,7 +8,8 @@ export const entry: Translation<typeof english, 'id'> = {
   intention: 'Niat untuk besok',
   intentionHint: 'Opsional',
   deeds_other: '{{count, number}} amal baik',
-  noDeeds: 'Ada hari yang berlalu biasa saja. Merenungkannya pun berarti.',
+  noDeeds:
+    'Ada hari yang berlalu biasa saja. Merenungkannya pun tetap bermakna.',
   categories: {
     salah: 'Salat',
     quran: "Al-Qur'an",
@@ -18,7 +19,7 @@ export const entry: Translation<typeof english, 'id'> = {
     other: 'Lainnya',
   },
   addDeed: 'Tambah amal',
-  editDeed: 'Perbaiki amal ini',
+  editDeed: 'Ubah amal ini',
   removeDeed: 'Hapus: {{deed}}',
   restoreDeed: 'Kembalikan: {{deed}}',
   deedCategory: 'Kategori',

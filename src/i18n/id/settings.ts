@@ -6,7 +6,7 @@ export const settings: Translation<typeof english, 'id'> = {
   reflection: 'Muhasabah',
   privacy: 'Privasi dan data',
   quiet: 'Mode tenang',
-  quietText: 'Sembunyikan poin, lingkaran, dan runtunan malam',
+  quietText: 'Sembunyikan poin, lingkaran progres, dan jumlah malam beruntun',
   address: 'Bentuk sapaan dalam bahasa Arab',
   addressForms: {
     none: 'Belum diatur',

@@ -12,7 +12,7 @@ export const support: Translation<typeof english, 'id'> = {
   hoursUnknown: 'Jam layanan dapat berbeda',
   extension: 'ekstensi {{extension}}',
   elsewhere:
-    'Jika kamu mungkin menyakiti diri, segera hubungi nomor darurat setempat.',
+    'Jika ada dorongan untuk menyakiti diri sendiri, segera hubungi nomor darurat setempat.',
   dialFailed:
     'Perangkat ini tidak bisa menelepon. Silakan hubungi nomor itu lewat telepon.',
 };

@@ -25,7 +25,7 @@ export const backup: Translation<typeof english, 'ms'> = {
   confirm: 'Pulihkan',
   restored: 'Sandaran dipulihkan',
   nothingNew:
-    'Sandaran ini tiada apa-apa yang lebih baharu daripada diari anda.',
+    'Sandaran ini tidak mengandungi apa-apa yang lebih baharu daripada diari anda.',
   problems: {
     tooLarge:
       'Fail ini melebihi 100 MB, terlalu besar untuk sandaran. Tiada apa-apa yang diubah.',

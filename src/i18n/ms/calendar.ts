@@ -104,7 +104,7 @@ export const calendar: Translation<typeof english, 'ms'> = {
       'Hari pertama bulan puasa, bulan al-Quran diturunkan. Solat tarawih bermula pada malam sebelumnya. Permulaannya boleh berbeza sehari mengikut rukyah atau hisab.',
     nuzulAlQuran:
       'Memperingati turunnya wahyu pertama al-Quran, dan disambut pada tarikh ini terutamanya di Asia Tenggara. Pendapat lain meletakkannya dalam sepuluh malam terakhir Ramadan.',
-    badr: 'Ulang tahun Perang Badar, pada tahun kedua Hijrah. Ia tarikh bersejarah yang dikenang oleh sebahagian masyarakat melalui ceramah dan kuliah.',
+    badr: 'Hari berlakunya Perang Badar, pada tahun kedua Hijrah. Ia tarikh bersejarah yang dikenang oleh sebahagian masyarakat melalui ceramah dan kuliah.',
     openingOfMakkah:
       'Pada tahun kelapan Hijrah, Nabi SAW memasuki Makkah dan memaafkan penduduknya. Ia tarikh bersejarah, dan riwayat berbeza tentang hari sebenarnya.',
     lastTenNights:

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const diary: Translation<typeof english, 'ms'> = {
   empty: 'Belum ada catatan — mulakan muhasabah malam ini.',
-  goHome: 'Ke malam ini',
+  goHome: 'Ke muhasabah malam ini',
   deviceCopy: '{{date}} (peranti)',
   unreadable_other:
     '{{count, number}} catatan tidak dapat dibaca, tetapi masih ada dalam telefon ini.',

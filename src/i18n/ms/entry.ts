@@ -6,7 +6,7 @@ export const entry: Translation<typeof english, 'ms'> = {
   body: 'Catatan anda',
   bodyHint: 'Beberapa baris tentang hari anda',
   intention: 'Niat untuk esok',
-  intentionHint: 'Pilihan',
+  intentionHint: 'Boleh dikosongkan',
   deeds_other: '{{count, number}} amal baik',
   noDeeds: 'Ada hari yang berlalu dengan tenang. Merenunginya juga bermakna.',
   categories: {
@@ -42,7 +42,7 @@ export const entry: Translation<typeof english, 'ms'> = {
   deleteTonight:
     'Muhasabah malam ini tetap dikira selesai, jadi yang seterusnya bermula esok.',
   deleted: 'Catatan dipadam',
-  tapDeeds: 'Ketik apa yang anda lakukan',
+  tapDeeds: 'Pilih amal yang anda lakukan',
   quick: {
     fajr: 'Subuh',
     dhuhr: 'Zohor',

@@ -6,7 +6,8 @@ export const settings: Translation<typeof english, 'ms'> = {
   reflection: 'Muhasabah',
   privacy: 'Privasi dan data',
   quiet: 'Mod tenang',
-  quietText: 'Sembunyikan mata, gelang dan rentetan malam',
+  quietText:
+    'Sembunyikan kiraan mata, bulatan kemajuan dan rekod berturut-turut',
   address: 'Kata sapaan dalam bahasa Arab',
   addressForms: {
     none: 'Tidak ditetapkan',

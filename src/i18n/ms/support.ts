@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const support: Translation<typeof english, 'ms'> = {
   title: 'Anda tidak keseorangan',
-  text: 'Nampaknya anda sedang memikul sesuatu yang sangat berat. Anda berharga, dan anda berhak didengari oleh insan yang sebenar. Berbicaralah dengan seseorang yang anda percayai malam ini.',
+  text: 'Nampaknya anda sedang memikul sesuatu yang sangat berat. Anda berharga, dan anda layak didengari oleh seseorang yang prihatin. Luahkanlah kepada orang yang anda percayai malam ini.',
   yourWords: 'Tulisan anda',
   kept: 'Disimpan dalam telefon ini sehingga anda membuangnya.',
   emergency: 'Kecemasan',
@@ -12,7 +12,7 @@ export const support: Translation<typeof english, 'ms'> = {
   hoursUnknown: 'Waktu operasi mungkin berbeza',
   extension: 'sambungan {{extension}}',
   elsewhere:
-    'Jika anda mungkin mencederakan diri, hubungi nombor kecemasan tempatan sekarang.',
+    'Jika anda terfikir untuk mencederakan diri, hubungi nombor kecemasan tempatan sekarang.',
   dialFailed:
     'Peranti ini tidak boleh membuat panggilan. Sila dail nombor itu dengan telefon.',
 };

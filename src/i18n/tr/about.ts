@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const about: Translation<typeof english, 'tr'> = {
   title: 'Hakkında',
   version: 'Sürüm {{version}}',
-  leaves: 'Telefonundan neler çıkar',
+  leaves: 'Telefonundan hangi veriler gönderilir',
   chat: {
     title: 'Muhasebe yaparken',
     text: 'Mesajların, adın, hitap biçimin, dünkü niyetin ve son ayetlerin numaraları yanıtlanmak üzere sunucumuza gider. Orada saklanmaz.',
@@ -19,7 +19,7 @@ export const about: Translation<typeof english, 'tr'> = {
   },
   never: {
     title: 'Başka hiçbir şey',
-    text: 'Reklam, analiz ya da izleyici yok. Uygulama yalnızca sunucumuza ulaşılabildiğini denetler.',
+    text: 'Reklam, analiz ya da takip aracı yok. Uygulama yalnızca sunucumuza ulaşılabildiğini denetler.',
   },
   credits: 'Kaynaklar',
   quranText: "Kur'an metni",

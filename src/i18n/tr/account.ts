@@ -37,7 +37,7 @@ export const account: Translation<typeof english, 'tr'> = {
   signOut: 'Çıkış yap',
   signOutTitle: 'Çıkış yapılsın mı?',
   signOutText:
-    'Günlüğün bu telefondan kalkar, hesabında kalır. Yarım kalan muhasebe ve kaydedilmemiş yazılar silinir.',
+    'Günlüğün bu telefondan kaldırılır, hesabında kalır. Yarım kalan muhasebe ve kaydedilmemiş yazılar silinir.',
   signOutUnsent:
     '{{unsent}}. Gönderilmeyen değişiklikler, burada yeniden giriş yapana kadar bu telefonda gizli kalır.',
   delete: 'Hesabı sil',

@@ -12,7 +12,7 @@ export const backup: Translation<typeof english, 'tr'> = {
     title: 'Geri yüklemek için yedek',
     detail: 'Günlüğünü her telefona geri getiren bir dosya.',
   },
-  plain: 'Dosya kimdeyse okuyabilir. Güvenli bir yerde sakla.',
+  plain: 'Dosyaya erişen herkes içeriğini okuyabilir. Güvenli bir yerde sakla.',
   export: 'Dışa aktar',
   empty: 'Henüz dışa aktarılacak kayıt yok.',
   restore: 'Yedeği geri yükle',

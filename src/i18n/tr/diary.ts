@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const diary: Translation<typeof english, 'tr'> = {
   empty: 'Henüz kayıt yok — bu gecenin muhasebesine başla.',
-  goHome: 'Bu geceye git',
+  goHome: 'Bu gecenin muhasebesine git',
   deviceCopy: '{{date}} (cihaz)',
   unreadable_one: '{{count, number}} kayıt okunamadı, ama hâlâ bu telefonda.',
   unreadable_other: '{{count, number}} kayıt okunamadı, ama hâlâ bu telefonda.',

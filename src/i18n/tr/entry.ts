@@ -15,7 +15,7 @@ export const entry: Translation<typeof english, 'tr'> = {
     quran: "Kur'an",
     dhikr: 'Zikir',
     sadaqah: 'Sadaka',
-    kindness: 'İyilik',
+    kindness: 'Yardımseverlik',
     other: 'Diğer',
   },
   addDeed: 'İyilik ekle',
@@ -31,7 +31,7 @@ export const entry: Translation<typeof english, 'tr'> = {
   verseFailed: 'Ayet yüklenemedi. Kaydı yeniden aç.',
   anotherVerse: 'Başka bir ayet',
   blank: 'Kaydetmek için bir satır yaz ya da bir iyilik ekle.',
-  saved: 'Kayıt saklandı',
+  saved: 'Günlüğüne kaydedildi',
   saveFailed:
     'Kaydedilemedi. Telefonun belleği dolu olabilir. Yazdıkların hâlâ burada.',
   discardChanges: 'Değişiklikleri sil',

@@ -2,9 +2,9 @@ import type { plans as english } from '../en/plans';
 import type { Translation } from '../translation';
 
 export const plans: Translation<typeof english, 'tr'> = {
-  title: 'Sınırsız muhasebe',
+  title: 'Sınırsız sohbet',
   screen: 'Planlar',
-  text: 'Her gece gününü anlat. Günlüğün, kendin yazmak ve dışa aktarma her zaman ücretsiz.',
+  text: 'Her gece gününü anlat. Günlüğün, elle yazma ve dışa aktarma her zaman ücretsiz.',
   names: {
     none: 'Ücretsiz',
     monthly: 'Aylık',

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const reminder: Translation<typeof english, 'tr'> = {
   name: 'Gece hatırlatması',
-  title: 'Muhasebe vakti',
+  title: 'Nefis muhasebesi vakti',
   body: 'Gününe dönüp bakmak için beş dakika ayır.',
   denied: 'Sistem ayarlarından etkinleştir.',
   exact: 'Tam saatinde hatırlat',

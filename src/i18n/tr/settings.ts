@@ -3,14 +3,14 @@ import type { Translation } from '../translation';
 
 export const settings: Translation<typeof english, 'tr'> = {
   general: 'Genel',
-  reflection: 'Muhasebe',
+  reflection: 'Nefis muhasebesi',
   privacy: 'Gizlilik ve veriler',
   quiet: 'Sade mod',
   quietText: 'Puanları, halkayı ve seriyi gizler',
   address: 'Arapçada hitap biçimi',
   addressForms: {
     none: 'Belirtilmedi',
-    masculine: 'Eril',
-    feminine: 'Dişil',
+    masculine: 'Erkek',
+    feminine: 'Kadın',
   },
 };

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">يوميات المحاسبة</string>
+    <string name="app_name">محاسبة النفس</string>
 </resources>
