@@ -1,13 +1,13 @@
 import * as v from 'valibot';
 import { BASE_POINTS, clampPoints, DEED_CATEGORIES } from './deeds';
 import { LIMITS } from './limits';
-import { cleanText, clipText, toAsciiDigits } from './text';
+import { cleanText, toAsciiDigits, truncateText } from './text';
 import { DEFAULT_VERSE, isVerseInRange } from './verse';
 
 export const clippedTextSchema = (max: number) =>
   v.pipe(
     v.string(),
-    v.transform(text => clipText(cleanText(text), max).trimEnd()),
+    v.transform(text => truncateText(cleanText(text), max).trimEnd()),
   );
 
 const looseNumberSchema = v.union([

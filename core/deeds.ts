@@ -36,7 +36,7 @@ export type FoundDeed = v.InferOutput<typeof foundDeedSchema>;
 export const clampPoints = (points: number): number =>
   Math.min(Math.max(Math.round(points), LIMITS.minPoints), LIMITS.maxPoints);
 
-export const totalPointsOf = (deeds: readonly { points: number }[]): number =>
+export const getTotalPoints = (deeds: readonly { points: number }[]): number =>
   deeds.reduce((total, deed) => total + deed.points, 0);
 
 export const ringFill = (total: number, dailyGoal: number): number =>

@@ -40,7 +40,7 @@ export const entrySchema = v.object({
 });
 export type Entry = v.InferOutput<typeof entrySchema>;
 
-export const contentOf = (source: EntryContent): EntryContent => ({
+export const getContent = (source: EntryContent): EntryContent => ({
   body: source.body,
   intention: source.intention,
   verseSurah: source.verseSurah,
@@ -51,7 +51,7 @@ export const contentOf = (source: EntryContent): EntryContent => ({
   deeds: source.deeds,
 });
 
-export const verseOf = (content: EntryContent): VerseRef => ({
+export const getVerse = (content: EntryContent): VerseRef => ({
   surah: content.verseSurah,
   ayah: content.verseAyah,
 });
@@ -64,7 +64,7 @@ export const entryOf = (source: Entry): Entry => {
     sessionId,
     localDate,
     monthKey,
-    ...contentOf(source),
+    ...getContent(source),
     updatedAt,
     deleted,
   };

@@ -9,9 +9,9 @@ import {
 export const NIGHT_ENDS_AT_HOUR = 4;
 
 /** Reads the wall clock, because subtracting four hours is wrong when the clocks change. */
-export const nightOf = (moment: Date): LocalDate =>
+export const getNight = (moment: Date): LocalDate =>
   addDays(localDateOf(moment), moment.getHours() < NIGHT_ENDS_AT_HOUR ? -1 : 0);
 
 /** The allowance follows the calendar: 01:00 on the 1st is already the new month. */
-export const allowanceMonthOf = (moment: Date): MonthKey =>
+export const getAllowanceMonth = (moment: Date): MonthKey =>
   monthOf(localDateOf(moment));

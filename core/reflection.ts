@@ -12,7 +12,7 @@ export const chatMessageSchema = v.object({
 });
 export type ChatMessage = v.InferOutput<typeof chatMessageSchema>;
 
-export const repliesOf = (messages: readonly ChatMessage[]): string[] =>
+export const getReplies = (messages: readonly ChatMessage[]): string[] =>
   messages.filter(({ role }) => role === 'user').map(({ text }) => text);
 
 /** From the most common to the rarest. */
@@ -33,7 +33,7 @@ export const chatSchema = v.object({
     v.array(chatMessageSchema),
     v.maxLength(2 * LIMITS.replies + 1),
     v.description(`At most ${LIMITS.replies} from the user`),
-    v.check(messages => repliesOf(messages).length <= LIMITS.replies),
+    v.check(messages => getReplies(messages).length <= LIMITS.replies),
   ),
   name: v.optional(textSchema(LIMITS.nameLength, 0)),
   addressForm: v.nullish(addressFormSchema),

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { addDays } from './dates';
-import { liveStreak, NO_STREAK, replayStreak } from './streak';
+import { getLiveStreak, NO_STREAK, replayStreak } from './streak';
 
 const TONIGHT = '2027-01-07';
 const THREE = { current: 3, longest: 5, lastDate: '2027-01-06' };
@@ -29,9 +29,10 @@ test.each([
 });
 
 test('a lapsed streak shows as 0', () => {
-  expect([liveStreak(THREE, TONIGHT), liveStreak(THREE, '2027-01-08')]).toEqual(
-    [3, 0],
-  );
+  expect([
+    getLiveStreak(THREE, TONIGHT),
+    getLiveStreak(THREE, '2027-01-08'),
+  ]).toEqual([3, 0]);
 });
 
 test('nights that arrive in any order give what saving them night by night would', () => {

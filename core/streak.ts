@@ -61,7 +61,7 @@ export const replayStreak = (
 };
 
 /** The run as Home shows it: 0 once a whole night has been missed. */
-export const liveStreak = (
+export const getLiveStreak = (
   { current, lastDate }: Streak,
   tonight: LocalDate,
 ): number => (lastDate && daysBetween(lastDate, tonight) <= 1 ? current : 0);

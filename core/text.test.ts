@@ -1,9 +1,9 @@
 import {
   cleanText,
-  clipText,
-  directionOf,
+  getTextDirection,
   lengthOf,
   parseWholeNumber,
+  truncateText,
 } from './text';
 
 test('lengths count code points', () => {
@@ -21,15 +21,13 @@ test.each([
   ['🇲🇾🇮🇩', 3, '🇲🇾'],
   ['أُمِّي', 3, 'أُ'],
 ])('clipping %s to %i gives %s', (text, max, clipped) => {
-  expect(clipText(text, max)).toBe(clipped);
+  expect(truncateText(text, max)).toBe(clipped);
 });
 
 test('the first letter decides the direction', () => {
-  expect(['5 صلوات today', '"Today" صليت', '١٢ …'].map(directionOf)).toEqual([
-    'rtl',
-    'ltr',
-    null,
-  ]);
+  expect(
+    ['5 صلوات today', '"Today" صليت', '١٢ …'].map(getTextDirection),
+  ).toEqual(['rtl', 'ltr', null]);
 });
 
 test('numbers are read from any keypad', () => {

@@ -16,7 +16,7 @@ export const cleanText = (text: string): string =>
   text.replace(UNSTORABLE, '').replace(/\r\n?/g, '\n').trim();
 
 /** Shortens to `max` code points without splitting an emoji or a letter from its marks. */
-export const clipText = (text: string, max: number): string => {
+export const truncateText = (text: string, max: number): string => {
   if (text.length <= max) {
     return text;
   }
@@ -37,7 +37,7 @@ export const toAsciiDigits = (text: string): string =>
     .replace(ARABIC_DIGIT, digit => String(digit.charCodeAt(0) % 16));
 
 /** The direction of the first letter, or null when there is no letter. */
-export const directionOf = (text: string): Direction | null => {
+export const getTextDirection = (text: string): Direction | null => {
   const letter = LETTER.exec(text)?.[0];
   if (!letter) {
     return null;

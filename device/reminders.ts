@@ -58,7 +58,7 @@ const exactTiming: Reminders['exactTiming'] = {
 };
 
 export const createReminders = (now: () => Date): Reminders => {
-  const inTurn = createQueue();
+  const runExclusive = createQueue();
   // A tap only opens the app, but the library expects a handler.
   notifications.onBackgroundEvent(async () => {});
 
@@ -74,7 +74,7 @@ export const createReminders = (now: () => Date): Reminders => {
         ? notifications.openNotificationSettings()
         : Linking.openSettings(),
     schedule: (time, language, savedNights) =>
-      inTurn(async () => {
+      runExclusive(async () => {
         await notifications.createChannel({
           id: CHANNEL,
           name: translatorFor(language).t('reminder.name'),
@@ -89,6 +89,6 @@ export const createReminders = (now: () => Date): Reminders => {
           await book(reminder);
         }
       }),
-    cancel: () => inTurn(() => notifications.cancelAllNotifications()),
+    cancel: () => runExclusive(() => notifications.cancelAllNotifications()),
   };
 };

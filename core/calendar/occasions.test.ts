@@ -1,4 +1,4 @@
-import { occasionsOf } from './occasions';
+import { getOccasions } from './occasions';
 
 test.each([
   ['an ordinary Thursday', '2027-01-07', []],
@@ -11,10 +11,10 @@ test.each([
   ['Eid al-Fitr', '2027-03-10', ['eidAlFitr']],
   ['Eid al-Adha', '2027-05-17', ['eidAlAdha']],
 ])('the evening of %s', (_, night, occasions) => {
-  expect(occasionsOf('MY', night)).toEqual(occasions);
+  expect(getOccasions('MY', night)).toEqual(occasions);
 });
 
 test('occasions follow the country and the correction', () => {
-  expect(occasionsOf('SA', '2027-03-09')).toEqual(['eidAlFitr']);
-  expect(occasionsOf('MY', '2027-03-09', 1)).toEqual(['eidAlFitr']);
+  expect(getOccasions('SA', '2027-03-09')).toEqual(['eidAlFitr']);
+  expect(getOccasions('MY', '2027-03-09', 1)).toEqual(['eidAlFitr']);
 });

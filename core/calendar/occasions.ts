@@ -12,7 +12,7 @@ const OCCASIONS = [
 type Occasion = (typeof OCCASIONS)[number];
 
 /** What was special about the day that is reflected on in this night's evening. */
-export const occasionsOf = (
+export const getOccasions = (
   countryCode: string,
   night: LocalDate,
   correction = 0,

@@ -1,5 +1,5 @@
 import { addDays, localDateOf } from '../dates';
-import { nightOf } from '../night';
+import { getNight } from '../night';
 import { calendarInUse } from './monthStarts';
 import { sacredDatesIn, upcomingSacredDates } from './sacredDates';
 
@@ -11,7 +11,7 @@ const choices = (countryCode, changes = {}) => ({
 });
 const clockAt = time => ({
   today: localDateOf(new Date(time)),
-  tonight: nightOf(new Date(time)),
+  tonight: getNight(new Date(time)),
 });
 const JANUARY = '2027-01-07T21:00';
 

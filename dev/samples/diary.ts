@@ -2,10 +2,10 @@ import {
   addDays,
   BASE_POINTS,
   type Entry,
+  getTotalPoints,
   type Language,
   type LocalDate,
   monthOf,
-  totalPointsOf,
 } from '@muhasabah/core';
 import { v4 } from 'uuid';
 import surah94 from '../../assets/quran/94.json';
@@ -66,7 +66,7 @@ export const sampleEntries = ({
       verseArabic: surah94.verses.ar[ayah - 1]!,
       verseTranslation:
         language === 'ar' ? '' : surah94.verses[language][ayah - 1]!,
-      totalPoints: totalPointsOf(deeds),
+      totalPoints: getTotalPoints(deeds),
       deeds,
       updatedAt: `${localDate}T13:00:00.000Z`,
       deleted: false,

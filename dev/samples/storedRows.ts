@@ -1,6 +1,6 @@
 import { type Entry, type Profile } from '@muhasabah/core';
-import { rowsOf } from '../../src/store/diary/entryRows';
-import { asLocalEntry } from '../../src/store/diary/storedEntry';
+import { toEntryRows } from '../../src/store/diary/entryRows';
+import { toLocalEntry } from '../../src/store/diary/storedEntry';
 import { STATE_KEY, STATE_VERSION } from '../../src/store/persistence';
 import { profileSlice } from '../../src/store/profile';
 import type { RootState } from '../../src/store/types';
@@ -35,6 +35,6 @@ export const storedRows = ({
   ]);
   return {
     [`persist:${STATE_KEY}`]: JSON.stringify(Object.fromEntries(encoded)),
-    ...rowsOf(entries.map(asLocalEntry)),
+    ...toEntryRows(entries.map(toLocalEntry)),
   };
 };

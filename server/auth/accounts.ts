@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { oneAtATime } from '../db/expressions';
+import { withAdvisoryLock } from '../db/expressions';
 import { identities, users } from '../db/schema';
 import { createLimiter } from '../limits/limiter';
 import { accountBudget } from '../limits/modelBudget';
@@ -24,7 +24,7 @@ export const userOfIdentity = (
   db: Database,
   { provider, subject, email }: Identity,
 ): Promise<string> =>
-  oneAtATime(db, `${provider}:${subject}`, async tx => {
+  withAdvisoryLock(db, `${provider}:${subject}`, async tx => {
     const [known] = await tx
       .select()
       .from(identities)

@@ -8,10 +8,10 @@ import {
 } from '@muhasabah/core';
 import { and, eq, gt, lt, not, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { oneAtATime, secondsFromNow } from '../db/expressions';
+import { secondsFromNow, withAdvisoryLock } from '../db/expressions';
 import { emailCodes } from '../db/schema';
 import { keyedHash } from '../hashes';
-import { Refusal } from '../http/errors';
+import { HttpError } from '../http/errors';
 import { createLimiter, DAY, HOUR, MINUTE } from '../limits/limiter';
 import type { SendMail } from '../mail/mailer';
 import { codeMail } from './codeMail';
@@ -38,14 +38,14 @@ export const createEmailCodes = (db: Database, secret: string) => {
   const rowOf = (email: string) => eq(emailCodes.addressHash, hashOf(email));
 
   const store = (email: string, code: string) =>
-    oneAtATime(db, hashOf(email), async tx => {
+    withAdvisoryLock(db, hashOf(email), async tx => {
       if (
         await tx.$count(
           emailCodes,
           and(rowOf(email), sentWithin(RESEND_SECONDS)),
         )
       ) {
-        throw new Refusal('rate_limited');
+        throw new HttpError('rate_limited');
       }
       await createLimiter(tx, secret).spend(sendsTo(email));
       await tx.delete(emailCodes).where(rowOf(email));
@@ -76,10 +76,10 @@ export const createEmailCodes = (db: Database, secret: string) => {
 
     /** True for the right code, which is then used up. */
     redeem: ({ email, code }: CodeAttempt): Promise<boolean> =>
-      oneAtATime(db, hashOf(email), async tx => {
+      withAdvisoryLock(db, hashOf(email), async tx => {
         const limiter = createLimiter(tx, secret);
         if (await limiter.isSpent(failuresOf(email))) {
-          throw new Refusal('rate_limited');
+          throw new HttpError('rate_limited');
         }
         const [live] = await tx
           .update(emailCodes)

@@ -12,7 +12,7 @@ import {
 } from 'jose';
 import * as v from 'valibot';
 import { sha256 } from '../hashes';
-import { Refusal } from '../http/errors';
+import { HttpError } from '../http/errors';
 import type { ServerSettings } from '../settings';
 
 export interface Identity {
@@ -74,7 +74,7 @@ export const verifyIdentity = async (
 ): Promise<Identity> => {
   const { audiences, keys } = trust[provider];
   if (audiences.length === 0) {
-    throw new Refusal('unauthorized');
+    throw new HttpError('unauthorized');
   }
   const { payload } = await jwtVerify(identityToken, keys, {
     algorithms: ['RS256'],
@@ -82,12 +82,12 @@ export const verifyIdentity = async (
     audience: audiences,
     requiredClaims: ['exp'],
   }).catch((error: unknown) => {
-    throw isBadToken(error) ? new Refusal('unauthorized') : error;
+    throw isBadToken(error) ? new HttpError('unauthorized') : error;
   });
 
   const expectedNonce = provider === 'apple' && nonce ? sha256(nonce) : nonce;
   if (!payload.sub || payload.nonce !== expectedNonce) {
-    throw new Refusal('unauthorized');
+    throw new HttpError('unauthorized');
   }
   return {
     provider,

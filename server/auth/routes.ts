@@ -5,7 +5,7 @@ import {
   socialAttemptSchema,
 } from '@muhasabah/core';
 import type { Context } from '../context';
-import { Refusal } from '../http/errors';
+import { HttpError } from '../http/errors';
 import { type Api, NO_CONTENT } from '../http/validation';
 import { HOUR } from '../limits/limiter';
 import { networkOf } from '../limits/network';
@@ -62,7 +62,7 @@ export const addAuthRoutes = (
     async ({ body, ip }) => {
       await limiter.spend(attemptsFrom(ip));
       if (!(await codes.redeem(body))) {
-        throw new Refusal('unauthorized');
+        throw new HttpError('unauthorized');
       }
       return startSignIn(db, await userOfEmail(db, body.email));
     },

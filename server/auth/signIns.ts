@@ -5,7 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Database } from '../db/database';
 import { signIns, users } from '../db/schema';
 import { sha256 } from '../hashes';
-import { Refusal } from '../http/errors';
+import { HttpError } from '../http/errors';
 
 export interface Caller {
   userId: string;
@@ -68,7 +68,7 @@ export const closeRoutesByDefault = (
       ? await findCaller.execute({ tokenHash: sha256(token) })
       : [];
     if (!caller && !request.routeOptions.config.isOpen && !request.is404) {
-      throw new Refusal('unauthorized');
+      throw new HttpError('unauthorized');
     }
     request.caller = caller;
   });

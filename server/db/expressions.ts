@@ -6,7 +6,7 @@ export const secondsFromNow = (seconds: number) =>
   sql`now() + make_interval(secs => ${seconds})`;
 
 /** A transaction that waits for any other with the same name, on any instance. */
-export const oneAtATime = <Result>(
+export const withAdvisoryLock = <Result>(
   db: Database,
   name: string,
   work: (tx: Database) => Promise<Result>,

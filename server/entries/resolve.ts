@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import {
-  contentOf,
   type EntryWrite,
   ERASED_CONTENT,
+  getContent,
+  getTotalPoints,
   LIMITS,
-  totalPointsOf,
 } from '@muhasabah/core';
 import type { entries } from '../db/schema';
-import { Refusal } from '../http/errors';
+import { HttpError } from '../http/errors';
 
 export type EntryRow = typeof entries.$inferSelect;
 
@@ -18,7 +18,7 @@ type Resolved = Edit & Pick<EntryRow, 'otherVersions'>;
 const editOf = (write: EntryWrite, signInId: string): Edit => ({
   content: write.deleted
     ? ERASED_CONTENT
-    : { ...contentOf(write), totalPoints: totalPointsOf(write.deeds) },
+    : { ...getContent(write), totalPoints: getTotalPoints(write.deeds) },
   deleted: write.deleted,
   updatedAt: new Date(write.updatedAt),
   writtenBy: signInId,
@@ -50,7 +50,7 @@ export const resolveWrite = (
   const isUnseen = wins
     ? baseUpdatedAt !== stored.updatedAt.toISOString()
     : !onlyDismisses;
-  const isKept = [winner.content, ...otherVersions.map(contentOf)].some(
+  const isKept = [winner.content, ...otherVersions.map(getContent)].some(
     content => isDeepStrictEqual(content, loser.content),
   );
   if (stored.writtenBy !== signInId && isUnseen && !loser.deleted && !isKept) {
@@ -62,7 +62,7 @@ export const resolveWrite = (
   }
   // Refusing leaves the edit pending on its phone, where dropping a version would lose it.
   if (otherVersions.length > LIMITS.otherVersions) {
-    throw new Refusal('too_large');
+    throw new HttpError('too_large');
   }
   return { ...winner, otherVersions };
 };

@@ -9,7 +9,7 @@ import {
 } from '@muhasabah/core';
 import * as v from 'valibot';
 import type { Context } from '../context';
-import { Refusal } from '../http/errors';
+import { HttpError } from '../http/errors';
 import type { Api } from '../http/validation';
 import { pullEntries, writeEntries } from './store';
 
@@ -42,7 +42,7 @@ export const addEntryRoutes = (api: Api, { db }: Context): void => {
     },
     async ({ caller, params, body }) => {
       if (params.id !== body.id) {
-        throw new Refusal('invalid_request');
+        throw new HttpError('invalid_request');
       }
       const { entries } = await writeEntries(db, caller!, [body]);
       return { entry: entries[0]! };

@@ -9,7 +9,7 @@ import { and, eq, gt, inArray } from 'drizzle-orm';
 import type { Caller } from '../auth/signIns';
 import type { Database } from '../db/database';
 import { entries, users } from '../db/schema';
-import { Refusal } from '../http/errors';
+import { HttpError } from '../http/errors';
 import { type EntryRow, resolveWrite } from './resolve';
 
 const PAGE_SIZE = 200;
@@ -82,7 +82,7 @@ export const writeEntries = (
       .where(eq(users.id, userId))
       .for('no key update');
     if (!user) {
-      throw new Refusal('unauthorized');
+      throw new HttpError('unauthorized');
     }
     const rows = await readRelated(tx, userId, writes);
     const isNightTaken = ({

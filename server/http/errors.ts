@@ -2,7 +2,7 @@ import { ERROR_STATUS, type ErrorCode } from '@muhasabah/core';
 import type { FastifyError, FastifyInstance } from 'fastify';
 
 /** A refusal that the API names to its caller. */
-export class Refusal extends Error {
+export class HttpError extends Error {
   constructor(
     readonly code: ErrorCode,
     options?: ErrorOptions,
@@ -30,7 +30,7 @@ export const traceOf = (error: unknown): ErrorTrace => {
 };
 
 const codeOf = (error: FastifyError): ErrorCode => {
-  if (error instanceof Refusal) {
+  if (error instanceof HttpError) {
     return error.code;
   }
   if (error.statusCode === ERROR_STATUS.too_large) {
@@ -41,7 +41,7 @@ const codeOf = (error: FastifyError): ErrorCode => {
 
 export const answerErrorsByCode = (app: FastifyInstance): void => {
   app.setNotFoundHandler(() => {
-    throw new Refusal('not_found');
+    throw new HttpError('not_found');
   });
   app.setErrorHandler<FastifyError>((error, request, reply) => {
     const code = codeOf(error);

@@ -7,7 +7,7 @@ import type {
   RawServerDefault,
 } from 'fastify';
 import * as v from 'valibot';
-import { Refusal } from './errors';
+import { HttpError } from './errors';
 
 type OutputOf<Schema> = Schema extends v.GenericSchema
   ? v.InferOutput<Schema>
@@ -33,7 +33,7 @@ export const validateWithValibot = (app: FastifyInstance): Api => {
     const result = v.safeParse(schema, input, { abortEarly: true });
     return result.success
       ? { value: result.output }
-      : { error: new Refusal('invalid_request') };
+      : { error: new HttpError('invalid_request') };
   });
   // Many clients name a JSON type on a call that has no body, which Fastify would refuse.
   const parseJson = app.getDefaultJsonParser('error', 'error');

@@ -1,4 +1,4 @@
-import { Refusal } from '../http/errors';
+import { HttpError } from '../http/errors';
 
 export type RunTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
@@ -7,7 +7,7 @@ export const createConcurrencyLimit = (maxTaskCount: number): RunTask => {
   let taskCount = 0;
   return async task => {
     if (taskCount >= maxTaskCount) {
-      throw new Refusal('model_unavailable');
+      throw new HttpError('model_unavailable');
     }
     taskCount++;
     try {

@@ -3,7 +3,7 @@ import type { Database } from '../db/database';
 import { secondsFromNow } from '../db/expressions';
 import { counters } from '../db/schema';
 import { keyedHash } from '../hashes';
-import { Refusal } from '../http/errors';
+import { HttpError } from '../http/errors';
 
 export const MINUTE = 60;
 export const HOUR = 60 * MINUTE;
@@ -19,14 +19,14 @@ export interface Limit {
 const NOW = sql`now()`;
 
 export const createLimiter = (db: Database, secret: string) => {
-  const keyOf = ({ subject }: Limit) => keyedHash(secret, subject);
+  const getEntryKey = ({ subject }: Limit) => keyedHash(secret, subject);
 
   const countOne = async (tx: Database, limit: Limit) => {
     const isExpired = sql`${counters.expiresAt} <= now()`;
     const [counter] = await tx
       .insert(counters)
       .values({
-        key: keyOf(limit),
+        key: getEntryKey(limit),
         count: 1,
         expiresAt: secondsFromNow(limit.seconds),
       })
@@ -47,7 +47,7 @@ export const createLimiter = (db: Database, secret: string) => {
       db.transaction(async tx => {
         for (const limit of limits) {
           if ((await countOne(tx, limit)) > limit.max) {
-            throw new Refusal('rate_limited');
+            throw new HttpError('rate_limited');
           }
         }
       }),
@@ -56,7 +56,7 @@ export const createLimiter = (db: Database, secret: string) => {
       (await db.$count(
         counters,
         and(
-          eq(counters.key, keyOf(limit)),
+          eq(counters.key, getEntryKey(limit)),
           gte(counters.count, limit.max),
           gt(counters.expiresAt, NOW),
         ),
@@ -66,11 +66,13 @@ export const createLimiter = (db: Database, secret: string) => {
       await db
         .update(counters)
         .set({ count: sql`${counters.count} - 1` })
-        .where(eq(counters.key, keyOf(limit)));
+        .where(eq(counters.key, getEntryKey(limit)));
     },
 
     forget: async (limits: Limit[]): Promise<void> => {
-      await db.delete(counters).where(inArray(counters.key, limits.map(keyOf)));
+      await db
+        .delete(counters)
+        .where(inArray(counters.key, limits.map(getEntryKey)));
     },
 
     forgetExpired: async (): Promise<void> => {

@@ -1,5 +1,5 @@
 import { createTransport } from 'nodemailer';
-import { Refusal } from '../http/errors';
+import { HttpError } from '../http/errors';
 import type { ServerSettings } from '../settings';
 
 export interface Mail {
@@ -32,7 +32,7 @@ export const connectMailer = ({
     await transport
       .sendMail({ ...mail, from: MAIL_FROM })
       .catch((cause: unknown) => {
-        throw new Refusal('mail_unavailable', { cause });
+        throw new HttpError('mail_unavailable', { cause });
       });
   };
 };

@@ -1,5 +1,5 @@
 import { ChatOpenAICompletions } from '@langchain/openai';
-import { Refusal, traceOf } from '../http/errors';
+import { HttpError, traceOf } from '../http/errors';
 import type { ModelSettings } from '../settings';
 import { createQueue } from './queue';
 
@@ -65,7 +65,7 @@ export const connectModel = (settings: ModelSettings): Model => {
       if (isBrokenAnswer(cause)) {
         return '';
       }
-      throw new Refusal('model_unavailable', { cause });
+      throw new HttpError('model_unavailable', { cause });
     } finally {
       clearTimeout(timer);
     }

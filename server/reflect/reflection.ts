@@ -2,15 +2,15 @@ import {
   type Chat,
   clippedTextSchema,
   type Closing,
+  getReplies,
   LIMITS,
   mentionsSelfHarm,
   repairedClosingSchema,
-  repliesOf,
   settleVerse,
   type Turn,
 } from '@muhasabah/core';
 import * as v from 'valibot';
-import { Refusal } from '../http/errors';
+import { HttpError } from '../http/errors';
 import type { RunTask } from '../limits/concurrencyLimit';
 import { checkedDeeds } from './checks/deeds';
 import { checkedDiary } from './checks/diary';
@@ -57,23 +57,23 @@ const requestAnswer = <Answer>(
         return result.output;
       }
     }
-    throw new Refusal('model_invalid');
+    throw new HttpError('model_invalid');
   });
 
 const needsSupport = ({ messages }: Chat) =>
-  repliesOf(messages).some(reply => mentionsSelfHarm(reply));
+  getReplies(messages).some(reply => mentionsSelfHarm(reply));
 
 export const nextTurn = async (chat: Chat, call: Call): Promise<Turn> => {
   if (chat.messages.length === 0) {
     return { end: false, message: greetingFor(chat) };
   }
   if (chat.messages.at(-1)?.role !== 'user') {
-    throw new Refusal('invalid_request');
+    throw new HttpError('invalid_request');
   }
   if (needsSupport(chat)) {
     return { end: true, reason: 'support' };
   }
-  if (repliesOf(chat.messages).length === LIMITS.replies) {
+  if (getReplies(chat.messages).length === LIMITS.replies) {
     return { end: true, reason: 'done' };
   }
   const answer = await requestAnswer('turn', chat, turnAnswerSchema, call);
@@ -84,15 +84,15 @@ export const nextTurn = async (chat: Chat, call: Call): Promise<Turn> => {
 };
 
 export const closeChat = async (chat: Chat, call: Call): Promise<Closing> => {
-  if (repliesOf(chat.messages).length === 0) {
-    throw new Refusal('invalid_request');
+  if (getReplies(chat.messages).length === 0) {
+    throw new HttpError('invalid_request');
   }
   if (needsSupport(chat)) {
-    throw new Refusal('support');
+    throw new HttpError('support');
   }
   const answer = await requestAnswer('close', chat, closingAnswerSchema, call);
   if ('selfHarm' in answer) {
-    throw new Refusal('support');
+    throw new HttpError('support');
   }
   const told = toldIn(chat);
   const deeds = checkedDeeds(answer.deeds, told, chat.language);

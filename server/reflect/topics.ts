@@ -2,7 +2,7 @@ import {
   type Chat,
   DEED_CATEGORIES,
   type DeedCategory,
-  repliesOf,
+  getReplies,
 } from '@muhasabah/core';
 import { questionIn } from './told';
 import { categoriesIn } from './words/deedWords';
@@ -12,7 +12,7 @@ import { plain } from './words/words';
 const USUAL_REPLIES = { min: 4, max: 6 };
 
 export const isExcused = ({ messages }: Chat): boolean =>
-  repliesOf(messages).some(reply => EXCUSED.test(plain(reply)));
+  getReplies(messages).some(reply => EXCUSED.test(plain(reply)));
 
 /**
  * Categories that no question may touch again. The server sends only questions whose category it
@@ -27,7 +27,7 @@ export const closedTopics = (chat: Chat): DeedCategory[] => [
 
 /** What may be asked next. With none left, the chat ends. */
 export const openTopics = (chat: Chat): DeedCategory[] => {
-  const replies = repliesOf(chat.messages);
+  const replies = getReplies(chat.messages);
   if (replies.length >= USUAL_REPLIES.max) {
     return [];
   }
@@ -40,7 +40,7 @@ export const openTopics = (chat: Chat): DeedCategory[] => {
 };
 
 export const mayEndEarly = ({ messages }: Chat): boolean => {
-  const replies = repliesOf(messages);
+  const replies = getReplies(messages);
   return (
     replies.length >= USUAL_REPLIES.min ||
     GOODBYE.test(plain(replies.at(-1) ?? ''))

@@ -10,7 +10,7 @@ export class ApiError extends Error {
   }
 }
 
-export const failureOf = (error: unknown): Failure =>
+export const getFailure = (error: unknown): Failure =>
   error instanceof ApiError ? error.failure : 'internal';
 
 export type Http = <Reply>(

@@ -5,7 +5,7 @@ import {
 } from '@muhasabah/core';
 import { useCallback } from 'react';
 import { RECENT_ENTRIES } from '../store/diary/entryRows';
-import { type EntryKey, keyOf } from '../store/diary/keys';
+import { type EntryKey, getEntryKey } from '../store/diary/keys';
 import { scanEntries } from '../store/diary/scan';
 import { isLive, type StoredEntry } from '../store/diary/storedEntry';
 import { type Load, useLoaded } from './useLoaded';
@@ -40,7 +40,7 @@ export const useDiarySearch = ({ query, category }: Search) => {
       const keys: EntryKey[] = [];
       const collect = (entries: StoredEntry[]) => {
         const before = keys.length;
-        keys.push(...entries.filter(matches).map(keyOf));
+        keys.push(...entries.filter(matches).map(getEntryKey));
         // The first screenful shows while the older years are still being read.
         if (before < RECENT_ENTRIES && keys.length > before) {
           showEarly({ keys: [...keys], query });

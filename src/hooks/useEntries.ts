@@ -1,7 +1,7 @@
 import type { LocalDate } from '@muhasabah/core';
 import { useEffect, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
-import { type EntryKey, keysBetween } from '../store/diary/keys';
+import { type EntryKey, getKeysBetween } from '../store/diary/keys';
 import { isLive } from '../store/diary/storedEntry';
 import { loadEntries } from '../store/diary/thunks';
 import { useAppDispatch, useAppSelector } from './useStore';
@@ -40,4 +40,4 @@ export const useEntries = (pickKeys: (all: EntryKey[]) => EntryKey[]) => {
 };
 
 export const useEntriesBetween = (from: LocalDate, to: LocalDate = from) =>
-  useEntries(keys => keysBetween(keys, from, to));
+  useEntries(keys => getKeysBetween(keys, from, to));

@@ -5,7 +5,7 @@ interface Loaded<Value> {
   status: 'loading' | 'done' | 'failed';
   /** The previous value stays until the next is ready. */
   value?: Value;
-  share: number;
+  progress: number;
 }
 
 export type Load<Value> = (
@@ -17,7 +17,7 @@ export type Load<Value> = (
 export const useLoaded = <Value>(load: Load<Value>, revision = 0) => {
   const [loaded, setLoaded] = useState<Loaded<Value>>({
     status: 'loading',
-    share: 0,
+    progress: 0,
   });
   const [tries, setTries] = useState(0);
 
@@ -26,11 +26,11 @@ export const useLoaded = <Value>(load: Load<Value>, revision = 0) => {
     const update = (change: Partial<Loaded<Value>>) =>
       isWanted &&
       startTransition(() => setLoaded(last => ({ ...last, ...change })));
-    const onProgress: Progress = share => {
+    const onProgress: Progress = progress => {
       if (!isWanted) {
         throw new Error('No longer wanted');
       }
-      update({ status: 'loading', share });
+      update({ status: 'loading', progress });
     };
 
     onProgress(0);

@@ -4,11 +4,11 @@ import type { Progress } from '../utils/steps';
 interface TaskState {
   isBusy: boolean;
   /** Above 0 only while long work reports its progress. */
-  share: number;
+  progress: number;
   error?: unknown;
 }
 
-const IDLE: TaskState = { isBusy: false, share: 0 };
+const IDLE: TaskState = { isBusy: false, progress: 0 };
 
 /** Runs one piece of work at a time, so that a double tap does nothing, and keeps its error. */
 export const useTask = () => {
@@ -21,7 +21,8 @@ export const useTask = () => {
     if (isRunning.current) {
       return;
     }
-    const onProgress: Progress = share => setState({ isBusy: true, share });
+    const onProgress: Progress = progress =>
+      setState({ isBusy: true, progress });
     isRunning.current = true;
     onProgress(0);
     try {

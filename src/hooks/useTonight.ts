@@ -1,8 +1,8 @@
 import { tonightStep } from '@muhasabah/core';
 import { useNavigation } from '@react-navigation/native';
 import { selectSessionsLeft } from '../store/billing';
-import { keyOf } from '../store/diary/keys';
-import { mainEntryOf } from '../store/diary/storedEntry';
+import { getEntryKey } from '../store/diary/keys';
+import { findMainEntry } from '../store/diary/storedEntry';
 import { hasUserWords } from '../store/reflection/session';
 import { startSession } from '../store/reflection/thunks';
 import { useEntriesBetween } from './useEntries';
@@ -19,7 +19,7 @@ export const useTonight = () => {
   );
   const summary = useSummaryDraft();
   const { entries, withDeleted } = useEntriesBetween(tonight);
-  const entry = mainEntryOf(entries);
+  const entry = findMainEntry(entries);
 
   const step = tonightStep({
     hasUnfinishedSession,
@@ -33,7 +33,7 @@ export const useTonight = () => {
     if (step === 'resume') {
       navigation.navigate(summary ? 'Summary' : 'Chat');
     } else if (entry) {
-      navigation.navigate('Entry', { entryKey: keyOf(entry) });
+      navigation.navigate('Entry', { entryKey: getEntryKey(entry) });
     } else if (step === 'limitReached') {
       navigation.navigate('Paywall');
     } else if (step === 'start') {

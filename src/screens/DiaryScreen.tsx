@@ -21,7 +21,11 @@ export const DiaryScreen = () => {
   const navigation = useNavigation();
   const keys = useAppSelector(state => state.diary.keys);
   const [search, setSearch] = useState<Search | null>(null);
-  const { value: found, status, share } = useDiarySearch(search ?? NO_SEARCH);
+  const {
+    value: found,
+    status,
+    progress,
+  } = useDiarySearch(search ?? NO_SEARCH);
 
   return (
     <Screen
@@ -47,7 +51,9 @@ export const DiaryScreen = () => {
         <View style={styles.search}>
           <SearchPanel search={search} onChange={setSearch} />
           <View style={styles.progress}>
-            {status === 'loading' && share > 0 && <ProgressBar share={share} />}
+            {status === 'loading' && progress > 0 && (
+              <ProgressBar progress={progress} />
+            )}
           </View>
         </View>
       )}

@@ -7,12 +7,12 @@ import { useEntries } from '../hooks/useEntries';
 import { useLeaveWhen } from '../hooks/useLeaveWhen';
 import { useAppSelector } from '../hooks/useStore';
 import type { ScreenProps } from '../navigation/routes';
-import { dateOfKey, hasKey, idOfKey } from '../store/diary/keys';
+import { getKeyDate, getKeyId, hasKey } from '../store/diary/keys';
 
 export const EntryScreen = ({ route }: ScreenProps<'Entry'>) => {
   const { t } = useTranslation();
   const { entryKey } = route.params;
-  const draft = useAppSelector(state => state.drafts[idOfKey(entryKey)]);
+  const draft = useAppSelector(state => state.drafts[getKeyId(entryKey)]);
   const { entries, isLoading, unreadable } = useEntries(keys =>
     hasKey(keys, entryKey) ? [entryKey] : [],
   );
@@ -27,7 +27,7 @@ export const EntryScreen = ({ route }: ScreenProps<'Entry'>) => {
     return <EntryReader entry={entry} />;
   }
   return (
-    <Screen header={<NightHeader night={dateOfKey(entryKey)} />}>
+    <Screen header={<NightHeader night={getKeyDate(entryKey)} />}>
       {isLoading && <Loading />}
       {isUnreadable && (
         <EmptyState

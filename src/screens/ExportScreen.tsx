@@ -28,7 +28,7 @@ const ExportButton = ({
 }) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { run, isBusy, share, hasFailed } = useTask();
+  const { run, isBusy, progress, hasFailed } = useTask();
   const [leftOut, setLeftOut] = useState(0);
 
   const handleExport = () =>
@@ -45,7 +45,7 @@ const ExportButton = ({
           text={t('diary.unreadable', { count: leftOut })}
         />
       )}
-      {isBusy && <ProgressBar share={share} />}
+      {isBusy && <ProgressBar progress={progress} />}
       <Button
         icon="tray-arrow-up"
         label={t('backup.export')}

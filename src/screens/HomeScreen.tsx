@@ -10,7 +10,7 @@ import { WriteYourselfCard } from '../components/home/WriteYourselfCard';
 import { useEntriesBetween } from '../hooks/useEntries';
 import { useProfile } from '../hooks/useProfile';
 import { useAppSelector } from '../hooks/useStore';
-import { intentionFor } from '../store/diary/recent';
+import { findIntention } from '../store/diary/recent';
 
 export const HomeScreen = () => {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export const HomeScreen = () => {
       <UnfinishedCard />
       <IntentionCard
         title={t('home.intention')}
-        intention={intentionFor(tonight, entries)}
+        intention={findIntention(tonight, entries)}
       />
       {!profile.quietMode && <StreakCard />}
       <NextSacredDateCard />

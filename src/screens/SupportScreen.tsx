@@ -1,4 +1,4 @@
-import { repliesOf } from '@muhasabah/core';
+import { getReplies } from '@muhasabah/core';
 import { useTranslation } from 'react-i18next';
 import {
   Caption,
@@ -35,7 +35,7 @@ export const SupportScreen = ({ route }: ScreenProps<'Support'>) => {
           <Caption>{t('support.yourWords')}</Caption>
           <UserText
             selectable
-            text={[...repliesOf(session.messages), session.typedReply]
+            text={[...getReplies(session.messages), session.typedReply]
               .join('\n')
               .trim()}
           />

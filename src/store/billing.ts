@@ -37,7 +37,7 @@ export const askBilling =
 export const keepEntitlementFresh: Watcher = store =>
   watchState(
     store,
-    state => [state.device.visits],
+    state => [state.device.foregroundCount],
     () => {
       // Offline, the stored entitlement stands until it expires.
       store

@@ -1,10 +1,10 @@
-import { allowanceMonthOf, localDateOf, nightOf } from '@muhasabah/core';
+import { getAllowanceMonth, getNight, localDateOf } from '@muhasabah/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 const readClock = (moment: Date) => ({
   today: localDateOf(moment),
-  tonight: nightOf(moment),
-  month: allowanceMonthOf(moment),
+  tonight: getNight(moment),
+  month: getAllowanceMonth(moment),
   utcOffset: moment.getTimezoneOffset(),
 });
 
@@ -13,7 +13,7 @@ export const deviceSlice = createSlice({
   initialState: {
     ...readClock(new Date(0)),
     /** How often the app has returned to the foreground since launch. */
-    visits: 0,
+    foregroundCount: 0,
     isOnline: true,
     isStorageFailing: false,
     mayNotify: true,
@@ -24,7 +24,7 @@ export const deviceSlice = createSlice({
       Object.assign(device, readClock(new Date(now)));
     },
     foregrounded: device => {
-      device.visits += 1;
+      device.foregroundCount += 1;
     },
     connectionChanged: (device, { payload }: PayloadAction<boolean>) => {
       device.isOnline = payload;

@@ -3,7 +3,7 @@ import { storedRows } from '../../dev/samples/storedRows';
 import { scriptedCompanion } from '../../dev/server/scriptedCompanion';
 import { createPhone } from '../../test/support/phone';
 import { startTestServer } from '../../test/support/server';
-import { keyOf } from './diary/keys';
+import { getEntryKey } from './diary/keys';
 import { deleteEntry, loadEntries } from './diary/thunks';
 import { draftChanged } from './drafts/slice';
 import { saveDraft } from './drafts/thunks';
@@ -155,7 +155,7 @@ describe('a failed read never writes', () => {
     async (_, damage) => {
       const entries = nights(3);
       const phone = createPhone(server.url, storedRows({ entries }));
-      const row = `entry:${keyOf(entries[1])}`;
+      const row = `entry:${getEntryKey(entries[1])}`;
       damage(phone, row);
       const before = phone.rows.get(row);
 
@@ -166,7 +166,7 @@ describe('a failed read never writes', () => {
         entries[2],
       ]);
       await expect(
-        phone.dispatch(deleteEntry(keyOf(entries[1]))),
+        phone.dispatch(deleteEntry(getEntryKey(entries[1]))),
       ).rejects.toThrow();
       expect(phone.rows.get(row)).toBe(before);
     },

@@ -10,7 +10,7 @@ import { clockRead, storageFailingChanged } from './device';
 import { createEntryRows } from './diary/entryRows';
 import { openDiary } from './diary/thunks';
 import { openStateRow } from './persistence';
-import { newProfile, profileChanged } from './profile';
+import { createProfile, profileChanged } from './profile';
 import { completeSavedSession } from './reflection/thunks';
 import { rootReducer } from './rootReducer';
 import type { ThunkTools } from './types';
@@ -51,7 +51,7 @@ export const openStore = async (services: Services) => {
       }),
   });
 
-  store.dispatch(profileChanged(newProfile(services)));
+  store.dispatch(profileChanged(createProfile(services)));
   const diary = await tools.rows.open();
 
   const persistor = await new Promise<Persistor>(resolve => {

@@ -41,12 +41,12 @@ export const openStateRow = async (
   const found = await getStoredState({ key: STATE_KEY, storage });
   const stored = found && v.parse(storedStateSchema, found);
 
-  const inTurn = createQueue();
+  const runExclusive = createQueue();
   let unwritten: [key: string, value: string] | null = null;
 
   // The library swallows write errors, so the newest row is kept until it is truly written.
   const writeNewest = () =>
-    inTurn(async () => {
+    runExclusive(async () => {
       const row = unwritten;
       if (!row) {
         return;

@@ -28,7 +28,7 @@ const initialState: Profile = {
   createdAt: new Date(0).toISOString(),
 };
 
-export const newProfile = (services: Services): Profile => {
+export const createProfile = (services: Services): Profile => {
   const { languageCodes, countryCode } = services.locale();
   const language = preferredLanguage(languageCodes);
   return {

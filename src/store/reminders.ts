@@ -1,12 +1,12 @@
 import { addDays } from '@muhasabah/core';
 import { notificationsChecked } from './device';
-import { dateOfKey, keysBetween } from './diary/keys';
+import { getKeyDate, getKeysBetween } from './diary/keys';
 import type { AsyncThunk, RootState } from './types';
 import { type Watcher, watchState } from './watchState';
 
 // After a flight west, tomorrow can be saved already.
 const savedNightsOf = ({ diary, device: { tonight } }: RootState) =>
-  keysBetween(diary.keys, tonight, addDays(tonight, 1)).map(dateOfKey);
+  getKeysBetween(diary.keys, tonight, addDays(tonight, 1)).map(getKeyDate);
 
 const wantsReminders = ({ profile }: RootState) =>
   profile.profileComplete && profile.reminderEnabled;
@@ -48,7 +48,7 @@ export const keepRemindersPlanned: Watcher = store =>
       state.profile.language,
       state.device.tonight,
       state.device.utcOffset,
-      state.device.visits,
+      state.device.foregroundCount,
     ],
     () => {
       store.dispatch(replan()).catch(ignoreFailure);

@@ -1,4 +1,4 @@
-import { type Profile, type SyncedEntry, verseOf } from '@muhasabah/core';
+import { getVerse, type Profile, type SyncedEntry } from '@muhasabah/core';
 import { translatorFor } from '../i18n';
 import { formatsFor } from '../i18n/formats';
 import { hijriFormatsFor } from '../i18n/hijri';
@@ -11,7 +11,7 @@ export const entryAsText = async (
   profile: Profile,
 ): Promise<string> => {
   const { t } = translatorFor(profile.language);
-  const verse = await loadVerse(verseOf(entry), profile.language);
+  const verse = await loadVerse(getVerse(entry), profile.language);
   const date = formatsFor(profile.language).fullDate(entry.localDate);
   const points = (count: number) =>
     profile.quietMode ? '' : ` (${t('common.points', { count })})`;

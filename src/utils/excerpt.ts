@@ -1,4 +1,4 @@
-import { clipText, findMatches } from '@muhasabah/core';
+import { findMatches, truncateText } from '@muhasabah/core';
 
 const LENGTH = 200;
 const LEAD = 24;
@@ -14,7 +14,7 @@ export const excerptOf = (text: string, query: string): ExcerptPart[] => {
   const firstMatch = findMatches(query, flat)[0]?.start ?? 0;
   const from =
     firstMatch > LEAD ? flat.lastIndexOf(' ', firstMatch - LEAD) + 1 : 0;
-  const shown = (from ? '…' : '') + clipText(flat.slice(from), LENGTH);
+  const shown = (from ? '…' : '') + truncateText(flat.slice(from), LENGTH);
 
   const cuts = [
     0,

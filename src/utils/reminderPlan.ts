@@ -1,9 +1,9 @@
 import {
   addDays,
+  getNight,
   type Language,
   type LocalDate,
   NIGHT_ENDS_AT_HOUR,
-  nightOf,
 } from '@muhasabah/core';
 import { translatorFor } from '../i18n';
 
@@ -30,7 +30,7 @@ export const planReminders = (
 
   const plan: Reminder[] = [];
   for (
-    let night = nightOf(now);
+    let night = getNight(now);
     plan.length < PLANNED;
     night = addDays(night, 1)
   ) {

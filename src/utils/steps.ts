@@ -1,7 +1,7 @@
-/** Takes the finished share, from 0 to 1. It may throw, to stop work that is no longer wanted. */
-export type Progress = (share: number) => void;
+/** Receives the completed ratio, from 0 to 1. */
+export type Progress = (progress: number) => void;
 
-export const chunksOf = <Item>(
+export const toChunks = <Item>(
   items: readonly Item[],
   size: number,
 ): Item[][] =>
@@ -10,15 +10,15 @@ export const chunksOf = <Item>(
   );
 
 /** Pieces of work short enough for the screen to stay responsive between them. */
-export const inBatches = <Item>(items: readonly Item[]): Item[][] =>
-  chunksOf(items, 50);
+export const toBatches = <Item>(items: readonly Item[]): Item[][] =>
+  toChunks(items, 50);
 
-export const inSteps = async <Item, Result>(
+export const mapBatches = async <Item, Result>(
   items: readonly Item[],
   onProgress: Progress,
   step: (batch: Item[]) => Result | Promise<Result>,
 ): Promise<Result[]> => {
-  const batches = inBatches(items);
+  const batches = toBatches(items);
   const results: Result[] = [];
   for (const batch of batches) {
     results.push(await step(batch));

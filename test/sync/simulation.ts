@@ -1,10 +1,10 @@
 import { addDays } from '@muhasabah/core';
 import { seededRandom } from '../../dev/samples/diary';
 import { signOut } from '../../src/store/account/thunks';
-import { keyOf } from '../../src/store/diary/keys';
+import { getEntryKey } from '../../src/store/diary/keys';
 import { deleteEntry, dismissVersion } from '../../src/store/diary/thunks';
 import { startByHand } from '../../src/store/drafts/byHand';
-import { draftOf } from '../../src/store/drafts/rules';
+import { toDraft } from '../../src/store/drafts/rules';
 import { draftDropped, draftOpened } from '../../src/store/drafts/slice';
 import { comparable } from '../support/entries';
 import { createPhone } from '../support/phone';
@@ -54,7 +54,7 @@ export const simulate = async (seed, server, networks) => {
   };
 
   const beginEdit = (phone, entry) =>
-    phone.dispatch(draftOpened(draftOf(entry)));
+    phone.dispatch(draftOpened(toDraft(entry)));
 
   const kill = async phone => {
     phone.fails = () => false;
@@ -136,7 +136,8 @@ export const simulate = async (seed, server, networks) => {
       1,
       withEntry(
         (phone, entry) =>
-          deletedIds.add(entry.id) && phone.dispatch(deleteEntry(keyOf(entry))),
+          deletedIds.add(entry.id) &&
+          phone.dispatch(deleteEntry(getEntryKey(entry))),
       ),
     ],
     [
@@ -146,7 +147,7 @@ export const simulate = async (seed, server, networks) => {
         return (
           version &&
           letGo.add(version.body) &&
-          phone.dispatch(dismissVersion(keyOf(entry), version.id))
+          phone.dispatch(dismissVersion(getEntryKey(entry), version.id))
         );
       }),
     ],

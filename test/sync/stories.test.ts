@@ -3,9 +3,9 @@ import { sampleEntries } from '../../dev/samples/diary';
 import { storedRows } from '../../dev/samples/storedRows';
 import { deleteAccount, signOut } from '../../src/store/account/thunks';
 import { connectionChanged } from '../../src/store/device';
-import { keyOf } from '../../src/store/diary/keys';
+import { getEntryKey } from '../../src/store/diary/keys';
 import { deleteEntry } from '../../src/store/diary/thunks';
-import { draftOf } from '../../src/store/drafts/rules';
+import { toDraft } from '../../src/store/drafts/rules';
 import { draftOpened } from '../../src/store/drafts/slice';
 import { saveDraft } from '../../src/store/drafts/thunks';
 import { keepSynced } from '../../src/store/sync/keepSynced';
@@ -41,7 +41,7 @@ const twoPhones = async count => {
 
 const editNewest = async (phone, body) => {
   const [entry] = await phone.diary();
-  phone.dispatch(draftOpened(draftOf(entry)));
+  phone.dispatch(draftOpened(toDraft(entry)));
   await phone.saveAs(entry.id, body);
 };
 
@@ -50,7 +50,7 @@ test('a second phone shows the same streak and usage, and signing out gives no s
   await first.dispatch(
     saveDraft(await first.reflect('I prayed Fajr, a private matter')),
   );
-  await first.dispatch(deleteEntry(keyOf((await first.diary())[0])));
+  await first.dispatch(deleteEntry(getEntryKey((await first.diary())[0])));
   await first.sync();
   await second.sync();
   expect(second.state()).toMatchObject({

@@ -1,4 +1,4 @@
-import { addDays, type Language, LANGUAGES, nightOf } from '@muhasabah/core';
+import { addDays, getNight, type Language, LANGUAGES } from '@muhasabah/core';
 import { useState } from 'react';
 import { LANGUAGE_NAMES } from '../../../src/i18n/languages';
 import { sampleEntries } from '../../samples/diary';
@@ -13,7 +13,7 @@ const loadSample = (count: number, language: Language) =>
   relaunch(async () => {
     const entries = sampleEntries({
       count,
-      lastNight: addDays(nightOf(devNow()), -1),
+      lastNight: addDays(getNight(devNow()), -1),
       languages: [language],
       seed: Date.now() % 1e9,
     });

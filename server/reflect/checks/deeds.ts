@@ -1,10 +1,10 @@
 import {
   BASE_POINTS,
-  clipText,
   type DeedCategory,
   type FoundDeed,
   type Language,
   LIMITS,
+  truncateText,
 } from '@muhasabah/core';
 import { OWN_TEXTS } from '../ownTexts';
 import type { Told } from '../told';
@@ -75,7 +75,10 @@ export const ownDescriptions = (
     .filter(claimsCategory);
   return clauses.length > 0
     ? clauses.map(clause =>
-        clipText(capitalizeText(clause, language), LIMITS.deedLength).trimEnd(),
+        truncateText(
+          capitalizeText(clause, language),
+          LIMITS.deedLength,
+        ).trimEnd(),
       )
     : [OWN_TEXTS[language].deeds[category]];
 };

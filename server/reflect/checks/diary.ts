@@ -1,8 +1,8 @@
 import {
-  clipText,
   type FoundDeed,
   type Language,
   LIMITS,
+  truncateText,
 } from '@muhasabah/core';
 import { OWN_TEXTS } from '../ownTexts';
 import type { Told } from '../told';
@@ -41,7 +41,8 @@ export const ownEntry = (told: readonly Told[], language: Language): string => {
     .map(({ reply }) => reply + (/[.!?؟…]$/.test(reply) ? ' ' : '\n'))
     .join('');
   return (
-    clipText(text, LIMITS.bodyLength).trim() || OWN_TEXTS[language].emptyEntry
+    truncateText(text, LIMITS.bodyLength).trim() ||
+    OWN_TEXTS[language].emptyEntry
   );
 };
 

@@ -2,7 +2,7 @@ import { codeSchema, RESEND_SECONDS } from '@muhasabah/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
-import { failureOf } from '../../api/http';
+import { getFailure } from '../../api/http';
 import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useTask } from '../../hooks/useTask';
@@ -54,7 +54,7 @@ export const CodeForm = ({ email, sentAt }: CodeFormProps) => {
   const [typed, setTyped] = useState('');
   const [submitted, setSubmitted] = useState<string | null>(null);
   const code = v.safeParse(codeSchema, typed);
-  const isRefused = failureOf(error) === 'unauthorized';
+  const isRefused = getFailure(error) === 'unauthorized';
 
   const handleSubmit = () => {
     setSubmitted(typed);

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { failureOf } from '../../api/http';
+import { getFailure } from '../../api/http';
 import { type Action, Notice } from '../common';
 
 interface SignInFailureProps {
@@ -9,7 +9,7 @@ interface SignInFailureProps {
 
 export const SignInFailure = ({ error, action }: SignInFailureProps) => {
   const { t } = useTranslation();
-  const failure = failureOf(error);
+  const failure = getFailure(error);
   if (failure === 'rate_limited') {
     return (
       <Notice variant="error" text={t('account.tooOften')} action={action} />

@@ -29,7 +29,7 @@ export const CategoryChart = ({ deeds }: Pick<Report, 'deeds'>) => {
                 {format.number(count)}
               </Text>
             </View>
-            <Bar share={count / most} tone={DEED_ICONS[category].tone} />
+            <Bar progress={count / most} tone={DEED_ICONS[category].tone} />
           </View>
         </View>
       ))}

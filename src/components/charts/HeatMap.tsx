@@ -7,7 +7,7 @@ import { RADIUS } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useEntriesBetween } from '../../hooks/useEntries';
 import { useAppSelector } from '../../hooks/useStore';
-import { keyOf } from '../../store/diary/keys';
+import { getEntryKey } from '../../store/diary/keys';
 import { byNight } from '../../store/diary/report';
 import { MonthGrid } from '../calendar/MonthGrid';
 import { Tappable, Text } from '../common';
@@ -62,7 +62,9 @@ export const HeatMap = () => {
     return (
       <Tappable
         aria-label={format.date(night) + points}
-        onPress={() => navigation.navigate('Entry', { entryKey: keyOf(entry) })}
+        onPress={() =>
+          navigation.navigate('Entry', { entryKey: getEntryKey(entry) })
+        }
       >
         {cell}
       </Tappable>

@@ -32,7 +32,7 @@ export const PeriodReport = () => {
   const {
     value: report,
     status,
-    share,
+    progress,
   } = useLoaded(
     useCallback(
       (onProgress: Progress) => dispatch(reportOn(span, onProgress)),
@@ -74,8 +74,8 @@ export const PeriodReport = () => {
           <Text role="heading" aria-level={2} weight="bold" centered>
             {titles[period]}
           </Text>
-          {status === 'loading' && share > 0 && share < 1 && (
-            <ProgressBar share={share} />
+          {status === 'loading' && progress > 0 && progress < 1 && (
+            <ProgressBar progress={progress} />
           )}
         </View>
         <IconButton

@@ -33,7 +33,7 @@ export const ConfirmDialog = ({
 }: ConfirmDialogProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { run, isBusy, share, hasFailed } = useTask();
+  const { run, isBusy, progress, hasFailed } = useTask();
 
   const handleConfirm = () =>
     run(async onProgress => {
@@ -55,7 +55,7 @@ export const ConfirmDialog = ({
           <View style={styles.consequence}>
             <UserText size="detail" text={consequence} />
           </View>
-          {share > 0 && <ProgressBar share={share} />}
+          {progress > 0 && <ProgressBar progress={progress} />}
           {hasFailed && (
             <Notice variant="error" text={failureText ?? t('common.failed')} />
           )}

@@ -5,11 +5,11 @@ import { themedStyles, useAppearance } from '../../context/AppearanceContext';
 
 interface BarProps {
   /** From 0 to 1. */
-  share: number;
+  progress: number;
   tone?: Tone;
 }
 
-export const Bar = ({ share, tone = 'brand' }: BarProps) => {
+export const Bar = ({ progress, tone = 'brand' }: BarProps) => {
   const { colors } = useAppearance();
   const styles = useStyles();
   return (
@@ -17,14 +17,14 @@ export const Bar = ({ share, tone = 'brand' }: BarProps) => {
       <View
         style={[
           styles.bar,
-          { width: `${share * 100}%`, backgroundColor: colors[tone] },
+          { width: `${progress * 100}%`, backgroundColor: colors[tone] },
         ]}
       />
     </View>
   );
 };
 
-export const ProgressBar = ({ share }: BarProps) => {
+export const ProgressBar = ({ progress }: BarProps) => {
   const { t } = useTranslation();
   return (
     <View
@@ -33,9 +33,9 @@ export const ProgressBar = ({ share }: BarProps) => {
       aria-label={t('common.loading')}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={Math.round(share * 100)}
+      aria-valuenow={Math.round(progress * 100)}
     >
-      <Bar share={share} />
+      <Bar progress={progress} />
     </View>
   );
 };

@@ -1,4 +1,4 @@
-import { cleanText, directionOf, lengthOf } from '@muhasabah/core';
+import { cleanText, getTextDirection, lengthOf } from '@muhasabah/core';
 import { type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
@@ -27,7 +27,7 @@ export const TextBox = ({ label, invalid, style, ...props }: TextBoxProps) => {
       {...props}
       style={[
         styles.box,
-        styles[directionOf(props.value) ?? direction],
+        styles[getTextDirection(props.value) ?? direction],
         props.multiline && styles.multiline,
         isFocused && styles.focused,
         invalid && styles.invalid,

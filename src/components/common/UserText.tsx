@@ -1,4 +1,4 @@
-import { directionOf } from '@muhasabah/core';
+import { getTextDirection } from '@muhasabah/core';
 import { View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import { directed } from '../../i18n/direction';
@@ -16,7 +16,7 @@ export const Paragraph = ({
   ...props
 }: UserTextProps) => {
   const appearance = useAppearance();
-  const direction = directionOf(text) ?? appearance.direction;
+  const direction = getTextDirection(text) ?? appearance.direction;
   return (
     <View {...directed(direction)}>
       <Text {...props} style={[style, { writingDirection: direction }]}>

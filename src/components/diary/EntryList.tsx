@@ -8,7 +8,7 @@ import { useAppearance } from '../../context/AppearanceContext';
 import { usePagedEntries } from '../../hooks/usePagedEntries';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useTask } from '../../hooks/useTask';
-import { type EntryKey, keyOf } from '../../store/diary/keys';
+import { type EntryKey, getEntryKey } from '../../store/diary/keys';
 import type { StoredEntry } from '../../store/diary/storedEntry';
 import { sync } from '../../store/sync/thunks';
 import { EmptyState, Loading, Notice, Text } from '../common';
@@ -41,7 +41,9 @@ const Item = memo(({ entry, query, opensMonth, onDelete }: ItemProps) => {
         </Text>
       )}
       <SwipeToDelete
-        onPress={() => navigation.navigate('Entry', { entryKey: keyOf(entry) })}
+        onPress={() =>
+          navigation.navigate('Entry', { entryKey: getEntryKey(entry) })
+        }
         onDelete={() => onDelete(entry)}
       >
         <EntryRow entry={entry} query={query} />
@@ -87,7 +89,7 @@ export const EntryList = memo(({ keys, query }: EntryListProps) => {
     <>
       <FlatList
         data={entries}
-        keyExtractor={keyOf}
+        keyExtractor={getEntryKey}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         initialNumToRender={7}

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useEntriesBetween } from '../../hooks/useEntries';
 import { useAppSelector } from '../../hooks/useStore';
-import { keyOf } from '../../store/diary/keys';
-import { mainEntryOf } from '../../store/diary/storedEntry';
+import { getEntryKey } from '../../store/diary/keys';
+import { findMainEntry } from '../../store/diary/storedEntry';
 import { Caption, Tappable } from '../common';
 import { EntryRow } from './EntryRow';
 
@@ -20,11 +20,13 @@ export const LastYearCard = () => {
       profile.hijriCorrection,
     ),
   );
-  const entry = mainEntryOf(useEntriesBetween(night).entries);
+  const entry = findMainEntry(useEntriesBetween(night).entries);
   return (
     entry && (
       <Tappable
-        onPress={() => navigation.navigate('Entry', { entryKey: keyOf(entry) })}
+        onPress={() =>
+          navigation.navigate('Entry', { entryKey: getEntryKey(entry) })
+        }
         style={styles.card}
       >
         <Caption>{t('lookBack.lastYear')}</Caption>

@@ -1,4 +1,4 @@
-import { type Deed, totalPointsOf } from '@muhasabah/core';
+import { type Deed, getTotalPoints } from '@muhasabah/core';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -28,7 +28,7 @@ export const DeedsCard = ({
               {t('entry.deeds', { count: deeds.length })}
             </Points>
             <Points size="large">
-              {t('common.points', { count: totalPointsOf(deeds) })}
+              {t('common.points', { count: getTotalPoints(deeds) })}
             </Points>
           </View>
           <View role="list">{rows}</View>

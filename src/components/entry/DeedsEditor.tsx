@@ -2,7 +2,7 @@ import { type Deed, type FoundDeed, LIMITS } from '@muhasabah/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
-import { keptDeeds } from '../../store/drafts/rules';
+import { getKeptDeeds } from '../../store/drafts/rules';
 import type { Draft } from '../../store/drafts/slice';
 import { Button, IconButton, Notice, Text } from '../common';
 import { DeedRow } from './DeedRow';
@@ -18,7 +18,7 @@ export const DeedsEditor = ({ draft, onChange }: DraftPartProps) => {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<{ deed?: Deed } | null>(null);
   const { deeds, removedDeedIds } = draft;
-  const kept = keptDeeds(draft);
+  const kept = getKeptDeeds(draft);
 
   const handleDone = (edited: FoundDeed) =>
     onChange({

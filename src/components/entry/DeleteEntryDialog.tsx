@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { keyOf } from '../../store/diary/keys';
+import { getEntryKey } from '../../store/diary/keys';
 import type { StoredEntry } from '../../store/diary/storedEntry';
 import { deleteEntry } from '../../store/diary/thunks';
 import { ConfirmDialog, showToast } from '../common';
@@ -20,7 +20,7 @@ export const DeleteEntryDialog = ({
   const endsTonight = entry.localDate === tonight && entry.sessionId !== null;
 
   const handleConfirm = async () => {
-    await dispatch(deleteEntry(keyOf(entry)));
+    await dispatch(deleteEntry(getEntryKey(entry)));
     showToast(t('entry.deleted'));
   };
 

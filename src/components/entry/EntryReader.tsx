@@ -1,9 +1,9 @@
-import { verseOf } from '@muhasabah/core';
+import { getVerse } from '@muhasabah/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { StoredEntry } from '../../store/diary/storedEntry';
-import { draftOf } from '../../store/drafts/rules';
+import { toDraft } from '../../store/drafts/rules';
 import { draftOpened } from '../../store/drafts/slice';
 import { Card, IconButton, Screen, UserText } from '../common';
 import { ReportButton } from '../reflection/ReportButton';
@@ -25,7 +25,7 @@ export const EntryReader = ({ entry }: { entry: StoredEntry }) => {
           <IconButton
             icon="pencil-outline"
             label={t('common.edit')}
-            onPress={() => dispatch(draftOpened(draftOf(entry)))}
+            onPress={() => dispatch(draftOpened(toDraft(entry)))}
           />
           <IconButton
             icon="trash-can-outline"
@@ -43,7 +43,7 @@ export const EntryReader = ({ entry }: { entry: StoredEntry }) => {
       {entry.otherVersions.map(version => (
         <OtherVersionCard key={version.id} entry={entry} version={version} />
       ))}
-      <VerseCard verse={verseOf(entry)} />
+      <VerseCard verse={getVerse(entry)} />
       {entry.deeds.length > 0 && <DeedsCard deeds={entry.deeds} />}
       <IntentionCard title={t('entry.intention')} intention={entry.intention} />
       {entry.sessionId !== null && !!entry.body && (

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themedStyles, useAppearance } from '../../context/AppearanceContext';
 import { useAppDispatch } from '../../hooks/useStore';
-import { keyOf } from '../../store/diary/keys';
+import { getEntryKey } from '../../store/diary/keys';
 import type { StoredEntry } from '../../store/diary/storedEntry';
 import { dismissVersion } from '../../store/diary/thunks';
-import { draftOf } from '../../store/drafts/rules';
+import { toDraft } from '../../store/drafts/rules';
 import { draftOpened } from '../../store/drafts/slice';
 import { Button, Caption, Card, ConfirmDialog, UserText } from '../common';
 
@@ -32,7 +32,7 @@ export const OtherVersionCard = ({ entry, version }: OtherVersionCardProps) => {
 
   const handleUse = () =>
     dispatch(
-      draftOpened({ ...draftOf(entry, version), usedVersionId: version.id }),
+      draftOpened({ ...toDraft(entry, version), usedVersionId: version.id }),
     );
 
   return (
@@ -63,7 +63,9 @@ export const OtherVersionCard = ({ entry, version }: OtherVersionCardProps) => {
           title={t('entry.dismissTitle')}
           consequence={t('entry.dismissText')}
           confirmLabel={t('entry.dismissVersion')}
-          onConfirm={() => dispatch(dismissVersion(keyOf(entry), version.id))}
+          onConfirm={() =>
+            dispatch(dismissVersion(getEntryKey(entry), version.id))
+          }
           onClose={() => setDismissing(false)}
         />
       )}

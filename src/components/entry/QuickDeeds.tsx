@@ -2,7 +2,7 @@ import { BASE_POINTS, type DeedCategory } from '@muhasabah/core';
 import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
 import { DEED_ICONS } from '../../constants/icons';
-import { keptDeeds } from '../../store/drafts/rules';
+import { getKeptDeeds } from '../../store/drafts/rules';
 import { Caption, Card, Chip, ChipGroup } from '../common';
 import type { DraftPartProps } from './DeedsEditor';
 
@@ -22,7 +22,7 @@ const QUICK_DEEDS = [
 export const QuickDeeds = ({ draft, onChange }: DraftPartProps) => {
   const { t } = useTranslation();
   const isKept = (description: string) =>
-    keptDeeds(draft).some(deed => deed.description === description);
+    getKeptDeeds(draft).some(deed => deed.description === description);
 
   const handleToggle = (category: DeedCategory, description: string) => {
     const others = draft.deeds.filter(deed => deed.description !== description);

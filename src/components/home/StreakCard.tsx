@@ -1,10 +1,10 @@
-import { addDays, liveStreak, type LocalDate } from '@muhasabah/core';
+import { addDays, getLiveStreak, type LocalDate } from '@muhasabah/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles, useAppearance } from '../../context/AppearanceContext';
 import { useAppSelector } from '../../hooks/useStore';
-import { keysBetween } from '../../store/diary/keys';
+import { getKeysBetween } from '../../store/diary/keys';
 import { Card, Icon, Row, Text } from '../common';
 
 const DAYS_BACK = [6, 5, 4, 3, 2, 1, 0];
@@ -20,7 +20,7 @@ const NightDot = ({
   const { format } = useAppearance();
   const styles = useStyles();
   const isKept = useAppSelector(
-    state => keysBetween(state.diary.keys, night, night).length > 0,
+    state => getKeysBetween(state.diary.keys, night, night).length > 0,
   );
   return (
     <View
@@ -53,7 +53,7 @@ export const StreakCard = () => {
       <Row
         icon="moon-waning-crescent"
         tone="gold"
-        title={t('home.streak', { count: liveStreak(streak, tonight) })}
+        title={t('home.streak', { count: getLiveStreak(streak, tonight) })}
         detail={
           streak.longest
             ? t('home.longest', { count: streak.longest })

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useAppSelector } from '../../hooks/useStore';
-import { keyOf } from '../../store/diary/keys';
+import { getEntryKey } from '../../store/diary/keys';
 import { hasUserWords } from '../../store/reflection/session';
 import { Card, Row } from '../common';
 import { DiscardSessionButton } from '../reflection/DiscardSessionButton';
@@ -40,7 +40,7 @@ export const UnfinishedCard = () => {
           title={t('entry.unsaved')}
           detail={format.weekdayAndDate(draft.localDate)}
           onPress={() =>
-            navigation.navigate('Entry', { entryKey: keyOf(draft) })
+            navigation.navigate('Entry', { entryKey: getEntryKey(draft) })
           }
         />
       ))}

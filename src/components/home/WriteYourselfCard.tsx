@@ -5,7 +5,7 @@ import { useAppearance } from '../../context/AppearanceContext';
 import { useEntriesBetween } from '../../hooks/useEntries';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useTask } from '../../hooks/useTask';
-import { keyOf } from '../../store/diary/keys';
+import { getEntryKey } from '../../store/diary/keys';
 import { startByHand } from '../../store/drafts/byHand';
 import { Card, Row } from '../common';
 
@@ -31,7 +31,7 @@ export const WriteYourselfCard = () => {
   const handleWrite = (night: LocalDate) =>
     run(async () =>
       navigation.navigate('Entry', {
-        entryKey: keyOf(await dispatch(startByHand(night))),
+        entryKey: getEntryKey(await dispatch(startByHand(night))),
       }),
     );
 

@@ -22,7 +22,7 @@ export const RestoreCard = () => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { files } = useServices();
-  const { run, share, hasFailed, error } = useTask();
+  const { run, progress, hasFailed, error } = useTask();
   const [plan, setPlan] = useState<RestorePlan | null>(null);
 
   const handlePick = () =>
@@ -45,7 +45,7 @@ export const RestoreCard = () => {
         />
       )}
       {plan?.entries.length === 0 && <Notice text={t('backup.nothingNew')} />}
-      {share > 0 && <ProgressBar share={share} />}
+      {progress > 0 && <ProgressBar progress={progress} />}
       <Card variant="rows">
         <Row
           icon="backup-restore"

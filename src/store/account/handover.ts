@@ -1,7 +1,7 @@
-import { inBatches } from '../../utils/steps';
-import { type EntryRows, readableOf } from '../diary/entryRows';
-import { type EntryKey, keyOf } from '../diary/keys';
-import { asUnsent, isPending } from '../diary/storedEntry';
+import { toBatches } from '../../utils/steps';
+import { type EntryRows, getReadableEntries } from '../diary/entryRows';
+import { type EntryKey, getEntryKey } from '../diary/keys';
+import { isPending, toUnsentEntry } from '../diary/storedEntry';
 import { openDiary } from '../diary/thunks';
 import type { AsyncThunk } from '../types';
 import { type Account, handoverFinished } from './slice';
@@ -13,7 +13,7 @@ const sortByOwner = async (
   { userId, handover }: Account,
 ) => {
   const found = await rows.read(keys);
-  const entries = readableOf(found);
+  const entries = getReadableEntries(found);
   const guests = entries.filter(({ ownerId }) => userId && !ownerId);
   const foreign = entries.filter(
     ({ ownerId }) => ownerId && ownerId !== userId,
@@ -22,23 +22,24 @@ const sortByOwner = async (
     key => handover?.erasedUserId && !found[key],
   );
 
-  await rows.write(guests.map(entry => asUnsent(entry, userId)));
+  await rows.write(guests.map(entry => toUnsentEntry(entry, userId)));
   await rows.hold(
     foreign.filter(
       entry => isPending(entry) && entry.ownerId !== handover?.erasedUserId,
     ),
   );
-  await rows.remove([...foreign.map(keyOf), ...erasedUnreadable]);
+  await rows.remove([...foreign.map(getEntryKey), ...erasedUnreadable]);
 };
 
 const returnHeldEdits = async (rows: EntryRows, userId: string) => {
-  for (const keys of inBatches(await rows.listHeld(userId))) {
-    const held = readableOf(await rows.readHeld(userId, keys));
+  for (const keys of toBatches(await rows.listHeld(userId))) {
+    const held = getReadableEntries(await rows.readHeld(userId, keys));
     // A backup restored in the meantime can have put the same entry in the diary.
     const present = await rows.read(keys);
     await rows.write(
       held.filter(
-        entry => entry.updatedAt >= (present[keyOf(entry)]?.updatedAt ?? ''),
+        entry =>
+          entry.updatedAt >= (present[getEntryKey(entry)]?.updatedAt ?? ''),
       ),
     );
     await rows.release(held);
@@ -49,13 +50,13 @@ const returnHeldEdits = async (rows: EntryRows, userId: string) => {
 export const finishHandover =
   (): AsyncThunk =>
   (dispatch, getState, { rows, writeState }) =>
-    rows.inTurn(async () => {
+    rows.runExclusive(async () => {
       const { account } = getState();
       if (!account.handover) {
         return;
       }
       await writeState();
-      for (const keys of inBatches((await rows.list()).keys)) {
+      for (const keys of toBatches((await rows.list()).keys)) {
         await sortByOwner(rows, keys, account);
       }
       if (account.userId) {

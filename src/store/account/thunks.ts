@@ -1,6 +1,6 @@
 import type { CodeAttempt, Provider, SignIn } from '@muhasabah/core';
 import { accountLeft } from '../events';
-import { newProfile, profileChanged } from '../profile';
+import { createProfile, profileChanged } from '../profile';
 import { cancelAiCall } from '../reflection/thunks';
 import type { AsyncThunk, Thunk } from '../types';
 import { finishHandover } from './handover';
@@ -72,6 +72,6 @@ export const deleteAccount =
   async (dispatch, getState, { api, services }) => {
     await api.auth.deleteAccount(getState().account.token);
     dispatch(leave(true));
-    dispatch(profileChanged(newProfile(services)));
+    dispatch(profileChanged(createProfile(services)));
     await dispatch(finishHandover());
   };

@@ -1,6 +1,6 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import { createQueue } from '../../utils/queue';
-import { type EntryKey, keyOf, newestFirst } from './keys';
+import { type EntryKey, getEntryKey, sortNewestFirst } from './keys';
 import {
   decodeEntry,
   encodeEntry,
@@ -31,12 +31,15 @@ const keysUnder = (prefix: string, names: string[]): EntryKey[] =>
     .filter(name => name.startsWith(prefix))
     .map(name => name.slice(prefix.length));
 
-const heldName = (entry: StoredEntry) => heldFor(entry.ownerId) + keyOf(entry);
+const heldName = (entry: StoredEntry) =>
+  heldFor(entry.ownerId) + getEntryKey(entry);
 
-export const rowsOf = (entries: StoredEntry[]): Record<string, string> =>
+export const toEntryRows = (entries: StoredEntry[]): Record<string, string> =>
   Object.fromEntries([
-    ...entries.map(entry => [ENTRY + keyOf(entry), encodeEntry(entry)]),
-    ...entries.filter(isPending).map(entry => [PENDING + keyOf(entry), '1']),
+    ...entries.map(entry => [ENTRY + getEntryKey(entry), encodeEntry(entry)]),
+    ...entries
+      .filter(isPending)
+      .map(entry => [PENDING + getEntryKey(entry), '1']),
   ]);
 
 /** One row per entry, because Android cannot read back a row of more than about 2 MB. */
@@ -63,34 +66,34 @@ export const createEntryRows = (storage: AsyncStorage) => {
     );
 
   /** For showing: one bad row doesn't hide the others. */
-  const readWhatOpens = (keys: EntryKey[]) =>
+  const readEach = (keys: EntryKey[]) =>
     read(keys).catch(() => readOneByOne(keys));
 
   const list = async () => {
     const names = await storage.getAllKeys();
     return {
-      keys: newestFirst(keysUnder(ENTRY, names)),
-      pendingKeys: newestFirst(keysUnder(PENDING, names)),
+      keys: sortNewestFirst(keysUnder(ENTRY, names)),
+      pendingKeys: sortNewestFirst(keysUnder(PENDING, names)),
     };
   };
 
   return {
     /** Whatever reads and then writes runs in here, so that two changes never cross. */
-    inTurn: createQueue(),
+    runExclusive: createQueue(),
     read,
-    readWhatOpens,
+    readEach,
     list,
 
     open: async (): Promise<Diary> => {
       const listing = await list();
       return {
         ...listing,
-        loaded: await readWhatOpens(listing.keys.slice(0, RECENT_ENTRIES)),
+        loaded: await readEach(listing.keys.slice(0, RECENT_ENTRIES)),
       };
     },
 
     /** An entry and its marker are written in one transaction. */
-    write: (entries: StoredEntry[]) => storage.setMany(rowsOf(entries)),
+    write: (entries: StoredEntry[]) => storage.setMany(toEntryRows(entries)),
     unmark: (keys: EntryKey[]) =>
       storage.removeMany(keys.map(key => PENDING + key)),
     remove: (keys: EntryKey[]) =>
@@ -113,5 +116,5 @@ export const createEntryRows = (storage: AsyncStorage) => {
 
 export type EntryRows = ReturnType<typeof createEntryRows>;
 
-export const readableOf = (found: ReadEntries): StoredEntry[] =>
+export const getReadableEntries = (found: ReadEntries): StoredEntry[] =>
   Object.values(found).filter(entry => entry !== null);

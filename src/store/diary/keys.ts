@@ -3,15 +3,17 @@ import type { LocalDate } from '@muhasabah/core';
 /** `<localDate>:<id>`. The sorted keys are the diary's index, so there is no other to keep in step. */
 export type EntryKey = string;
 
-export const keyOf = (entry: { localDate: LocalDate; id: string }): EntryKey =>
-  `${entry.localDate}:${entry.id}`;
+export const getEntryKey = (entry: {
+  localDate: LocalDate;
+  id: string;
+}): EntryKey => `${entry.localDate}:${entry.id}`;
 
-export const dateOfKey = (key: EntryKey): LocalDate => key.slice(0, 10);
+export const getKeyDate = (key: EntryKey): LocalDate => key.slice(0, 10);
 
-export const idOfKey = (key: EntryKey): string => key.slice(11);
+export const getKeyId = (key: EntryKey): string => key.slice(11);
 
 /** The order that the functions below expect. */
-export const newestFirst = (keys: readonly EntryKey[]): EntryKey[] =>
+export const sortNewestFirst = (keys: readonly EntryKey[]): EntryKey[] =>
   [...keys].sort((a, b) => (a < b ? 1 : -1));
 
 const countAfter = (keys: readonly EntryKey[], bound: string): number => {
@@ -27,13 +29,13 @@ export const hasKey = (keys: readonly EntryKey[], key: EntryKey): boolean =>
   keys[countAfter(keys, key)] === key;
 
 /** Both dates are included. */
-export const keysBetween = (
+export const getKeysBetween = (
   keys: readonly EntryKey[],
   from: LocalDate,
   to: LocalDate,
 ): EntryKey[] => keys.slice(countAfter(keys, `${to}~`), countAfter(keys, from));
 
-export const withKeys = (keys: EntryKey[], more: EntryKey[]): EntryKey[] => {
+export const addKeys = (keys: EntryKey[], more: EntryKey[]): EntryKey[] => {
   const added = new Set(more.filter(key => !hasKey(keys, key)));
   if (added.size === 0) {
     return keys;

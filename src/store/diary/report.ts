@@ -2,9 +2,9 @@ import type { DeedCategory, LocalDate } from '@muhasabah/core';
 import type { Span } from '../../utils/periods';
 import type { Progress } from '../../utils/steps';
 import type { AsyncThunk } from '../types';
-import { keysBetween } from './keys';
+import { getKeysBetween } from './keys';
 import { scanEntries } from './scan';
-import { isLive, mainEntryOf, type StoredEntry } from './storedEntry';
+import { findMainEntry, isLive, type StoredEntry } from './storedEntry';
 
 export interface Report {
   nights: number;
@@ -21,7 +21,7 @@ export const byNight = (
   for (const entry of entries) {
     nights.set(
       entry.localDate,
-      mainEntryOf([nights.get(entry.localDate) ?? entry, entry])!,
+      findMainEntry([nights.get(entry.localDate) ?? entry, entry])!,
     );
   }
   return nights;
@@ -33,7 +33,7 @@ const pointsOf = (entries: StoredEntry[]) =>
 export const reportOn =
   ({ from, to, bars }: Span, onProgress: Progress): AsyncThunk<Report> =>
   async (dispatch, getState) => {
-    const keys = keysBetween(getState().diary.keys, from, to);
+    const keys = getKeysBetween(getState().diary.keys, from, to);
     const { batches } = await dispatch(
       scanEntries(keys, batch => batch.filter(isLive), onProgress),
     );

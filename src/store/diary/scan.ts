@@ -1,6 +1,6 @@
-import { inSteps, type Progress } from '../../utils/steps';
+import { mapBatches, type Progress } from '../../utils/steps';
 import type { AsyncThunk } from '../types';
-import { readableOf } from './entryRows';
+import { getReadableEntries } from './entryRows';
 import type { EntryKey } from './keys';
 import type { StoredEntry } from './storedEntry';
 
@@ -18,8 +18,8 @@ export const scanEntries =
   ): AsyncThunk<Scan<Result>> =>
   async (_, __, { rows }) => {
     let unreadableCount = 0;
-    const batches = await inSteps(keys, onProgress, async batch => {
-      const entries = readableOf(await rows.readWhatOpens(batch));
+    const batches = await mapBatches(keys, onProgress, async batch => {
+      const entries = getReadableEntries(await rows.readEach(batch));
       unreadableCount += batch.length - entries.length;
       return digest(entries);
     });

@@ -6,7 +6,7 @@ import {
 } from '@reduxjs/toolkit';
 import { accountLeft } from '../events';
 import { type Diary, type ReadEntries, RECENT_ENTRIES } from './entryRows';
-import { type EntryKey, keyOf, withKeys } from './keys';
+import { addKeys, type EntryKey, getEntryKey } from './keys';
 import { isPending, type StoredEntry } from './storedEntry';
 
 interface DiaryState extends Diary {
@@ -23,15 +23,15 @@ const initialState: DiaryState = {
 
 // Works on plain arrays: through Immer's drafts, ten years of keys would each be visited.
 const withWritten = (diary: DiaryState, entries: StoredEntry[]): DiaryState => {
-  const keys = withKeys(diary.keys, entries.map(keyOf));
-  const pendingKeys = withKeys(
+  const keys = addKeys(diary.keys, entries.map(getEntryKey));
+  const pendingKeys = addKeys(
     diary.pendingKeys,
-    entries.filter(isPending).map(keyOf),
+    entries.filter(isPending).map(getEntryKey),
   );
   const recent = keys.slice(0, RECENT_ENTRIES);
   const loaded = { ...diary.loaded };
   for (const entry of entries) {
-    const key = keyOf(entry);
+    const key = getEntryKey(entry);
     if (key in loaded || recent.includes(key)) {
       loaded[key] = entry;
     }

@@ -33,7 +33,7 @@ export const decodeEntry = (row: unknown): StoredEntry | null => {
   return result.success ? result.output.entry : null;
 };
 
-export const asLocalEntry = (entry: Entry): StoredEntry => ({
+export const toLocalEntry = (entry: Entry): StoredEntry => ({
   deviceCopy: false,
   otherVersions: [],
   ...entry,
@@ -43,7 +43,7 @@ export const asLocalEntry = (entry: Entry): StoredEntry => ({
   dismissedVersions: [],
 });
 
-export const asUnsent = (
+export const toUnsentEntry = (
   entry: StoredEntry,
   ownerId: string | null,
 ): StoredEntry => ({
@@ -52,7 +52,10 @@ export const asUnsent = (
   syncState: ownerId ? 'pending' : 'local',
 });
 
-export const asSynced = (entry: SyncedEntry, ownerId: string): StoredEntry => ({
+export const toSyncedEntry = (
+  entry: SyncedEntry,
+  ownerId: string,
+): StoredEntry => ({
   ...entry,
   ownerId,
   syncState: 'synced',
@@ -78,7 +81,7 @@ export const withoutVersion = (
     : entry;
 
 /** Of a night's entries, the one that counts: never their sum. */
-export const mainEntryOf = <Candidate extends { deviceCopy: boolean }>(
+export const findMainEntry = <Candidate extends { deviceCopy: boolean }>(
   entries: readonly Candidate[],
 ): Candidate | undefined =>
   entries.find(entry => !entry.deviceCopy) ?? entries[0];

@@ -1,23 +1,23 @@
 import {
   addDays,
   ERASED_CONTENT,
+  getNight,
   type LocalDate,
-  nightOf,
   replayStreak,
 } from '@muhasabah/core';
 import { draftDropped } from '../drafts/slice';
 import { streakReplayed } from '../streak';
 import type { AsyncThunk, Thunk } from '../types';
 import type { Diary } from './entryRows';
-import { dateOfKey, type EntryKey, idOfKey, keysBetween } from './keys';
+import { type EntryKey, getKeyDate, getKeyId, getKeysBetween } from './keys';
 import { diaryOpened, entriesRead, entriesWritten } from './slice';
-import { asUnsent, type StoredEntry, withoutVersion } from './storedEntry';
+import { type StoredEntry, toUnsentEntry, withoutVersion } from './storedEntry';
 
 export const loadEntries =
   (keys: EntryKey[]): AsyncThunk =>
   (dispatch, _, { rows }) =>
-    rows.inTurn(async () => {
-      dispatch(entriesRead(await rows.readWhatOpens(keys)));
+    rows.runExclusive(async () => {
+      dispatch(entriesRead(await rows.readEach(keys)));
     });
 
 /** Replays the stored streak over the entry dates. Pass `savedNight` if no other date changed. */
@@ -26,13 +26,13 @@ export const refreshStreak =
   (dispatch, getState, { services }) => {
     const { streak, diary } = getState();
     const { lastDate } = streak;
-    const tonight = nightOf(services.now());
+    const tonight = getNight(services.now());
     // A `savedNight` on or after `lastDate` cannot join an older run, so older keys are skipped.
     const keys =
       savedNight && lastDate && savedNight >= lastDate
-        ? keysBetween(diary.keys, lastDate, addDays(tonight, 1))
+        ? getKeysBetween(diary.keys, lastDate, addDays(tonight, 1))
         : diary.keys;
-    const nights = keys.map(dateOfKey);
+    const nights = keys.map(getKeyDate);
     dispatch(streakReplayed(replayStreak(streak, nights, tonight)));
   };
 
@@ -55,7 +55,7 @@ export const updateEntries =
   (dispatch, getState, { rows }) => {
     const { userId } = getState().account;
     const isSameDiary = () => !userId || userId === getState().account.userId;
-    return rows.inTurn(async () => {
+    return rows.runExclusive(async () => {
       const stored = await rows.read(keys);
       const updated = isSameDiary()
         ? keys.flatMap((key, index) => update(stored[key], index) ?? [])
@@ -82,12 +82,12 @@ export const changeEntry =
           throw new Error('An unreadable entry is never written over');
         }
         const changed = change(stored);
-        return changed && asUnsent(changed, getState().account.userId);
+        return changed && toUnsentEntry(changed, getState().account.userId);
       }),
     );
 
 /** By the server's clock, and later than the version being edited however wrong the phone's is. */
-export const timeOfEdit =
+export const getEditTime =
   (previous?: StoredEntry): Thunk<string> =>
   (_, getState, { services }) => {
     const now = services.now().getTime() + getState().account.clockOffset;
@@ -108,11 +108,11 @@ export const deleteEntry =
             ...ERASED_CONTENT,
             otherVersions: [],
             deleted: true,
-            updatedAt: dispatch(timeOfEdit(stored)),
+            updatedAt: dispatch(getEditTime(stored)),
           },
       ),
     );
-    dispatch(draftDropped(idOfKey(key)));
+    dispatch(draftDropped(getKeyId(key)));
   };
 
 /** Not an edit: `updatedAt` stays, so it cannot beat a real edit made elsewhere. */

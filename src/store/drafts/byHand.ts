@@ -1,7 +1,7 @@
 import {
+  getVerse,
   type LocalDate,
   suggestVerse,
-  verseOf,
   type VerseRef,
 } from '@muhasabah/core';
 import { v4 as newId } from 'uuid';
@@ -13,7 +13,7 @@ export const freshVerse =
   (...avoid: VerseRef[]): AsyncThunk<VerseRef> =>
   async dispatch => {
     const recent = await dispatch(readRecentEntries());
-    return suggestVerse([...avoid, ...recent.map(verseOf)], Math.random);
+    return suggestVerse([...avoid, ...recent.map(getVerse)], Math.random);
   };
 
 /** Opens an entry that is written without the AI, and so uses no session. */

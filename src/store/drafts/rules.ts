@@ -1,27 +1,27 @@
 import {
   type Deed,
   type EntryContent,
+  getVerse,
   LIMITS,
   textProblem,
-  verseOf,
 } from '@muhasabah/core';
 import type { StoredEntry } from '../diary/storedEntry';
 import type { Draft } from './slice';
 
-export const keptDeeds = ({ deeds, removedDeedIds }: Draft): Deed[] =>
+export const getKeptDeeds = ({ deeds, removedDeedIds }: Draft): Deed[] =>
   deeds.filter(({ id }) => !removedDeedIds.includes(id));
 
 export const isBlank = (draft: Draft): boolean =>
   textProblem(draft.body, LIMITS.bodyLength) === 'empty' &&
-  keptDeeds(draft).length === 0;
+  getKeptDeeds(draft).length === 0;
 
 export const canSave = (draft: Draft): boolean =>
   !isBlank(draft) &&
   !textProblem(draft.body, LIMITS.bodyLength, 0) &&
   !textProblem(draft.intention, LIMITS.intentionLength, 0) &&
-  keptDeeds(draft).length <= LIMITS.deeds;
+  getKeptDeeds(draft).length <= LIMITS.deeds;
 
-export const draftOf = (
+export const toDraft = (
   entry: StoredEntry,
   content: EntryContent = entry,
 ): Draft => ({
@@ -34,11 +34,16 @@ export const draftOf = (
   intention: content.intention,
   deeds: content.deeds,
   removedDeedIds: [],
-  verse: verseOf(content),
+  verse: getVerse(content),
 });
 
 const editableParts = (draft: Draft) =>
-  JSON.stringify([draft.body, draft.intention, keptDeeds(draft), draft.verse]);
+  JSON.stringify([
+    draft.body,
+    draft.intention,
+    getKeptDeeds(draft),
+    draft.verse,
+  ]);
 
 export const differsFrom = (draft: Draft, entry: StoredEntry): boolean =>
-  editableParts(draft) !== editableParts(draftOf(entry));
+  editableParts(draft) !== editableParts(toDraft(entry));

@@ -1,18 +1,18 @@
 import {
   cleanText,
   type EntryContent,
+  getLiveStreak,
+  getTotalPoints,
   type Language,
-  liveStreak,
   type LocalDate,
-  totalPointsOf,
 } from '@muhasabah/core';
 import { loadVerse } from '../../utils/quran';
-import { keyOf, keysBetween } from '../diary/keys';
-import { asLocalEntry, withoutVersion } from '../diary/storedEntry';
-import { changeEntry, refreshStreak, timeOfEdit } from '../diary/thunks';
+import { getEntryKey, getKeysBetween } from '../diary/keys';
+import { toLocalEntry, withoutVersion } from '../diary/storedEntry';
+import { changeEntry, getEditTime, refreshStreak } from '../diary/thunks';
 import { completeSavedSession } from '../reflection/thunks';
 import type { AsyncThunk, RootState } from '../types';
-import { canSave, keptDeeds } from './rules';
+import { canSave, getKeptDeeds } from './rules';
 import { type Draft, draftDropped } from './slice';
 
 const savedContentOf = async (
@@ -20,7 +20,7 @@ const savedContentOf = async (
   language: Language,
 ): Promise<EntryContent> => {
   const verse = await loadVerse(draft.verse, language);
-  const deeds = keptDeeds(draft);
+  const deeds = getKeptDeeds(draft);
   return {
     body: cleanText(draft.body),
     intention: cleanText(draft.intention),
@@ -28,18 +28,18 @@ const savedContentOf = async (
     verseAyah: verse.ayah,
     verseArabic: verse.arabic,
     verseTranslation: verse.translation,
-    totalPoints: totalPointsOf(deeds),
+    totalPoints: getTotalPoints(deeds),
     deeds,
   };
 };
 
 const isNightTaken = ({ diary }: RootState, night: LocalDate) =>
-  keysBetween(diary.keys, night, night).some(
+  getKeysBetween(diary.keys, night, night).some(
     key => diary.loaded[key]?.deleted === false,
   );
 
 const shownStreak = ({ streak, device }: RootState) =>
-  liveStreak(streak, device.tonight);
+  getLiveStreak(streak, device.tonight);
 
 /** Rejects, and keeps the draft, unless the entry is on disk. */
 export const saveDraft =
@@ -54,7 +54,7 @@ export const saveDraft =
     const content = await savedContentOf(draft, before.profile.language);
 
     await dispatch(
-      changeEntry(keyOf(draft), stored => {
+      changeEntry(getEntryKey(draft), stored => {
         if (!getState().drafts[id]) {
           return undefined;
         }
@@ -65,7 +65,7 @@ export const saveDraft =
           monthKey,
           ...content,
           deleted: false,
-          updatedAt: dispatch(timeOfEdit(stored)),
+          updatedAt: dispatch(getEditTime(stored)),
         };
         return stored
           ? {
@@ -74,7 +74,7 @@ export const saveDraft =
               baseUpdatedAt,
             }
           : {
-              ...asLocalEntry(entry),
+              ...toLocalEntry(entry),
               deviceCopy: isNightTaken(getState(), localDate),
             };
       }),

@@ -3,9 +3,9 @@ import fc from 'fast-check';
 import { sampleEntries } from '../../../dev/samples/diary';
 import { storedRows } from '../../../dev/samples/storedRows';
 import { createPhone } from '../../../test/support/phone';
-import { keyOf } from '../diary/keys';
+import { getEntryKey } from '../diary/keys';
 import { deleteEntry } from '../diary/thunks';
-import { draftOf } from '../drafts/rules';
+import { toDraft } from '../drafts/rules';
 import { draftOpened } from '../drafts/slice';
 import { exportDiary } from './export';
 
@@ -24,7 +24,7 @@ const phoneWith = (count, seed = 1, profile = {}) =>
   ).launch();
 
 const edit = (phone, entry, body, intention = '') => {
-  phone.dispatch(draftOpened({ ...draftOf(entry), intention }));
+  phone.dispatch(draftOpened({ ...toDraft(entry), intention }));
   return phone.saveAs(entry.id, body);
 };
 
@@ -57,7 +57,7 @@ test('a backup restores the whole diary and its streak, and adds nothing the sec
           .entries()) {
           await (edits[index]
             ? edit(old, entry, ...edits[index])
-            : old.dispatch(deleteEntry(keyOf(entry))));
+            : old.dispatch(deleteEntry(getEntryKey(entry))));
         }
         const backup = saveAgain(await old.export('backup'));
 
@@ -78,7 +78,7 @@ test('a restore keeps newer edits, replaces older ones and deletes nothing', asy
   const [first, second, third, fourth] = await source.diary();
   await edit(source, first, 'Newer in the backup');
   await edit(target, second, 'Newer on the phone');
-  await source.dispatch(deleteEntry(keyOf(third)));
+  await source.dispatch(deleteEntry(getEntryKey(third)));
 
   expect((await target.restore(await source.export('backup'))).counts).toEqual({
     added: 1,

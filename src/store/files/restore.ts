@@ -6,9 +6,13 @@ import {
   type SyncedEntry,
 } from '@muhasabah/core';
 import type { PickedFile } from '../../services/files';
-import { inSteps, type Progress } from '../../utils/steps';
-import { type EntryKey, idOfKey, keyOf } from '../diary/keys';
-import { asLocalEntry, asUnsent, type StoredEntry } from '../diary/storedEntry';
+import { mapBatches, type Progress } from '../../utils/steps';
+import { type EntryKey, getEntryKey, getKeyId } from '../diary/keys';
+import {
+  type StoredEntry,
+  toLocalEntry,
+  toUnsentEntry,
+} from '../diary/storedEntry';
 import { refreshStreak, updateEntries } from '../diary/thunks';
 import type { AsyncThunk } from '../types';
 
@@ -34,7 +38,7 @@ export const planRestore =
     }
     const items = openBackup(await file.read());
     const keysById = new Map<string, EntryKey>(
-      getState().diary.keys.map(key => [idOfKey(key), key]),
+      getState().diary.keys.map(key => [getKeyId(key), key]),
     );
     const seen = new Set<string>();
     const plan: RestorePlan = {
@@ -42,11 +46,11 @@ export const planRestore =
       counts: { added: 0, updated: 0, kept: 0 },
     };
 
-    await inSteps(items, onProgress, async batch => {
+    await mapBatches(items, onProgress, async batch => {
       const entries = batch.map(readBackupEntry);
-      const present = await rows.read(entries.map(keyOf));
+      const present = await rows.read(entries.map(getEntryKey));
       for (const entry of entries) {
-        const key = keyOf(entry);
+        const key = getEntryKey(entry);
         // The app never repeats an id, or moves an entry to another night.
         if (seen.has(entry.id) || (keysById.get(entry.id) ?? key) !== key) {
           throw new BackupError('damaged');
@@ -69,15 +73,15 @@ export const planRestore =
 export const restore =
   ({ entries }: RestorePlan, onProgress: Progress): AsyncThunk =>
   async (dispatch, getState) => {
-    await inSteps(entries, onProgress, batch =>
+    await mapBatches(entries, onProgress, batch =>
       dispatch(
-        updateEntries(batch.map(keyOf), (stored, index) => {
+        updateEntries(batch.map(getEntryKey), (stored, index) => {
           const entry = {
-            ...asLocalEntry(batch[index]!),
+            ...toLocalEntry(batch[index]!),
             baseUpdatedAt: stored?.baseUpdatedAt ?? null,
           };
           return shouldRestore(entry, stored)
-            ? asUnsent(entry, getState().account.userId)
+            ? toUnsentEntry(entry, getState().account.userId)
             : undefined;
         }),
       ),

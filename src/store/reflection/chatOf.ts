@@ -1,5 +1,5 @@
-import { type Chat, occasionsOf, verseOf } from '@muhasabah/core';
-import { intentionFor, readRecentEntries } from '../diary/recent';
+import { type Chat, getOccasions, getVerse } from '@muhasabah/core';
+import { findIntention, readRecentEntries } from '../diary/recent';
 import type { AsyncThunk } from '../types';
 import type { Session } from './session';
 
@@ -14,12 +14,12 @@ export const chatOf =
       messages: messages.map(({ role, text }) => ({ role, text })),
       name: profile.displayName,
       addressForm: profile.addressForm,
-      occasions: occasionsOf(
+      occasions: getOccasions(
         profile.countryCode,
         localDate,
         profile.hijriCorrection,
       ),
-      intention: intentionFor(localDate, recent),
-      recentVerses: recent.map(verseOf),
+      intention: findIntention(localDate, recent),
+      recentVerses: recent.map(getVerse),
     };
   };

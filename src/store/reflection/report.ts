@@ -1,7 +1,7 @@
-import { clipText, LIMITS } from '@muhasabah/core';
+import { LIMITS, truncateText } from '@muhasabah/core';
 import type { AsyncThunk } from '../types';
 
 export const reportText =
   (text: string): AsyncThunk<unknown> =>
   (_, __, { api }) =>
-    api.reflect.report(clipText(text, LIMITS.bodyLength));
+    api.reflect.report(truncateText(text, LIMITS.bodyLength));

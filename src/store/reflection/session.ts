@@ -1,11 +1,11 @@
 import {
   chatMessageSchema,
+  getReplies,
   idSchema,
   instantSchema,
   LIMITS,
   localDateSchema,
   monthKeySchema,
-  repliesOf,
   textProblem,
 } from '@muhasabah/core';
 import * as v from 'valibot';
@@ -39,7 +39,7 @@ export const reflectionSchema = v.object({
 export type ReflectionState = v.InferOutput<typeof reflectionSchema>;
 
 export const replyCount = (session: Session): number =>
-  repliesOf(session.messages).length;
+  getReplies(session.messages).length;
 
 export const hasUserWords = (session: Session): boolean =>
   replyCount(session) > 0 || session.typedReply.trim() !== '';

@@ -1,17 +1,17 @@
 import {
-  allowanceMonthOf,
   cleanText,
   type Closing,
+  getAllowanceMonth,
+  getNight,
+  getReplies,
   LIMITS,
   mentionsSelfHarm,
-  nightOf,
-  repliesOf,
   textProblem,
   type Turn,
 } from '@muhasabah/core';
 import { v4 as newId } from 'uuid';
-import { failureOf } from '../../api/http';
-import { hasKey, keyOf } from '../diary/keys';
+import { getFailure } from '../../api/http';
+import { getEntryKey, hasKey } from '../diary/keys';
 import { BLANK_DRAFT, draftDropped, draftOpened } from '../drafts/slice';
 import { sessionCompleted } from '../events';
 import type { AsyncThunk, Thunk } from '../types';
@@ -99,7 +99,7 @@ export const continueSession =
     }
 
     // Checked here too, so that support shows with no connection and no model.
-    if (repliesOf(session.messages).some(mentionsSelfHarm)) {
+    if (getReplies(session.messages).some(mentionsSelfHarm)) {
       dispatch(supportOffered());
       return;
     }
@@ -122,7 +122,7 @@ export const continueSession =
       }
     } catch (error) {
       if (!signal.aborted) {
-        const failure = failureOf(error);
+        const failure = getFailure(error);
         dispatch(failure === 'support' ? supportOffered() : closingFailed());
         dispatch(aiCallEnded(failure));
       }
@@ -143,8 +143,8 @@ export const startSession =
       sessionStarted({
         id: newId(),
         entryId: newId(),
-        localDate: nightOf(now),
-        monthKey: allowanceMonthOf(now),
+        localDate: getNight(now),
+        monthKey: getAllowanceMonth(now),
         status: 'active',
         startedAt: now.toISOString(),
         messages: [],
@@ -194,7 +194,7 @@ export const completeSavedSession = (): Thunk => (dispatch, getState) => {
     return;
   }
   const { entryId, localDate, monthKey } = reflection.session;
-  if (hasKey(diary.keys, keyOf({ id: entryId, localDate }))) {
+  if (hasKey(diary.keys, getEntryKey({ id: entryId, localDate }))) {
     dispatch(sessionCompleted({ entryId, monthKey }));
   }
 };

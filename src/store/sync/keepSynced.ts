@@ -11,7 +11,7 @@ export const keepSynced: Watcher = store =>
     state => ({
       token: state.account.token,
       isOnline: state.device.isOnline,
-      visits: state.device.visits,
+      foregroundCount: state.device.foregroundCount,
       localChanges: state.sync.localChanges,
     }),
     ({ token, isOnline }) => {

@@ -1,9 +1,9 @@
 import { addDays, type SyncedEntry } from '@muhasabah/core';
-import { inBatches } from '../../utils/steps';
+import { toBatches } from '../../utils/steps';
 import { cursorAdvanced } from '../account/slice';
-import { readableOf } from '../diary/entryRows';
-import { hasKey, keyOf, keysBetween } from '../diary/keys';
-import { asSynced, isPending } from '../diary/storedEntry';
+import { getReadableEntries } from '../diary/entryRows';
+import { getEntryKey, getKeysBetween, hasKey } from '../diary/keys';
+import { isPending, toSyncedEntry } from '../diary/storedEntry';
 import { refreshStreak, updateEntries } from '../diary/thunks';
 import type { AsyncThunk } from '../types';
 import { accountSessionsCounted } from '../usage';
@@ -13,14 +13,14 @@ const adopt =
   (run: Run, entries: SyncedEntry[]): AsyncThunk =>
   (dispatch, getState) =>
     dispatch(
-      updateEntries(entries.map(keyOf), (stored, index) => {
+      updateEntries(entries.map(getEntryKey), (stored, index) => {
         run.ensureCurrent();
         const entry = entries[index]!;
         const isUnsent =
           stored === null
-            ? hasKey(getState().diary.pendingKeys, keyOf(entry))
+            ? hasKey(getState().diary.pendingKeys, getEntryKey(entry))
             : stored && isPending(stored);
-        return isUnsent ? undefined : asSynced(entry, run.userId);
+        return isUnsent ? undefined : toSyncedEntry(entry, run.userId);
       }),
     );
 
@@ -30,12 +30,12 @@ const countAccountSessions =
     const { device, diary } = getState();
     const { month } = device;
     // A session at 01:00 on the 1st counts for the night before.
-    const keys = keysBetween(
+    const keys = getKeysBetween(
       diary.keys,
       addDays(`${month}-01`, -1),
       `${month}-31`,
     );
-    const entries = readableOf(await rows.readWhatOpens(keys));
+    const entries = getReadableEntries(await rows.readEach(keys));
     const sessions = entries.filter(
       entry => entry.sessionId && entry.monthKey === month,
     ).length;
@@ -49,7 +49,7 @@ export const pull =
     for (let hasMore = true; hasMore;) {
       run.ensureCurrent();
       const page = await api.entries.pull(run.token, getState().account.cursor);
-      for (const entries of inBatches(page.entries)) {
+      for (const entries of toBatches(page.entries)) {
         await dispatch(adopt(run, entries));
       }
       run.ensureCurrent();

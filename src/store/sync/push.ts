@@ -1,10 +1,14 @@
 import { entryOf, LIMITS } from '@muhasabah/core';
 import { ApiError, type Failure } from '../../api/http';
-import { chunksOf } from '../../utils/steps';
-import { readableOf } from '../diary/entryRows';
-import { type EntryKey, keyOf } from '../diary/keys';
+import { toChunks } from '../../utils/steps';
+import { getReadableEntries } from '../diary/entryRows';
+import { type EntryKey, getEntryKey } from '../diary/keys';
 import { entriesUnmarked } from '../diary/slice';
-import { asSynced, isPending, type StoredEntry } from '../diary/storedEntry';
+import {
+  isPending,
+  type StoredEntry,
+  toSyncedEntry,
+} from '../diary/storedEntry';
 import { updateEntries } from '../diary/thunks';
 import type { AsyncThunk } from '../types';
 import type { Run } from './run';
@@ -36,11 +40,11 @@ const upload =
 
     // An entry that was edited in the meantime stays pending.
     await dispatch(
-      updateEntries(sent.map(keyOf), (stored, index) => {
+      updateEntries(sent.map(getEntryKey), (stored, index) => {
         run.ensureCurrent();
         const answer = answers.find(({ id }) => id === stored?.id);
         return stored && answer && isAsSent(stored, sent[index]!)
-          ? asSynced(answer, run.userId)
+          ? toSyncedEntry(answer, run.userId)
           : undefined;
       }),
     );
@@ -61,7 +65,7 @@ const uploadWhatIsTaken =
         const canSplit = group.length > 1 && error.failure !== 'internal';
         isAllTaken =
           canSplit &&
-          (await dispatch(uploadWhatIsTaken(run, chunksOf(group, 1)))) &&
+          (await dispatch(uploadWhatIsTaken(run, toChunks(group, 1)))) &&
           isAllTaken;
       }
     }
@@ -71,7 +75,7 @@ const uploadWhatIsTaken =
 const unmarkSent =
   (keys: EntryKey[]): AsyncThunk =>
   (dispatch, _, { rows }) =>
-    rows.inTurn(async () => {
+    rows.runExclusive(async () => {
       const stored = await rows.read(keys);
       const sent = keys.filter(
         key => stored[key] === undefined || stored[key]?.syncState === 'synced',
@@ -85,11 +89,11 @@ export const push =
   (run: Run): AsyncThunk<boolean> =>
   async (dispatch, getState, { rows }) => {
     let isAllTaken = true;
-    for (const keys of chunksOf(
+    for (const keys of toChunks(
       getState().diary.pendingKeys,
       LIMITS.mergeEntries,
     )) {
-      const pending = readableOf(await rows.readWhatOpens(keys)).filter(
+      const pending = getReadableEntries(await rows.readEach(keys)).filter(
         entry => isPending(entry) && entry.ownerId === run.userId,
       );
       // Only a PUT can say which version an edit was made from.
@@ -97,7 +101,7 @@ export const push =
       const fresh = pending.filter(entry => !entry.baseUpdatedAt);
       isAllTaken =
         (await dispatch(
-          uploadWhatIsTaken(run, [fresh, ...chunksOf(edited, 1)]),
+          uploadWhatIsTaken(run, [fresh, ...toChunks(edited, 1)]),
         )) && isAllTaken;
       await dispatch(unmarkSent(keys));
     }
