@@ -28,8 +28,10 @@ const ZONES = [
 const NATIVE_ONLY = [
   '@dr.pogodin/react-native-fs',
   '@invertase/react-native-apple-authentication',
+  '@react-native-clipboard/clipboard',
   '@react-native-community/datetimepicker',
   '@react-native-google-signin/google-signin',
+  'react-native-html-to-pdf',
   'react-native-keychain',
   'react-native-notify-kit',
   'react-native-share',

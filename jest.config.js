@@ -2,6 +2,8 @@ const transpile = (...packages) => [
   `/node_modules/(?!(.*/node_modules/)?(${packages.join('|')}))`,
 ];
 
+const ESM_ONLY = ['@noble/', '@scure/'];
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -21,7 +23,13 @@ module.exports = {
           },
         ],
       },
-      transformIgnorePatterns: transpile('jose/', 'cookie/'),
+      transformIgnorePatterns: transpile(
+        ...ESM_ONLY,
+        'jose/',
+        'cookie/',
+        'p-queue/',
+        'p-timeout/',
+      ),
     },
     {
       displayName: 'phone',
@@ -33,6 +41,7 @@ module.exports = {
       ],
       setupFiles: ['<rootDir>/test/support/nativeModules.js'],
       transformIgnorePatterns: transpile(
+        ...ESM_ONLY,
         '@?react-native',
         '@react-navigation',
         '@reduxjs',

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { type SyncedEntry, syncedEntrySchema } from './entry';
+import { FORMAT_VERSION, migrateEntry } from './entryFormat';
 
 const FORMAT = 'muhasabah-diary-backup';
-const VERSION = 1;
 
 export const MAX_BACKUP_BYTES = 100_000_000;
 
@@ -16,7 +16,7 @@ export class BackupError extends Error {
 
 /** The file's text in pieces, from batches of entries that are already JSON. One entry a line. */
 export const backupParts = (batches: string[][]): string[] => [
-  `{"format":"${FORMAT}","version":${VERSION},"entries":[\n`,
+  `{"format":"${FORMAT}","version":${FORMAT_VERSION},"entries":[\n`,
   ...batches
     .filter(batch => batch.length > 0)
     .map((batch, index) => (index ? ',\n' : '') + batch.join(',\n')),
@@ -32,25 +32,28 @@ const oursSchema = v.pipe(
 );
 
 /** Checks the file as a whole. Its entries are then checked in batches, by `readBackupEntry`. */
-export const openBackup = (text: string): unknown[] => {
+export const openBackup = (text: string) => {
   const file = v.safeParse(oursSchema, text);
   if (!file.success) {
     throw new BackupError(text.includes(FORMAT) ? 'damaged' : 'foreign');
   }
   const { version, entries } = file.output;
-  if (version > VERSION) {
+  if (version > FORMAT_VERSION) {
     throw new BackupError('newer');
   }
-  if (version !== VERSION || !Array.isArray(entries)) {
+  if (version < 1 || !Array.isArray(entries)) {
     throw new BackupError('damaged');
   }
-  return entries;
+  return { version, items: entries as unknown[] };
 };
 
-export const readBackupEntry = (item: unknown): SyncedEntry => {
-  const entry = v.safeParse(syncedEntrySchema, item);
-  if (!entry.success) {
+export const readBackupEntry = (
+  item: unknown,
+  version: number,
+): SyncedEntry => {
+  try {
+    return v.parse(syncedEntrySchema, migrateEntry(item, version));
+  } catch {
     throw new BackupError('damaged');
   }
-  return entry.output;
 };

@@ -1,5 +1,10 @@
 import * as v from 'valibot';
-import { BASE_POINTS, clampPoints, DEED_CATEGORIES } from './deeds';
+import {
+  BASE_POINTS,
+  clampPoints,
+  DEED_CATEGORIES,
+  practiceSchema,
+} from './deeds';
 import { LIMITS } from './limits';
 import { cleanText, toAsciiDigits, truncateText } from './text';
 import { DEFAULT_VERSE, isVerseInRange } from './verse';
@@ -32,6 +37,7 @@ const repairedDeedSchema = v.pipe(
       ),
       'other',
     ),
+    practice: v.fallback(v.nullable(practiceSchema), null),
     description: clippedTextSchema(LIMITS.deedLength),
     points: v.fallback(v.nullable(looseNumberSchema), null),
     /** The user's words that the deed rests on. */

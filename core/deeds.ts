@@ -21,8 +21,34 @@ export const BASE_POINTS: Record<DeedCategory, number> = {
   other: 10,
 };
 
+/** Jumu'ah counts as `dhuhr`. */
+export const DAILY_PRAYERS = [
+  'fajr',
+  'dhuhr',
+  'asr',
+  'maghrib',
+  'isha',
+] as const;
+
+/** Identifies a deed independently of the language of its description. */
+export const PRACTICES = [
+  ...DAILY_PRAYERS,
+  'tarawih',
+  'witr',
+  'tahajjud',
+  'duha',
+  'fast',
+  'makeUpFast',
+] as const;
+export type Practice = (typeof PRACTICES)[number];
+export const practiceSchema = v.picklist(PRACTICES);
+
+export const isDailyPrayer = (practice: Practice | null): boolean =>
+  DAILY_PRAYERS.some(prayer => prayer === practice);
+
 export const foundDeedSchema = v.object({
   category: v.picklist(DEED_CATEGORIES),
+  practice: v.optional(v.nullable(practiceSchema), null),
   description: textSchema(LIMITS.deedLength),
   points: v.pipe(
     v.number(),

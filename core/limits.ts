@@ -14,6 +14,13 @@ export const LIMITS = {
   maxDailyGoal: 1000,
   verseTextLength: 4000,
   otherVersions: 20,
-  mergeEntries: 50,
+  replacedVersions: 200,
+  mergeEntries: 200,
+  // The largest content is about 120 kB of JSON, or 160 kB in base64.
+  ciphertextLength: 170_000,
+  nightEntries: 500,
+  accountEntries: 100_000,
+  accountBytes: 256_000_000,
+  futureDays: 366,
   freeSessionsPerMonth: 5,
 } as const;

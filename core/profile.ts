@@ -3,6 +3,7 @@ import { instantSchema } from './dates';
 import { idSchema } from './entry';
 import { languageSchema } from './languages';
 import { LIMITS } from './limits';
+import { createFieldPicker } from './objects';
 import { textSchema } from './text';
 
 export const THEMES = ['system', 'light', 'dark'] as const;
@@ -14,22 +15,31 @@ export const addressFormSchema = v.picklist(['masculine', 'feminine']);
 export const DEFAULT_REMINDER_TIME = '21:30';
 export const DEFAULT_DAILY_GOAL = 100;
 
+/** The part of the profile that follows the account and goes into backups. */
+export const preferencesSchema = v.object({
+  displayName: textSchema(LIMITS.nameLength, 0),
+  addressForm: v.nullable(addressFormSchema),
+  countryCode: v.pipe(v.string(), v.regex(/^[A-Z]{2}$/)),
+  /** Days added to the Hijri date, for those who follow a local sighting. */
+  hijriCorrection: v.picklist([-2, -1, 0, 1, 2]),
+  dailyGoal: v.pipe(v.number(), v.integer(), v.minValue(1)),
+  quietMode: v.boolean(),
+});
+export type Preferences = v.InferOutput<typeof preferencesSchema>;
+export const getPreferences = createFieldPicker(preferencesSchema);
+
+/** The preferences, and the settings that stay on one phone. */
 export const profileSchema = v.object({
   id: idSchema,
-  displayName: textSchema(LIMITS.nameLength, 0),
+  ...preferencesSchema.entries,
   language: languageSchema,
   theme: v.picklist(THEMES),
-  countryCode: v.pipe(v.string(), v.regex(/^[A-Z]{2}$/)),
   reminderTime: v.pipe(v.string(), v.isoTime()),
   reminderEnabled: v.boolean(),
-  dailyGoal: v.pipe(v.number(), v.integer(), v.minValue(1)),
-  /** Days added to the Hijri date, for those who follow a local sighting. */
-  hijriCorrection: v.optional(v.picklist([-2, -1, 0, 1, 2]), 0),
   showsAllSacredDates: v.optional(v.boolean(), false),
-  addressForm: v.optional(v.nullable(addressFormSchema), null),
   hasSeenChatNotice: v.optional(v.boolean(), false),
-  quietMode: v.optional(v.boolean(), false),
-  appLock: v.optional(v.boolean(), false),
+  // No default: a damaged key must fail validation instead of turning the lock off.
+  appLock: v.boolean(),
   profileComplete: v.boolean(),
   createdAt: instantSchema,
 });

@@ -1,14 +1,28 @@
 import * as v from 'valibot';
-import { foundDeedSchema } from './deeds';
+import { DEED_CATEGORIES, foundDeedSchema } from './deeds';
 import { languageSchema } from './languages';
 import { LIMITS } from './limits';
 import { addressFormSchema } from './profile';
 import { textSchema } from './text';
 import { verseRefSchema } from './verse';
 
+/** What a message of the companion is about. */
+export const TOPICS = [
+  ...DEED_CATEGORIES,
+  'listen',
+  'referral',
+  'end',
+] as const;
+export type Topic = (typeof TOPICS)[number];
+const topicSchema = v.picklist(TOPICS);
+
 export const chatMessageSchema = v.object({
   role: v.picklist(['ai', 'user']),
   text: textSchema(LIMITS.replyLength),
+  /** On an `ai` message: the topic that came with it. */
+  topic: v.optional(topicSchema),
+  /** On a `user` message: the user saw the support card for it and chose to continue. */
+  supportDismissed: v.optional(v.boolean()),
 });
 export type ChatMessage = v.InferOutput<typeof chatMessageSchema>;
 
@@ -40,6 +54,12 @@ export const chatSchema = v.object({
   occasions: v.optional(
     v.pipe(v.array(v.picklist(OCCASIONS)), v.maxLength(OCCASIONS.length)),
   ),
+  skippedTopics: v.optional(
+    v.pipe(
+      v.array(v.picklist(DEED_CATEGORIES)),
+      v.maxLength(DEED_CATEGORIES.length),
+    ),
+  ),
   /** Yesterday's intention for today. */
   intention: v.optional(textSchema(LIMITS.intentionLength, 0)),
   recentVerses: v.optional(
@@ -51,19 +71,29 @@ export type Chat = v.InferOutput<typeof chatSchema>;
 export const turnSchema = v.variant('end', [
   v.object({
     end: v.literal(false),
+    topic: v.optional(topicSchema),
     message: textSchema(LIMITS.aiMessageLength),
   }),
   v.object({
     end: v.literal(true),
+    topic: v.optional(topicSchema),
     reason: v.picklist(['done', 'support']),
     message: v.optional(textSchema(LIMITS.aiMessageLength)),
   }),
 ]);
 export type Turn = v.InferOutput<typeof turnSchema>;
 
+const closingDeedSchema = v.object({
+  ...foundDeedSchema.entries,
+  /** The user's words that the deed rests on. */
+  quote: v.optional(v.string()),
+});
+
 export const closingSchema = v.object({
-  deeds: v.pipe(v.array(foundDeedSchema), v.maxLength(LIMITS.deeds)),
+  deeds: v.pipe(v.array(closingDeedSchema), v.maxLength(LIMITS.deeds)),
   diary: textSchema(LIMITS.bodyLength),
   verse: verseRefSchema,
+  /** The sentences of `diary` that share little with the replies. */
+  unsupportedSentences: v.optional(v.array(v.string())),
 });
 export type Closing = v.InferOutput<typeof closingSchema>;

@@ -11,5 +11,13 @@ export const countSession = (usage: Usage, month: MonthKey): Usage => ({
   [month]: (usage[month] ?? 0) + 1,
 });
 
-export const freeSessionsLeft = (usage: Usage, month: MonthKey): number =>
-  Math.max(LIMITS.freeSessionsPerMonth - (usage[month] ?? 0), 0);
+export const getFreeSessionsLeft = (
+  usages: Usage[],
+  month: MonthKey,
+): number => {
+  const sessionCount = usages.reduce(
+    (total, usage) => total + (usage[month] ?? 0),
+    0,
+  );
+  return Math.max(LIMITS.freeSessionsPerMonth - sessionCount, 0);
+};

@@ -1,3 +1,4 @@
+import Clipboard from '@react-native-clipboard/clipboard';
 import BootSplash from 'react-native-bootsplash';
 import type { Services } from '../src/services';
 import type { BuildSettings } from './buildSettings';
@@ -6,6 +7,7 @@ import { createIdentityProviders } from './identity';
 import { createLock } from './lock';
 import { portableServices } from './portableServices';
 import { createReminders } from './reminders';
+import { keychainSecrets } from './secrets';
 import { TimePicker } from './TimePicker';
 
 export const phoneServices = (settings: BuildSettings): Services => {
@@ -13,6 +15,8 @@ export const phoneServices = (settings: BuildSettings): Services => {
   return {
     ...portable,
     TimePicker,
+    secrets: keychainSecrets,
+    copyText: text => Clipboard.setString(text),
     reminders: createReminders(portable.now),
     files: createFiles(),
     lock: createLock(),

@@ -6,6 +6,9 @@ import { type IdentityTrust, trustProviders } from './auth/identityTokens';
 import { addAuthRoutes } from './auth/routes';
 import { closeRoutesByDefault, OPEN_TO_GUESTS } from './auth/signIns';
 import { openDatabase } from './db/database';
+import { upgradeDatabase } from './db/upgrade';
+import { createKeyring, type Keyring } from './encryption/keyring';
+import { addEncryptionRoutes } from './encryption/routes';
 import { addEntryRoutes } from './entries/routes';
 import { answerErrorsByCode } from './http/errors';
 import { setCommonHeaders } from './http/headers';
@@ -24,6 +27,7 @@ export interface ServerParts {
   settings: ServerSettings;
   companion: Companion;
   identityTrust?: IdentityTrust;
+  keyring?: Keyring;
   log?: { level?: string; stream?: Writable };
 }
 
@@ -34,6 +38,7 @@ export const buildServer = async ({
   settings,
   companion,
   identityTrust = trustProviders(settings),
+  keyring = createKeyring(settings.DIARY_KEY),
   log,
 }: ServerParts): Promise<FastifyInstance> => {
   const app = Fastify({
@@ -48,10 +53,17 @@ export const buildServer = async ({
       },
     },
   });
-  const { db, close } = await openDatabase(settings.DATABASE_URL);
+  await upgradeDatabase(settings.DATABASE_URL, keyring);
+  const { db, close } = openDatabase(settings.DATABASE_URL);
   const limiter = createLimiter(db, settings.AUTH_SECRET);
 
-  const context = { settings, db, limiter, sendMail: connectMailer(settings) };
+  const context = {
+    settings,
+    db,
+    keyring,
+    limiter,
+    sendMail: connectMailer(settings),
+  };
   app.addHook('onClose', close);
   sweepExpiredRows(app, context);
 
@@ -79,5 +91,6 @@ export const buildServer = async ({
   addReportRoutes(api, context);
   addAuthRoutes(api, context, identityTrust);
   addEntryRoutes(api, context);
+  addEncryptionRoutes(api, context);
   return app;
 };

@@ -1,4 +1,5 @@
 import type { Database } from './db/database';
+import type { Keyring } from './encryption/keyring';
 import type { Limiter } from './limits/limiter';
 import type { SendMail } from './mail/mailer';
 import type { ServerSettings } from './settings';
@@ -7,6 +8,7 @@ import type { ServerSettings } from './settings';
 export interface Context {
   settings: ServerSettings;
   db: Database;
+  keyring: Keyring;
   limiter: Limiter;
   sendMail: SendMail;
 }

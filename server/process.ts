@@ -13,6 +13,11 @@ export const listen = (
       );
     });
 
+export const exitWithError = (error: unknown): never => {
+  console.error(error instanceof StartError ? error.message : error);
+  process.exit(1);
+};
+
 /** Runs `start`, which resolves to the way to stop, and stops on the first signal. */
 export const runUntilSignal = async (
   start: () => Promise<() => PromiseLike<unknown>>,
@@ -26,7 +31,6 @@ export const runUntilSignal = async (
     await stop();
     process.exit(0);
   } catch (error) {
-    console.error(error instanceof StartError ? error.message : error);
-    process.exit(1);
+    exitWithError(error);
   }
 };

@@ -39,8 +39,19 @@ export const databaseUrlSchema = address('postgres', 'postgresql');
 
 const modelConcurrencySchema = wholeNumber(16, 1, 10_000);
 
+const DIARY_KEY_MESSAGE =
+  'must be 32 random bytes in base64, as from `openssl rand -base64 32`';
+
+export const diaryKeySchema = v.pipe(
+  v.string(),
+  v.base64(DIARY_KEY_MESSAGE),
+  v.transform(text => Buffer.from(text, 'base64')),
+  v.check(key => key.length === 32, DIARY_KEY_MESSAGE),
+);
+
 export const serverSettingsSchema = v.object({
   DATABASE_URL: databaseUrlSchema,
+  DIARY_KEY: diaryKeySchema,
   HOST: v.optional(v.string(), '127.0.0.1'),
   PORT: wholeNumber(3000, 0, 65535),
   AUTH_SECRET: v.pipe(

@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { createEmailCodes } from './auth/emailCodes';
 import type { Context } from './context';
+import { deleteExpiredCheckpoints } from './entries/checkpoints';
 import { traceOf } from './http/errors';
 import { HOUR } from './limits/limiter';
 
@@ -10,9 +11,11 @@ export const sweepExpiredRows = (
 ): void => {
   const codes = createEmailCodes(db, settings.AUTH_SECRET);
   const timer = setInterval(() => {
-    Promise.all([limiter.forgetExpired(), codes.forgetExpired()]).catch(error =>
-      app.log.error({ failure: traceOf(error) }, 'sweep'),
-    );
+    Promise.all([
+      limiter.forgetExpired(),
+      codes.forgetExpired(),
+      deleteExpiredCheckpoints(db),
+    ]).catch(error => app.log.error({ failure: traceOf(error) }, 'sweep'));
   }, HOUR * 1000);
   app.addHook('onClose', async () => clearInterval(timer));
 };

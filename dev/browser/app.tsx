@@ -9,6 +9,7 @@ import { choiceOf } from './choices';
 import { devNow } from './clock';
 import { browserFiles } from './files';
 import { browserReminders, deliverReminders } from './reminders';
+import { browserSecrets } from './secrets';
 import { TimePicker } from './TimePicker';
 
 const API_URL = '/api';
@@ -17,6 +18,8 @@ const services: Services = {
   ...portableServices(API_URL),
   now: devNow,
   TimePicker,
+  secrets: browserSecrets,
+  copyText: text => navigator.clipboard.writeText(text),
   hideSplash: () => {},
   reminders: browserReminders,
   identityProviders: testLogins(API_URL),

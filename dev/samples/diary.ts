@@ -49,7 +49,13 @@ export const sampleEntries = ({
     ];
     const deeds = sentences.flatMap(([, category, description]) =>
       category && description
-        ? { id: newId(), category, description, points: BASE_POINTS[category] }
+        ? {
+            id: newId(),
+            category,
+            practice: null,
+            description,
+            points: BASE_POINTS[category],
+          }
         : [],
     );
     const ayah = pick([1, 5, 6, 8]);
@@ -69,6 +75,8 @@ export const sampleEntries = ({
       totalPoints: getTotalPoints(deeds),
       deeds,
       updatedAt: `${localDate}T13:00:00.000Z`,
+      imported: false,
+      favourite: false,
       deleted: false,
     });
   }

@@ -1,7 +1,7 @@
-import { type Entry, type Profile } from '@muhasabah/core';
+import { type Entry, FORMAT_VERSION, type Profile } from '@muhasabah/core';
 import { toEntryRows } from '../../src/store/diary/entryRows';
 import { toLocalEntry } from '../../src/store/diary/storedEntry';
-import { STATE_KEY, STATE_VERSION } from '../../src/store/persistence';
+import { STATE_ROW } from '../../src/store/persistence/readState';
 import { profileSlice } from '../../src/store/profile';
 import type { RootState } from '../../src/store/types';
 
@@ -27,14 +27,14 @@ export const storedRows = ({
   const state = {
     ...slices,
     profile: { ...ONBOARDED, ...profile },
-    _persist: { version: STATE_VERSION, rehydrated: true },
+    _persist: { version: FORMAT_VERSION, rehydrated: true },
   };
   const encoded = Object.entries(state).map(([name, slice]) => [
     name,
     JSON.stringify(slice),
   ]);
   return {
-    [`persist:${STATE_KEY}`]: JSON.stringify(Object.fromEntries(encoded)),
+    [STATE_ROW]: JSON.stringify(Object.fromEntries(encoded)),
     ...toEntryRows(entries.map(toLocalEntry)),
   };
 };

@@ -12,6 +12,10 @@ interface DevServerParts extends Pick<ServerParts, 'companion' | 'log'> {
   companionName: string;
 }
 
+export const DEV_DIARY_KEY = Buffer.from(
+  'a key for development use only..',
+).toString('base64');
+
 const DEV_ROUTE = { config: OPEN_TO_GUESTS, schema: { hide: true } };
 
 /** The real server, with stand-ins for whatever the settings leave out. */
@@ -25,6 +29,7 @@ export const startDevServer = async ({
   const issuer = await createLocalIssuer();
   const settings = readSettings(serverSettingsSchema, {
     AUTH_SECRET: 'a secret for development only, never for real diaries',
+    DIARY_KEY: DEV_DIARY_KEY,
     SMTP_URL: mailbox.url,
     MAIL_FROM: 'diary@example.com',
     ...env,

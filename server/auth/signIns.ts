@@ -3,7 +3,7 @@ import type { SignIn } from '@muhasabah/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import type { Database } from '../db/database';
-import { signIns, users } from '../db/schema';
+import { signIns, type User, users } from '../db/schema';
 import { sha256 } from '../hashes';
 import { HttpError } from '../http/errors';
 
@@ -11,7 +11,7 @@ export interface Caller {
   userId: string;
   signInId: string;
   /** Read along with the token, so that a pull with nothing new needs no second query. */
-  newestStamp: Date;
+  user: User;
 }
 
 declare module 'fastify' {
@@ -52,7 +52,7 @@ export const closeRoutesByDefault = (
     .select({
       userId: users.id,
       signInId: signIns.id,
-      newestStamp: users.stamp,
+      user: users,
     })
     .from(signIns)
     .innerJoin(users, eq(users.id, signIns.userId))

@@ -1,7 +1,5 @@
 import { userInfo } from 'node:os';
-import path from 'node:path';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import { StartError } from '../settings';
@@ -10,7 +8,6 @@ import { StartError } from '../settings';
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECT_TIMEOUT_MS = 5000;
-const MIGRATION_LOCK = 1;
 
 // Like psql, log in as the system's user when the address names none.
 pg.defaults.user ??= userInfo().username;
@@ -35,19 +32,12 @@ export const withConnection = async <Result>(
   }
 };
 
-const applyMigrations = (url: string) =>
-  withConnection(url, async client => {
-    // Instances that start together take turns. The lock ends with the connection.
-    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await migrate(drizzle(client), {
-      migrationsFolder: path.join(__dirname, '../migrations'),
-    });
-  });
+export const toDatabase = (client: pg.Client | pg.Pool) =>
+  drizzle(client, { casing: 'snake_case' });
 
-export const openDatabase = async (
+export const openDatabase = (
   url: string,
-): Promise<{ db: Database; close: () => Promise<void> }> => {
-  await applyMigrations(url);
+): { db: Database; close: () => Promise<void> } => {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
@@ -56,7 +46,7 @@ export const openDatabase = async (
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
   return {
-    db: drizzle(pool, { casing: 'snake_case' }),
+    db: toDatabase(pool),
     close: () => pool.end(),
   };
 };

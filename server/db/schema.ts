@@ -1,10 +1,11 @@
-import type { EntryContent, OtherVersion, Provider } from '@muhasabah/core';
+import type { Provider } from '@muhasabah/core';
 import {
+  bigint,
   boolean,
+  customType,
   date,
   index,
   integer,
-  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -14,18 +15,46 @@ import {
 
 const instant = () => timestamp({ withTimezone: true, precision: 3 }).notNull();
 
+const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+
+/** One row, which identifies the DIARY_KEY that wraps the account keys. */
+export const diaryKey = pgTable('diary_key', {
+  fingerprint: text().primaryKey(),
+});
+
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
   /** Only an address that a code or a provider has vouched for. */
   email: text().unique(),
   /** The stamp of the user's newest write. */
   stamp: instant().defaultNow(),
+  /** A random id of the account's state after its newest write. */
+  checkpoint: uuid().notNull().defaultRandom(),
+  /** The account's key, encrypted with DIARY_KEY. Null until the first write. */
+  wrappedKey: bytea(),
+  /** Identifies the phones' end-to-end key. Null while that encryption is off. */
+  keyId: text(),
+  preferences: bytea(),
+  preferencesStamp: timestamp({ withTimezone: true, precision: 3 }),
+  entryCount: integer().notNull().default(0),
+  entryBytes: bigint({ mode: 'number' }).notNull().default(0),
 });
+export type User = typeof users.$inferSelect;
 
 const owner = () =>
   uuid()
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' });
+
+/** Earlier values of `users.checkpoint`. A restored database lacks those written after its dump. */
+export const checkpoints = pgTable(
+  'checkpoints',
+  { userId: owner(), id: uuid().notNull(), replacedAt: instant().defaultNow() },
+  table => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    index().on(table.replacedAt),
+  ],
+);
 
 export const identities = pgTable(
   'identities',
@@ -65,12 +94,11 @@ export const entries = pgTable(
     sessionId: uuid(),
     localDate: date().notNull(),
     monthKey: text().notNull(),
-    content: jsonb().$type<EntryContent>().notNull(),
-    otherVersions: jsonb().$type<OtherVersion[]>().notNull(),
+    imported: boolean().notNull(),
+    /** The entry's `History` as JSON, encrypted with the account's key. */
+    history: bytea().notNull(),
     deleted: boolean().notNull(),
     deviceCopy: boolean().notNull(),
-    /** By the phone's clock. Decides which edit wins. */
-    updatedAt: instant(),
     /** By the server's clock, and unique for the user. Decides what a pull returns. */
     stamp: instant(),
     /** The sign-in whose edit this row holds. */
@@ -82,6 +110,8 @@ export const entries = pgTable(
     index().on(table.userId, table.localDate),
   ],
 );
+
+export type EntryRow = typeof entries.$inferSelect;
 
 /** Rate limits and budgets, shared by every server instance. */
 export const counters = pgTable(

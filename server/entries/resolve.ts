@@ -1,68 +1,57 @@
-import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
 import {
   type EntryWrite,
-  ERASED_CONTENT,
-  getContent,
-  getTotalPoints,
+  getWireContent,
+  isEncrypted,
   LIMITS,
+  mergeHistories,
+  toHistory,
+  type WireContent,
 } from '@muhasabah/core';
-import type { entries } from '../db/schema';
 import { HttpError } from '../http/errors';
+import type { WireHistory } from './rows';
+import { toSimpleHistory } from './simpleWrite';
 
-export type EntryRow = typeof entries.$inferSelect;
-
-type Edit = Pick<EntryRow, 'content' | 'deleted' | 'updatedAt' | 'writtenBy'>;
-type Resolved = Edit & Pick<EntryRow, 'otherVersions'>;
-
-const editOf = (write: EntryWrite, signInId: string): Edit => ({
-  content: write.deleted
-    ? ERASED_CONTENT
-    : { ...getContent(write), totalPoints: getTotalPoints(write.deeds) },
-  deleted: write.deleted,
-  updatedAt: new Date(write.updatedAt),
-  writtenBy: signInId,
+/** A phone's ciphertext replaces the stored content of the same version, which is plain or damaged. */
+const applyCiphertexts = (
+  stored: WireHistory,
+  incoming: WireHistory,
+): WireHistory => ({
+  ...stored,
+  versions: stored.versions.map(version => {
+    const content = incoming.versions.find(
+      ({ id }) => id === version.id,
+    )?.content;
+    return version.content && content && isEncrypted(content)
+      ? { ...version, content }
+      : version;
+  }),
 });
 
-/** The later edit wins. The other is kept beside it unless the winner's author had seen it. */
+// An error leaves the edit pending on its phone, where dropping a version would lose it.
+const verifyVersionCount = ({ versions }: WireHistory) => {
+  if (versions.length > LIMITS.otherVersions + 1) {
+    throw new HttpError('too_large', { reason: 'too_many_versions' });
+  }
+};
+
+/** Returns the entry's history after `write`. */
 export const resolveWrite = (
-  stored: Resolved | undefined,
+  stored: WireHistory | undefined,
   write: EntryWrite,
-  signInId: string,
-): Resolved => {
-  const incoming = editOf(write, signInId);
-  if (!stored) {
-    return { ...incoming, otherVersions: [] };
+  isSameWriter: boolean,
+): WireHistory => {
+  const incoming = write.versioned
+    ? toHistory<WireContent>(write, getWireContent)
+    : toSimpleHistory(write, stored, isSameWriter);
+  verifyVersionCount(incoming);
+  const [current] = incoming.versions;
+  if (write.versioned && incoming.replacedVersions.includes(current!.id)) {
+    throw new HttpError('invalid_request');
   }
-  const wins = incoming.updatedAt > stored.updatedAt;
-  const [winner, loser] = wins ? [incoming, stored] : [stored, incoming];
-  if (winner.deleted) {
-    return { ...winner, otherVersions: [] };
-  }
-
-  const { baseUpdatedAt, dismissedVersions = [] } = write;
-  const otherVersions = stored.otherVersions.filter(
-    ({ id }) => !dismissedVersions.includes(id),
+  const merged = mergeHistories(
+    stored ? applyCiphertexts(stored, incoming) : incoming,
+    incoming,
   );
-
-  const onlyDismisses =
-    dismissedVersions.length > 0 && baseUpdatedAt === write.updatedAt;
-  const isUnseen = wins
-    ? baseUpdatedAt !== stored.updatedAt.toISOString()
-    : !onlyDismisses;
-  const isKept = [winner.content, ...otherVersions.map(getContent)].some(
-    content => isDeepStrictEqual(content, loser.content),
-  );
-  if (stored.writtenBy !== signInId && isUnseen && !loser.deleted && !isKept) {
-    otherVersions.push({
-      id: randomUUID(),
-      ...loser.content,
-      updatedAt: loser.updatedAt.toISOString(),
-    });
-  }
-  // Refusing leaves the edit pending on its phone, where dropping a version would lose it.
-  if (otherVersions.length > LIMITS.otherVersions) {
-    throw new HttpError('too_large');
-  }
-  return { ...winner, otherVersions };
+  verifyVersionCount(merged);
+  return merged;
 };

@@ -1,13 +1,20 @@
-import { ERROR_STATUS, type ErrorCode } from '@muhasabah/core';
+import {
+  ERROR_STATUS,
+  type ErrorCode,
+  type ErrorReason,
+} from '@muhasabah/core';
 import type { FastifyError, FastifyInstance } from 'fastify';
 
-/** A refusal that the API names to its caller. */
+/** An error whose `code` and `reason` the API sends to its caller. */
 export class HttpError extends Error {
+  readonly reason?: ErrorReason;
+
   constructor(
     readonly code: ErrorCode,
-    options?: ErrorOptions,
+    options?: ErrorOptions & { reason?: ErrorReason },
   ) {
     super(code, options);
+    this.reason = options?.reason;
   }
 }
 
@@ -48,6 +55,7 @@ export const answerErrorsByCode = (app: FastifyInstance): void => {
     if (ERROR_STATUS[code] >= 500) {
       request.log.error({ failure: traceOf(error) }, code);
     }
-    return reply.code(ERROR_STATUS[code]).send({ error: code });
+    const reason = error instanceof HttpError ? error.reason : undefined;
+    return reply.code(ERROR_STATUS[code]).send({ error: code, reason });
   });
 };

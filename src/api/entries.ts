@@ -1,8 +1,10 @@
 import {
-  type Entry,
   entryPageSchema,
+  entryResponseSchema,
   type EntryWrite,
+  type Merge,
   mergedSchema,
+  type SyncConditions,
   writtenEntrySchema,
 } from '@muhasabah/core';
 import type { Http } from './http';
@@ -10,26 +12,25 @@ import type { Http } from './http';
 // A full page on a slow mobile connection.
 const timeout = 60_000;
 
-export const entriesApi = (http: Http) => ({
-  pull: (token: string, since: string | null) =>
+export const createEntriesApi = (http: Http) => ({
+  getPage: (since: string | null, checkpoint: string | null) =>
     http(
-      { url: '/entries', params: { since }, token, timeout },
+      { url: '/entries', params: { since, checkpoint }, timeout },
       entryPageSchema,
     ),
-  put: (token: string, data: EntryWrite) =>
+  getEntry: (id: string, checkpoint: string | null) =>
     http(
-      { method: 'PUT', url: `/entries/${data.id}`, data, token },
+      { url: `/entries/${id}`, params: { checkpoint } },
+      entryResponseSchema,
+    ),
+  putEntry: (data: EntryWrite, params: SyncConditions) =>
+    http(
+      { method: 'PUT', url: `/entries/${data.id}`, data, params },
       writtenEntrySchema,
     ),
-  merge: (token: string, entries: Entry[]) =>
+  mergeEntries: (data: Merge, params: SyncConditions) =>
     http(
-      {
-        method: 'POST',
-        url: '/entries/merge',
-        data: { entries },
-        token,
-        timeout,
-      },
+      { method: 'POST', url: '/entries/merge', data, params, timeout },
       mergedSchema,
     ),
 });

@@ -1,11 +1,13 @@
 import { authApi } from './auth';
-import { entriesApi } from './entries';
+import { createEncryptionApi } from './encryption';
+import { createEntriesApi } from './entries';
 import type { Http } from './http';
 import { reflectApi } from './reflect';
 
 export const createApi = (http: Http) => ({
   auth: authApi(http),
-  entries: entriesApi(http),
+  encryption: createEncryptionApi(http),
+  entries: createEntriesApi(http),
   reflect: reflectApi(http),
 });
 

@@ -7,16 +7,15 @@ const TIMEOUT_MS = 250_000;
 
 export interface ChatRequest {
   chat: Chat;
-  token: string | null;
   signal: AbortSignal;
 }
 
 export const reflectApi = (http: Http) => {
   const post =
     <Reply>(url: string, replySchema: GenericSchema<unknown, Reply>) =>
-    ({ chat, token, signal }: ChatRequest) =>
+    ({ chat, signal }: ChatRequest) =>
       http(
-        { method: 'POST', url, data: chat, token, signal, timeout: TIMEOUT_MS },
+        { method: 'POST', url, data: chat, signal, timeout: TIMEOUT_MS },
         replySchema,
       );
   return {
@@ -24,7 +23,7 @@ export const reflectApi = (http: Http) => {
     close: post('/reflect/close', repairedClosingSchema),
     report: (text: string) =>
       http(
-        { method: 'POST', url: '/reflect/report', data: { text } },
+        { method: 'POST', url: '/reflect/report', data: { text }, token: null },
         noContentSchema,
       ),
   };

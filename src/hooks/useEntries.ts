@@ -18,17 +18,26 @@ export const useEntries = (pickKeys: (all: EntryKey[]) => EntryKey[]) => {
     shallowEqual,
   );
 
+  const damagedKeys = useAppSelector(
+    state => state.diary.damagedKeys,
+    shallowEqual,
+  );
+
   const found = useMemo(() => {
     const withDeleted = rows.filter(row => !!row);
-    const missing = keys.filter((_, index) => rows[index] === undefined);
+    const missing = keys.filter(
+      (key, index) => !rows[index] && !damagedKeys.includes(key),
+    );
     return {
       entries: withDeleted.filter(isLive),
       withDeleted,
       missing,
-      unreadable: keys.filter((_, index) => rows[index] === null),
+      unreadable: keys.filter(
+        (key, index) => !rows[index] && damagedKeys.includes(key),
+      ),
       isLoading: missing.length > 0,
     };
-  }, [keys, rows]);
+  }, [damagedKeys, keys, rows]);
 
   useEffect(() => {
     if (found.isLoading) {

@@ -17,6 +17,10 @@ export type StackRoutes = {
   Support: { sessionId: string };
   Entry: { entryKey: EntryKey };
   LookBack: undefined;
+  Ramadan: { hijriYear: number };
+  Book: undefined;
+  RecentlyDeleted: undefined;
+  Encryption: undefined;
   Paywall: undefined;
   SignIn: undefined;
   Export: undefined;

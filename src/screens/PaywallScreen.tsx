@@ -18,6 +18,7 @@ import { useAppearance } from '../context/AppearanceContext';
 import { usePlans } from '../hooks/usePlans';
 import { useAppSelector } from '../hooks/useStore';
 import type { ScreenProps } from '../navigation/routes';
+import { selectEntitlement } from '../store/entitlement';
 
 const PLAN_ICONS: Record<Plan, IconName> = {
   monthly: 'moon-waxing-crescent',
@@ -28,7 +29,7 @@ const PLAN_ICONS: Record<Plan, IconName> = {
 export const PaywallScreen = ({ navigation }: ScreenProps<'Paywall'>) => {
   const { t } = useTranslation();
   const { format } = useAppearance();
-  const entitlement = useAppSelector(state => state.entitlement);
+  const entitlement = useAppSelector(selectEntitlement);
   const month = useAppSelector(state => state.device.month);
   const [chosen, setChosen] = useState<Plan>('annual');
   const { offers, isBusy, hasFailed, foundNothing, purchase, restore } =

@@ -6,6 +6,7 @@ import type { Files } from './files';
 import type { IdentityProviders } from './identity';
 import type { Lock } from './lock';
 import type { Reminders } from './reminders';
+import type { Secrets } from './secrets';
 
 type Watch<Value> = (listener: (value: Value) => void) => () => void;
 
@@ -26,11 +27,13 @@ export interface TimePickerProps {
 export interface Services {
   apiUrl: string;
   storage: AsyncStorage;
+  secrets: Secrets;
   now(): Date;
   locale(): DeviceLocale;
   watchConnection: Watch<boolean>;
   watchAppState: Watch<AppStateStatus>;
   haptics: { saved(): void; streakGained(): void };
+  copyText(text: string): void;
   hideSplash(): void;
   reminders: Reminders;
   identityProviders: IdentityProviders;

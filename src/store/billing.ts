@@ -1,7 +1,7 @@
 import {
   type Entitlement,
   FREE_TIER,
-  freeSessionsLeft,
+  getFreeSessionsLeft,
   hasExpired,
 } from '@muhasabah/core';
 import type { Billing } from '../services/billing';
@@ -11,11 +11,14 @@ import { type Watcher, watchState } from './watchState';
 
 /** Null on a paid plan. */
 export const selectSessionsLeft = ({
+  account,
+  device,
   entitlement,
   usage,
-  device,
-}: RootState) =>
-  entitlement.isPro ? null : freeSessionsLeft(usage, device.month);
+}: RootState) => {
+  const usages = account.userId ? [usage] : [usage, account.departedUsage];
+  return entitlement.isPro ? null : getFreeSessionsLeft(usages, device.month);
+};
 
 /** Stores what Billing answers, and tells whether that is a paid plan. No answer changes nothing. */
 export const askBilling =
@@ -27,9 +30,9 @@ export const askBilling =
     if (!answer) {
       return false;
     }
-    const entitlement = hasExpired(answer, services.now().getTime())
-      ? FREE_TIER
-      : answer;
+    const entitlement = answer.isPro
+      ? { ...answer, isPro: !hasExpired(answer, services.now().getTime()) }
+      : FREE_TIER;
     dispatch(entitlementChanged(entitlement));
     return entitlement.isPro;
   };

@@ -13,10 +13,18 @@ export const entitlementSlice = createSlice({
       Object.assign(entitlement, payload);
     },
   },
+  selectors: {
+    selectEntitlement: entitlement =>
+      entitlement.isPro ? entitlement : FREE_TIER,
+  },
   extraReducers: builder =>
-    builder.addCase(clockRead, (entitlement, { payload: now }) =>
-      hasExpired(entitlement, now) ? FREE_TIER : entitlement,
-    ),
+    // An expired plan keeps `expiresAt`, so it returns if the clock was only wrong.
+    builder.addCase(clockRead, (entitlement, { payload: now }) => {
+      if (entitlement.expiresAt) {
+        entitlement.isPro = !hasExpired(entitlement, now);
+      }
+    }),
 });
 
 export const { entitlementChanged } = entitlementSlice.actions;
+export const { selectEntitlement } = entitlementSlice.selectors;

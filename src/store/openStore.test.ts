@@ -4,7 +4,7 @@ import { scriptedCompanion } from '../../dev/server/scriptedCompanion';
 import { createPhone } from '../../test/support/phone';
 import { startTestServer } from '../../test/support/server';
 import { getEntryKey } from './diary/keys';
-import { deleteEntry, loadEntries } from './diary/thunks';
+import { loadEntries } from './diary/thunks';
 import { draftChanged } from './drafts/slice';
 import { saveDraft } from './drafts/thunks';
 import { replyTyped } from './reflection/slice';
@@ -13,6 +13,7 @@ import {
   finishSession,
   startSession,
 } from './reflection/thunks';
+import { deleteEntry } from './trash/thunks';
 
 const STATE = 'persist:state';
 const close = jest.fn(scriptedCompanion.close);
@@ -123,15 +124,11 @@ describe('a failed read never writes', () => {
     ['a read error', phone => (phone.fails = kind => kind === 'read')],
     ['a listing error', phone => (phone.fails = kind => kind === 'list')],
     [
-      'a cut-off row',
-      phone => phone.rows.set(STATE, phone.rows.get(STATE).slice(0, 60)),
-    ],
-    [
       'a newer format',
       phone =>
         phone.rows.set(
           STATE,
-          phone.rows.get(STATE).replace('version\\":1', 'version\\":2'),
+          phone.rows.get(STATE).replace('version\\":2', 'version\\":3'),
         ),
     ],
   ])('%s', async (_, damage) => {
@@ -162,7 +159,6 @@ describe('a failed read never writes', () => {
       await phone.launch();
       expect(Object.values(phone.state().diary.loaded)).toMatchObject([
         entries[0],
-        null,
         entries[2],
       ]);
       await expect(

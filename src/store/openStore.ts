@@ -3,45 +3,60 @@ import { type Persistor, persistReducer, persistStore } from 'redux-persist';
 import { createApi } from '../api';
 import { createHttp } from '../api/http';
 import type { Services } from '../services';
-import { createQueue } from '../utils/queue';
-import { finishHandover } from './account/handover';
-import { clockOffsetMeasured, tokenRefused } from './account/slice';
+import { createCoalescingQueue } from '../utils/queue';
+import { createHeldRows } from './account/heldRows';
+import { finishOwnerMigration } from './account/ownerMigration';
+import {
+  type Account,
+  clockOffsetMeasured,
+  tokenRefused,
+} from './account/slice';
 import { clockRead, storageFailingChanged } from './device';
 import { createEntryRows } from './diary/entryRows';
 import { openDiary } from './diary/thunks';
-import { openStateRow } from './persistence';
-import { createProfile, profileChanged } from './profile';
+import { createPersistConfig } from './persistence/persistConfig';
 import { completeSavedSession } from './reflection/thunks';
 import { rootReducer } from './rootReducer';
+import { createTrashRows } from './trash/trashRows';
 import type { ThunkTools } from './types';
 
-/** Resolves once the stored state is loaded. If it cannot be read, nothing is written. */
+/** Resolves once the stored state is loaded. If the disk cannot be read, nothing is written. */
 export const openStore = async (services: Services) => {
-  const stateRow = await openStateRow(services.storage, (failed): void => {
-    if (failed !== store.getState().device.isStorageFailing) {
-      store.dispatch(storageFailingChanged(failed));
-    }
+  const getAccount = (): Account => store.getState().account;
+  const getTime = () => services.now().getTime();
+
+  const rows = createEntryRows(services.storage);
+  const diary = await rows.open();
+  const persistence = await createPersistConfig(services, diary, {
+    getAccount,
+    onWrite: (hasFailed): void => {
+      if (hasFailed !== store.getState().device.isStorageFailing) {
+        store.dispatch(storageFailingChanged(hasFailed));
+      }
+    },
   });
 
-  const now = () => services.now().getTime();
   const http = createHttp(services.apiUrl, {
-    onServerTime: time => store.dispatch(clockOffsetMeasured(time - now())),
+    getToken: () => getAccount().token,
+    onServerTime: time => store.dispatch(clockOffsetMeasured(time - getTime())),
     onTokenRefused: token => store.dispatch(tokenRefused(token)),
   });
 
   const tools: ThunkTools = {
     services,
     api: createApi(http),
-    inSyncTurn: createQueue(),
-    rows: createEntryRows(services.storage),
+    rows,
+    held: createHeldRows(services.storage),
+    trash: createTrashRows(services.storage),
+    scheduleSync: createCoalescingQueue(),
     writeState: async () => {
       await persistor.flush();
-      await stateRow.writeNewest();
+      await persistence.writeNewestRow();
     },
   };
 
   const store = configureStore({
-    reducer: persistReducer(stateRow.config, rootReducer),
+    reducer: persistReducer(persistence.config, rootReducer),
     devTools: false,
     middleware: defaults =>
       defaults({
@@ -51,17 +66,14 @@ export const openStore = async (services: Services) => {
       }),
   });
 
-  store.dispatch(profileChanged(createProfile(services)));
-  const diary = await tools.rows.open();
-
   const persistor = await new Promise<Persistor>(resolve => {
     const started: Persistor = persistStore(store, null, () =>
       resolve(started),
     );
   });
-  store.dispatch(clockRead(now()));
-  if (store.getState().account.handover) {
-    await store.dispatch(finishHandover());
+  store.dispatch(clockRead(getTime()));
+  if (getAccount().ownerMigration) {
+    await store.dispatch(finishOwnerMigration());
   } else {
     store.dispatch(openDiary(diary));
   }

@@ -4,6 +4,8 @@ import { deviceSlice } from './device';
 import { diarySlice } from './diary/slice';
 import { draftsSlice } from './drafts/slice';
 import { entitlementSlice } from './entitlement';
+import { noticesSlice } from './notices';
+import { observanceSlice } from './observance';
 import { profileSlice } from './profile';
 import { aiCallSlice } from './reflection/aiCall';
 import { reflectionSlice } from './reflection/slice';
@@ -18,6 +20,8 @@ export const rootReducer = combineSlices(
   diarySlice,
   draftsSlice,
   entitlementSlice,
+  noticesSlice,
+  observanceSlice,
   profileSlice,
   reflectionSlice,
   streakSlice,

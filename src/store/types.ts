@@ -5,9 +5,10 @@ import type {
 } from '@reduxjs/toolkit';
 import type { Api } from '../api';
 import type { Services } from '../services';
-import type { Queue } from '../utils/queue';
+import type { HeldRows } from './account/heldRows';
 import type { EntryRows } from './diary/entryRows';
 import type { rootReducer } from './rootReducer';
+import type { TrashRows } from './trash/trashRows';
 
 export type RootState = ReturnType<typeof rootReducer>;
 
@@ -15,13 +16,13 @@ export interface ThunkTools {
   services: Services;
   api: Api;
   rows: EntryRows;
+  held: HeldRows;
+  trash: TrashRows;
   /** Resolves once the small slices are on disk, and rejects if they cannot be written. */
   writeState(): Promise<void>;
   /** The request to the AI that is under way. */
   aiCall?: AbortController;
-  inSyncTurn: Queue;
-  /** The pass of sync that has not begun yet, which further requests share. */
-  waitingSync?: Promise<boolean>;
+  scheduleSync(runPass: () => Promise<boolean>): Promise<boolean>;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkTools, UnknownAction>;

@@ -1,6 +1,6 @@
 import { countSession, type MonthKey, type Usage } from '@muhasabah/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { sessionCompleted } from './events';
+import { entrySaved } from './events';
 
 const initialState: Usage = {};
 
@@ -18,8 +18,8 @@ export const usageSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(sessionCompleted, (usage, { payload }) =>
-      countSession(usage, payload.monthKey),
+    builder.addCase(entrySaved, (usage, { payload }) =>
+      payload.completesSession ? countSession(usage, payload.monthKey) : usage,
     ),
 });
 

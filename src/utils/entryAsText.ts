@@ -11,7 +11,8 @@ export const entryAsText = async (
   profile: Profile,
 ): Promise<string> => {
   const { t } = translatorFor(profile.language);
-  const verse = await loadVerse(getVerse(entry), profile.language);
+  const verseRef = getVerse(entry);
+  const verse = verseRef && (await loadVerse(verseRef, profile.language));
   const date = formatsFor(profile.language).fullDate(entry.localDate);
   const points = (count: number) =>
     profile.quietMode ? '' : ` (${t('common.points', { count })})`;
@@ -29,13 +30,15 @@ export const entryAsText = async (
           points(entry.totalPoints),
       ...entry.deeds.map(deed => `• ${deed.description}${points(deed.points)}`),
     ],
-    [
-      verse.arabic,
-      verse.translation,
-      verse.reference,
-      verse.translator &&
-        t('entry.translatedBy', { translator: verse.translator }),
-    ],
+    verse
+      ? [
+          verse.arabic,
+          verse.translation,
+          verse.reference,
+          verse.translator &&
+            t('entry.translatedBy', { translator: verse.translator }),
+        ]
+      : [],
     [entry.intention && `${t('entry.intention')}: ${entry.intention}`],
   ];
   return paragraphs

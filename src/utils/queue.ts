@@ -8,4 +8,19 @@ export const createQueue = () => {
   };
 };
 
-export type Queue = ReturnType<typeof createQueue>;
+/** Like `createQueue`, but a call that finds a job waiting shares that job's result. */
+export const createCoalescingQueue = <Result>() => {
+  const runExclusive = createQueue();
+  let isJobWaiting = false;
+  let newestResult: Promise<Result>;
+  return (job: () => Promise<Result>): Promise<Result> => {
+    if (!isJobWaiting) {
+      isJobWaiting = true;
+      newestResult = runExclusive(() => {
+        isJobWaiting = false;
+        return job();
+      });
+    }
+    return newestResult;
+  };
+};

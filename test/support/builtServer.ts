@@ -2,6 +2,7 @@ import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { DEV_DIARY_KEY } from '../../dev/server/devServer';
 import { callerOf } from './server';
 
 const MAIN = path.join(__dirname, '../../server/dist/main.js');
@@ -13,6 +14,7 @@ export const productionEnv = ({ database, mailbox, model }) => ({
   DATABASE_URL: database.url,
   PORT: '0',
   AUTH_SECRET: 'a secret that is used by tests and nowhere else',
+  DIARY_KEY: DEV_DIARY_KEY,
   SMTP_URL: mailbox.url,
   MAIL_FROM: 'diary@example.com',
   MODEL_URL: model.url,

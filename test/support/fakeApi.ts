@@ -6,6 +6,11 @@ const getFixedCredentials = async () => ({
   userId: 'fake-user',
 });
 
+const getReceipt = () => ({
+  cursor: new Date().toISOString(),
+  checkpoint: 'fake-checkpoint',
+});
+
 const storeEntry = entry => {
   const storedEntry = { ...entry, deviceCopy: false, otherVersions: [] };
   uploadedEntries.set(entry.id, storedEntry);
@@ -20,14 +25,18 @@ export const createApi = () => ({
     verifyIdentity: getFixedCredentials,
   },
   entries: {
-    put: async (_token, entry) => ({ entry: storeEntry(entry) }),
-    merge: async (_token, entries) => ({
+    putEntry: async entry => ({ ...getReceipt(), entry: storeEntry(entry) }),
+    mergeEntries: async ({ entries, preferences }) => ({
+      ...getReceipt(),
       entries: entries.map(storeEntry),
-      existingDates: [],
+      preferences: preferences && {
+        content: preferences,
+        updatedAt: new Date().toISOString(),
+      },
     }),
-    pull: async () => ({
+    getPage: async () => ({
+      ...getReceipt(),
       entries: [...uploadedEntries.values()],
-      cursor: new Date().toISOString(),
       more: false,
     }),
   },
@@ -37,7 +46,14 @@ export const createApi = () => ({
       message: `Question ${chat.messages.length}`,
     }),
     close: async () => ({
-      deeds: [{ category: 'salah', description: 'Prayed Fajr', points: 10 }],
+      deeds: [
+        {
+          category: 'salah',
+          practice: 'fajr',
+          description: 'Prayed Fajr',
+          points: 10,
+        },
+      ],
       diary: 'Today I prayed Fajr.',
       verse: { surah: 55, ayah: 60 },
     }),

@@ -1,9 +1,7 @@
-import { signInWithProvider } from '../../src/store/account/thunks';
+import { enterAccount, verifyProvider } from '../../src/store/account/signIn';
 import { scanEntries } from '../../src/store/diary/scan';
 import { draftChanged } from '../../src/store/drafts/slice';
 import { saveDraft } from '../../src/store/drafts/thunks';
-import { exportDiary } from '../../src/store/files/export';
-import { planRestore, restore } from '../../src/store/files/restore';
 import { openStore } from '../../src/store/openStore';
 import { replyTyped } from '../../src/store/reflection/slice';
 import {
@@ -12,12 +10,13 @@ import {
   sendReply,
   startSession,
 } from '../../src/store/reflection/thunks';
-import { sync } from '../../src/store/sync/thunks';
+import { syncDiary } from '../../src/store/sync/thunks';
+import { createFileActions } from './fileActions';
+import { PASSIVE_SERVICES } from './passiveServices';
 
 const ANDROID_ROW_LIMIT = 2 * 1024 * 1024;
 
 const ignore = async () => {};
-const agree = async () => true;
 
 /** AsyncStorage on a Map, with Android's row limit. `disk.fails(kind, key)` injects faults. */
 export const storageOn = disk => {
@@ -62,41 +61,40 @@ export const storageOn = disk => {
 /** A phone without screens: the app's real store on a disk that outlives each launch. */
 export const createPhone = (apiUrl, rows = {}) => {
   let launches = 0;
-  let identityToken, sharedText;
+  let identityToken = `header.${btoa('{"sub":"tester"}')}.signature`;
   const phone = {
     rows: new Map(Object.entries(rows)),
     fails: (_kind, _key) => false,
     now: new Date(2027, 0, 7, 21, 30),
     taps: [],
+    keychain: null,
 
     /** Asking for new services kills the previous launch: it can no longer reach the disk. */
     services: () => {
       const launch = ++launches;
       return {
+        ...PASSIVE_SERVICES,
         apiUrl,
         storage: storageOn({
           rows: phone.rows,
           fails: (kind, key) => launch !== launches || phone.fails(kind, key),
         }),
+        secrets: {
+          readValue: async () => phone.keychain,
+          writeValue: async value => {
+            if (launch !== launches || phone.fails('write', 'keychain')) {
+              throw new Error('The keychain write failed');
+            }
+            phone.keychain = value;
+          },
+        },
         now: () => phone.now,
-        locale: () => ({ languageCodes: ['en'], countryCode: 'MY' }),
-        watchConnection: () => () => {},
-        watchAppState: () => () => {},
         haptics: {
           saved: () => phone.taps.push('saved'),
           streakGained: () => phone.taps.push('streak'),
         },
-        TimePicker: () => null,
-        hideSplash: ignore,
-        reminders: {
-          hasPermission: agree,
-          requestPermission: agree,
-          schedule: ignore,
-          cancel: ignore,
-        },
-        lock: { setPrivate: ignore },
         identityProviders: { apple: async () => ({ identityToken }) },
-        files: { share: async ({ parts }) => (sharedText = parts.join('')) },
+        files: phone.files,
       };
     },
     launch: async () => {
@@ -127,20 +125,11 @@ export const createPhone = (apiUrl, rows = {}) => {
     },
     signIn: async (server, person) => {
       identityToken = await server.issuer.issue('apple', { sub: person });
-      await phone.dispatch(signInWithProvider('apple'));
-    },
-    sync: () => phone.dispatch(sync()),
-    export: async kind => {
-      await phone.dispatch(exportDiary(kind, ignore));
-      return sharedText;
-    },
-    restore: async (text, bytes = text.length) => {
-      const plan = await phone.dispatch(
-        planRestore({ bytes, read: async () => text }, ignore),
+      await phone.dispatch(
+        enterAccount(await phone.dispatch(verifyProvider('apple'))),
       );
-      await phone.dispatch(restore(plan, ignore));
-      return plan;
     },
+    sync: () => phone.dispatch(syncDiary()),
     /** Every entry that the screens can reach, newest first. */
     diary: async () =>
       (
@@ -153,5 +142,5 @@ export const createPhone = (apiUrl, rows = {}) => {
         .filter(([key]) => key.startsWith('entry:'))
         .map(([, row]) => JSON.parse(row).entry),
   };
-  return phone;
+  return Object.assign(phone, createFileActions(phone));
 };

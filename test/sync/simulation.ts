@@ -1,11 +1,12 @@
 import { addDays } from '@muhasabah/core';
 import { seededRandom } from '../../dev/samples/diary';
-import { signOut } from '../../src/store/account/thunks';
+import { signOut } from '../../src/store/account/leave';
 import { getEntryKey } from '../../src/store/diary/keys';
-import { deleteEntry, dismissVersion } from '../../src/store/diary/thunks';
+import { dismissVersion } from '../../src/store/diary/thunks';
 import { startByHand } from '../../src/store/drafts/byHand';
 import { toDraft } from '../../src/store/drafts/rules';
 import { draftDropped, draftOpened } from '../../src/store/drafts/slice';
+import { deleteEntry } from '../../src/store/trash/thunks';
 import { comparable } from '../support/entries';
 import { createPhone } from '../support/phone';
 

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { sampleEntries } from '../../dev/samples/diary';
 import { storedRows } from '../../dev/samples/storedRows';
-import { deleteAccount, signOut } from '../../src/store/account/thunks';
+import { deleteAccount, signOut } from '../../src/store/account/leave';
 import { connectionChanged } from '../../src/store/device';
 import { getEntryKey } from '../../src/store/diary/keys';
-import { deleteEntry } from '../../src/store/diary/thunks';
 import { toDraft } from '../../src/store/drafts/rules';
 import { draftOpened } from '../../src/store/drafts/slice';
 import { saveDraft } from '../../src/store/drafts/thunks';
 import { keepSynced } from '../../src/store/sync/keepSynced';
+import { deleteEntry } from '../../src/store/trash/thunks';
 import { startFlakyNetwork } from '../support/flakyNetwork';
 import { createPhone } from '../support/phone';
 import { startTestServer } from '../support/server';
@@ -61,7 +61,7 @@ test('a second phone shows the same streak and usage, and signing out gives no s
   await second.dispatch(signOut());
   expect(second.state()).toMatchObject({
     streak: { longest: 0 },
-    usage: { '2027-01': 1 },
+    account: { departedUsage: { '2027-01': 1 } },
   });
   expect(second.entriesOnDisk()).toEqual([]);
 });
@@ -123,7 +123,7 @@ test('deleting the account clears the phone only once the server has confirmed',
 
   network.mode = 'online';
   await phone.dispatch(deleteAccount());
-  expect([...phone.rows.keys()]).toEqual(['persist:state']);
+  expect([...phone.rows.keys()]).toEqual(['persist:state', 'state-copy']);
   expect(phone.state().profile).toMatchObject({
     displayName: '',
     profileComplete: false,
@@ -142,9 +142,9 @@ test('an edit made offline goes out by itself on reconnect, after a failed first
 
   network.mode = 'offline';
   phone.dispatch(connectionChanged(true));
-  await until(state => state.sync.status === 'failed');
+  await until(state => state.sync.problem !== null);
   network.mode = 'online';
-  await until(state => state.sync.status === 'idle');
+  await until(state => state.sync.problem === null);
   stop();
   expect(await phone.diary()).toMatchObject([
     { body: 'Written offline', syncState: 'synced' },

@@ -121,6 +121,7 @@ export const checkedDeeds = (
   }
   return kept.slice(0, LIMITS.deeds).map(({ category, description }) => ({
     category,
+    practice: null,
     description,
     points: BASE_POINTS[category],
   }));

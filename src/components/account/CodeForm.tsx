@@ -6,8 +6,12 @@ import { getFailure } from '../../api/http';
 import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useTask } from '../../hooks/useTask';
+import {
+  enterAccount,
+  requestCode,
+  verifyCode,
+} from '../../store/account/signIn';
 import { sentCodeChanged } from '../../store/account/slice';
-import { requestCode, signInWithCode } from '../../store/account/thunks';
 import { Button, Field, Text } from '../common';
 import { SignInFailure } from './SignInFailure';
 
@@ -59,7 +63,13 @@ export const CodeForm = ({ email, sentAt }: CodeFormProps) => {
   const handleSubmit = () => {
     setSubmitted(typed);
     if (code.success) {
-      run(() => dispatch(signInWithCode({ email, code: code.output })));
+      run(async () =>
+        dispatch(
+          enterAccount(
+            await dispatch(verifyCode({ email, code: code.output })),
+          ),
+        ),
+      );
     }
   };
 

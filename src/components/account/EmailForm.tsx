@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useTask } from '../../hooks/useTask';
+import { requestCode } from '../../store/account/signIn';
 import { sentCodeChanged } from '../../store/account/slice';
-import { requestCode } from '../../store/account/thunks';
 import { Button, Field } from '../common';
 import { SignInFailure } from './SignInFailure';
 
@@ -28,7 +28,8 @@ export const EmailForm = () => {
   const enterEarlierCode = email
     ? {
         label: t('account.haveCode'),
-        onPress: () => dispatch(sentCodeChanged({ email, sentAt: 0 })),
+        onPress: () =>
+          dispatch(sentCodeChanged({ email, sentAt: 0, failedAttempts: 0 })),
       }
     : undefined;
 

@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useTask } from '../../hooks/useTask';
-import { PROVIDER_NAMES, signInWithProvider } from '../../store/account/thunks';
+import {
+  enterAccount,
+  PROVIDER_NAMES,
+  verifyProvider,
+} from '../../store/account/signIn';
 import { Button } from '../common';
 import { SignInFailure } from './SignInFailure';
 
@@ -24,7 +28,12 @@ export const ProviderButtons = () => {
               provider: PROVIDER_NAMES[provider],
             })}
             disabled={isBusy}
-            onPress={() => run(() => dispatch(signInWithProvider(provider)))}
+            onPress={() =>
+              run(async () => {
+                const signIn = await dispatch(verifyProvider(provider));
+                await (signIn && dispatch(enterAccount(signIn)));
+              })
+            }
           />
         ),
       )}

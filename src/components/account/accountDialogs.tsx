@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { deleteAccount, signOut } from '../../store/account/thunks';
-import { sync } from '../../store/sync/thunks';
+import { deleteAccount, signOut } from '../../store/account/leave';
+import { syncDiary } from '../../store/sync/thunks';
 import { ConfirmDialog } from '../common';
 import type { PanelProps } from '../settings/SettingsGroup';
 
@@ -13,7 +13,7 @@ export const SignOutDialog = ({ onClose }: PanelProps) => {
 
   // The warning goes away by itself if this gets the edits through.
   useEffect(() => {
-    dispatch(sync());
+    dispatch(syncDiary());
   }, [dispatch]);
 
   const warning = count

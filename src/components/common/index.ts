@@ -9,6 +9,7 @@ export * from './Field';
 export * from './Header';
 export * from './Icon';
 export * from './IconButton';
+export * from './MenuButton';
 export * from './Notice';
 export * from './ProgressBar';
 export * from './Row';

@@ -10,7 +10,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useTask } from '../../hooks/useTask';
 import { type EntryKey, getEntryKey } from '../../store/diary/keys';
 import type { StoredEntry } from '../../store/diary/storedEntry';
-import { sync } from '../../store/sync/thunks';
+import { syncDiary } from '../../store/sync/thunks';
 import { EmptyState, Loading, Notice, Text } from '../common';
 import { DeleteEntryDialog } from '../entry/DeleteEntryDialog';
 import { EntryRow } from './EntryRow';
@@ -104,7 +104,9 @@ export const EntryList = memo(({ keys, query }: EntryListProps) => {
         }
         refreshing={refresh.isBusy}
         onRefresh={
-          isSignedIn ? () => refresh.run(() => dispatch(sync())) : undefined
+          isSignedIn
+            ? () => refresh.run(() => dispatch(syncDiary()))
+            : undefined
         }
         ListHeaderComponent={
           unreadableCount > 0 ? (

@@ -24,6 +24,7 @@ interface DeedSheetProps {
 
 const NEW_DEED: FoundDeed = {
   category: 'kindness',
+  practice: null,
   description: '',
   points: BASE_POINTS.kindness,
 };
@@ -54,7 +55,12 @@ export const DeedSheet = ({
   const handleDone = () => {
     setSubmitted(true);
     if (points && !problem) {
-      onDone({ category, description: cleanText(description), points });
+      onDone({
+        category,
+        practice: deed.practice,
+        description: cleanText(description),
+        points,
+      });
       onClose();
     }
   };

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { getEntryKey } from '../../store/diary/keys';
 import type { StoredEntry } from '../../store/diary/storedEntry';
-import { deleteEntry } from '../../store/diary/thunks';
+import { deleteEntry } from '../../store/trash/thunks';
 import { ConfirmDialog, showToast } from '../common';
 
 interface DeleteEntryDialogProps {

@@ -29,7 +29,7 @@ export const EntryEditor = ({ draft, header, children }: EntryEditorProps) => {
     dispatch(draftChanged({ ...change, id: draft.id }));
 
   const handleAnotherVerse = async () =>
-    handleChange({ verse: await dispatch(freshVerse(draft.verse)) });
+    handleChange({ verse: await dispatch(freshVerse(draft.verse!)) });
 
   const handleSave = () =>
     run(async () => {
@@ -72,15 +72,17 @@ export const EntryEditor = ({ draft, header, children }: EntryEditorProps) => {
         onChangeText={body => handleChange({ body })}
         style={styles.body}
       />
-      <VerseCard verse={draft.verse}>
-        <Button
-          variant="text"
-          size="small"
-          icon="autorenew"
-          label={t('entry.anotherVerse')}
-          onPress={handleAnotherVerse}
-        />
-      </VerseCard>
+      {draft.verse && (
+        <VerseCard verse={draft.verse}>
+          <Button
+            variant="text"
+            size="small"
+            icon="autorenew"
+            label={t('entry.anotherVerse')}
+            onPress={handleAnotherVerse}
+          />
+        </VerseCard>
+      )}
       <Field
         label={t('entry.intention')}
         placeholder={t('entry.intentionHint')}

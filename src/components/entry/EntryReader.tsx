@@ -18,6 +18,7 @@ export const EntryReader = ({ entry }: { entry: StoredEntry }) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [isDeleting, setDeleting] = useState(false);
+  const verse = getVerse(entry);
   return (
     <Screen
       header={
@@ -43,7 +44,7 @@ export const EntryReader = ({ entry }: { entry: StoredEntry }) => {
       {entry.otherVersions.map(version => (
         <OtherVersionCard key={version.id} entry={entry} version={version} />
       ))}
-      <VerseCard verse={getVerse(entry)} />
+      {verse && <VerseCard verse={verse} />}
       {entry.deeds.length > 0 && <DeedsCard deeds={entry.deeds} />}
       <IntentionCard title={t('entry.intention')} intention={entry.intention} />
       {entry.sessionId !== null && !!entry.body && (

@@ -30,10 +30,7 @@ export const OtherVersionCard = ({ entry, version }: OtherVersionCardProps) => {
     .filter(Boolean)
     .join(' · ');
 
-  const handleUse = () =>
-    dispatch(
-      draftOpened({ ...toDraft(entry, version), usedVersionId: version.id }),
-    );
+  const handleUse = () => dispatch(draftOpened(toDraft(entry, version)));
 
   return (
     <Card style={styles.card}>

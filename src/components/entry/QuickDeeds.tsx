@@ -29,6 +29,7 @@ export const QuickDeeds = ({ draft, onChange }: DraftPartProps) => {
     const deed = {
       id: newId(),
       category,
+      practice: null,
       description,
       points: BASE_POINTS[category],
     };

@@ -3,7 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { sync } from '../../store/sync/thunks';
+import { selectEntitlement } from '../../store/entitlement';
+import { syncDiary } from '../../store/sync/thunks';
 import { DeleteAccountDialog, SignOutDialog } from '../account/accountDialogs';
 import { type Setting, SettingsGroup } from './SettingsGroup';
 
@@ -13,7 +14,13 @@ const useSyncSetting = (): Setting => {
   const navigation = useNavigation();
   const { token, userId } = useAppSelector(state => state.account);
   const status = useAppSelector(state =>
-    state.device.isOnline ? state.sync.status : 'offline',
+    state.device.isOnline
+      ? state.sync.isRunning
+        ? 'syncing'
+        : state.sync.problem
+          ? 'failed'
+          : 'idle'
+      : 'offline',
   );
   const count = useAppSelector(state => state.diary.pendingKeys.length);
 
@@ -34,7 +41,7 @@ const useSyncSetting = (): Setting => {
     tone: 'teal',
     title: t('account.sync'),
     detail: lines.filter(Boolean).join('\n'),
-    onPress: () => dispatch(sync()),
+    onPress: () => dispatch(syncDiary()),
   };
 };
 
@@ -42,7 +49,7 @@ export const AccountSettings = () => {
   const { t } = useTranslation();
   const { format } = useAppearance();
   const navigation = useNavigation();
-  const { plan, expiresAt } = useAppSelector(state => state.entitlement);
+  const { plan, expiresAt } = useAppSelector(selectEntitlement);
   const planName = t(`plans.names.${plan}`);
   const subscription: Setting = {
     icon: 'star-four-points',

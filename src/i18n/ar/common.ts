@@ -10,6 +10,8 @@ export const common: Translation<typeof english, 'ar'> = {
     settings: 'الإعدادات',
   },
   back: 'رجوع',
+  menu: 'خيارات',
+  undo: 'تراجع',
   close: 'إغلاق',
   cancel: 'إلغاء',
   done: 'تم',

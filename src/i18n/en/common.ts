@@ -7,6 +7,8 @@ export const common = {
     settings: 'Settings',
   },
   back: 'Back',
+  menu: 'Options',
+  undo: 'Undo',
   close: 'Close',
   cancel: 'Cancel',
   done: 'Done',

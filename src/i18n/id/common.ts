@@ -10,6 +10,8 @@ export const common: Translation<typeof english, 'id'> = {
     settings: 'Pengaturan',
   },
   back: 'Kembali',
+  menu: 'Opsi',
+  undo: 'Urungkan',
   close: 'Tutup',
   cancel: 'Batal',
   done: 'Selesai',

@@ -10,6 +10,8 @@ export const common: Translation<typeof english, 'ms'> = {
     settings: 'Tetapan',
   },
   back: 'Kembali',
+  menu: 'Pilihan',
+  undo: 'Buat asal',
   close: 'Tutup',
   cancel: 'Batal',
   done: 'Selesai',

@@ -10,6 +10,8 @@ export const common: Translation<typeof english, 'tr'> = {
     settings: 'Ayarlar',
   },
   back: 'Geri',
+  menu: 'Seçenekler',
+  undo: 'Geri al',
   close: 'Kapat',
   cancel: 'Vazgeç',
   done: 'Tamam',

@@ -35,12 +35,20 @@ export const getKeysBetween = (
   to: LocalDate,
 ): EntryKey[] => keys.slice(countAfter(keys, `${to}~`), countAfter(keys, from));
 
-export const addKeys = (keys: EntryKey[], more: EntryKey[]): EntryKey[] => {
-  const added = new Set(more.filter(key => !hasKey(keys, key)));
-  if (added.size === 0) {
+/** Returns `keys` itself if it already has all of `newKeys`. */
+export const addKeys = (keys: EntryKey[], newKeys: EntryKey[]): EntryKey[] => {
+  const added = sortNewestFirst(
+    [...new Set(newKeys)].filter(key => !hasKey(keys, key)),
+  );
+  if (added.length === 0) {
     return keys;
   }
-  const merged = [...keys];
-  added.forEach(key => merged.splice(countAfter(merged, key), 0, key));
-  return merged;
+  const segments: EntryKey[][] = [];
+  let start = 0;
+  for (const key of added) {
+    const end = countAfter(keys, key);
+    segments.push(keys.slice(start, end), [key]);
+    start = end;
+  }
+  return ([] as EntryKey[]).concat(...segments, keys.slice(start));
 };

@@ -2,6 +2,7 @@ import { mapBatches, type Progress } from '../../utils/steps';
 import type { AsyncThunk } from '../types';
 import { getReadableEntries } from './entryRows';
 import type { EntryKey } from './keys';
+import { damagedRowsFound } from './slice';
 import type { StoredEntry } from './storedEntry';
 
 export interface Scan<Result> {
@@ -16,12 +17,15 @@ export const scanEntries =
     digest: (batch: StoredEntry[]) => Result | Promise<Result>,
     onProgress: Progress,
   ): AsyncThunk<Scan<Result>> =>
-  async (_, __, { rows }) => {
+  async (dispatch, _, { rows }) => {
     let unreadableCount = 0;
     const batches = await mapBatches(keys, onProgress, async batch => {
-      const entries = getReadableEntries(await rows.readEach(batch));
-      unreadableCount += batch.length - entries.length;
-      return digest(entries);
+      const result = await rows.readEach(batch);
+      if (result.damagedKeys.length > 0) {
+        unreadableCount += result.damagedKeys.length;
+        dispatch(damagedRowsFound(result.damagedKeys));
+      }
+      return digest(getReadableEntries(result));
     });
     return { batches, unreadableCount };
   };

@@ -5,12 +5,12 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import { accountLeft } from '../events';
-import { type Diary, type ReadEntries, RECENT_ENTRIES } from './entryRows';
+import { type Diary, type ReadResult, RECENT_ENTRIES } from './entryRows';
 import { addKeys, type EntryKey, getEntryKey } from './keys';
 import { isPending, type StoredEntry } from './storedEntry';
 
 interface DiaryState extends Diary {
-  /** Rises with every write, so that reports know when to read again. */
+  /** Rises whenever the stored entries change, so that reports know when to read again. */
   revision: number;
 }
 
@@ -18,12 +18,14 @@ const initialState: DiaryState = {
   keys: [],
   pendingKeys: [],
   loaded: {},
+  damagedKeys: [],
   revision: 0,
 };
 
 // Works on plain arrays: through Immer's drafts, ten years of keys would each be visited.
-const withWritten = (diary: DiaryState, entries: StoredEntry[]): DiaryState => {
-  const keys = addKeys(diary.keys, entries.map(getEntryKey));
+const applyWrites = (diary: DiaryState, entries: StoredEntry[]): DiaryState => {
+  const writtenKeys = entries.map(getEntryKey);
+  const keys = addKeys(diary.keys, writtenKeys);
   const pendingKeys = addKeys(
     diary.pendingKeys,
     entries.filter(isPending).map(getEntryKey),
@@ -40,6 +42,7 @@ const withWritten = (diary: DiaryState, entries: StoredEntry[]): DiaryState => {
     keys: freeze(keys),
     pendingKeys: freeze(pendingKeys),
     loaded,
+    damagedKeys: diary.damagedKeys.filter(key => !writtenKeys.includes(key)),
     revision: diary.revision + 1,
   };
 };
@@ -50,13 +53,26 @@ export const diarySlice = createSlice({
   reducers: {
     diaryOpened: ({ revision }, { payload }: PayloadAction<Diary>) => ({
       ...payload,
-      revision,
+      revision: revision + 1,
     }),
-    entriesRead: (diary, { payload }: PayloadAction<ReadEntries>) => {
-      diary.loaded = freeze({ ...original(diary.loaded), ...payload });
+    entriesRead: (diary, { payload }: PayloadAction<ReadResult>) => {
+      const { loaded, damagedKeys } = original(diary)!;
+      diary.loaded = freeze({ ...loaded, ...payload.entries });
+      diary.damagedKeys = addKeys(
+        damagedKeys.filter(key => !payload.entries[key]),
+        payload.damagedKeys,
+      );
+    },
+    damagedRowsFound: (diary, { payload }: PayloadAction<EntryKey[]>) => {
+      diary.damagedKeys = addKeys(original(diary.damagedKeys)!, payload);
+    },
+    entriesMarked: (diary, { payload }: PayloadAction<EntryKey[]>) => {
+      diary.pendingKeys = freeze(
+        addKeys(original(diary.pendingKeys)!, payload),
+      );
     },
     entriesWritten: (diary, { payload }: PayloadAction<StoredEntry[]>) =>
-      withWritten(original(diary)!, payload),
+      applyWrites(original(diary)!, payload),
     entriesUnmarked: (diary, { payload }: PayloadAction<EntryKey[]>) => {
       const sent = new Set(payload);
       diary.pendingKeys = freeze(
@@ -64,8 +80,18 @@ export const diarySlice = createSlice({
       );
     },
   },
-  extraReducers: builder => builder.addCase(accountLeft, () => initialState),
+  extraReducers: builder =>
+    builder.addCase(accountLeft, ({ revision }) => ({
+      ...initialState,
+      revision: revision + 1,
+    })),
 });
 
-export const { diaryOpened, entriesRead, entriesUnmarked, entriesWritten } =
-  diarySlice.actions;
+export const {
+  damagedRowsFound,
+  diaryOpened,
+  entriesMarked,
+  entriesRead,
+  entriesUnmarked,
+  entriesWritten,
+} = diarySlice.actions;

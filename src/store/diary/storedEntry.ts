@@ -1,50 +1,74 @@
 import {
+  addInitialHistory,
   type Entry,
-  idSchema,
-  instantSchema,
+  FORMAT_VERSION,
+  getContent,
+  getInitialVersionId,
+  getMetadata,
+  migrateEntry,
   type SyncedEntry,
   syncedEntrySchema,
 } from '@muhasabah/core';
 import * as v from 'valibot';
 
-const ENTRY_VERSION = 1;
-
-const storedEntrySchema = v.object({
+export const storedEntrySchema = v.object({
   ...syncedEntrySchema.entries,
   ownerId: v.nullable(v.string()),
   syncState: v.picklist(['local', 'synced', 'pending']),
-  /** The server's version that this one was edited from. */
-  baseUpdatedAt: v.nullable(instantSchema),
-  dismissedVersions: v.array(idSchema),
 });
 export type StoredEntry = v.InferOutput<typeof storedEntrySchema>;
 
-const rowSchema = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.object({ version: v.literal(ENTRY_VERSION), entry: storedEntrySchema }),
-);
+interface Format1SyncFields {
+  updatedAt: string;
+  baseUpdatedAt: string | null;
+  dismissedVersions: string[];
+}
+
+// Format 1 named the version that an unsent edit replaces by its time.
+const migrateSyncFields = ({
+  baseUpdatedAt,
+  dismissedVersions,
+  ...entry
+}: Format1SyncFields) => ({
+  ...entry,
+  replacedVersions:
+    baseUpdatedAt && baseUpdatedAt !== entry.updatedAt
+      ? [...dismissedVersions, getInitialVersionId(baseUpdatedAt)]
+      : dismissedVersions,
+});
 
 export const encodeEntry = (entry: StoredEntry): string =>
-  JSON.stringify({ version: ENTRY_VERSION, entry });
+  JSON.stringify({ version: FORMAT_VERSION, entry });
 
-export const decodeEntry = (row: unknown): StoredEntry | null => {
-  const result = v.safeParse(rowSchema, row);
-  return result.success ? result.output.entry : null;
+/** Parses and migrates `row` without validation. Throws on malformed JSON or an unknown version. */
+export const parseEntryRow = (row: string): unknown => {
+  const { version, entry } = JSON.parse(row);
+  if (version === FORMAT_VERSION) {
+    return entry;
+  }
+  if (version !== 1) {
+    throw new Error(`Unknown entry row version: ${version}`);
+  }
+  return migrateEntry(migrateSyncFields(entry), version);
+};
+
+/** Returns undefined for a damaged row. */
+export const decodeEntry = (row: string): StoredEntry | undefined => {
+  try {
+    return v.parse(storedEntrySchema, parseEntryRow(row));
+  } catch {
+    return undefined;
+  }
 };
 
 export const toLocalEntry = (entry: Entry): StoredEntry => ({
-  deviceCopy: false,
-  otherVersions: [],
-  ...entry,
+  ...addInitialHistory(entry),
   ownerId: null,
   syncState: 'local',
-  baseUpdatedAt: null,
-  dismissedVersions: [],
 });
 
 export const toUnsentEntry = (
-  entry: StoredEntry,
+  entry: SyncedEntry,
   ownerId: string | null,
 ): StoredEntry => ({
   ...entry,
@@ -59,26 +83,19 @@ export const toSyncedEntry = (
   ...entry,
   ownerId,
   syncState: 'synced',
-  baseUpdatedAt: entry.updatedAt,
-  dismissedVersions: [],
+});
+
+/** Removes the fields that only this phone stores. */
+export const omitPhoneFields = (entry: SyncedEntry): SyncedEntry => ({
+  ...getMetadata(entry),
+  ...getContent(entry),
+  otherVersions: entry.otherVersions,
 });
 
 export const isLive = (entry: Entry): boolean => !entry.deleted;
 
 export const isPending = (entry: StoredEntry): boolean =>
   entry.syncState === 'pending';
-
-export const withoutVersion = (
-  entry: StoredEntry,
-  versionId?: string,
-): StoredEntry =>
-  versionId && entry.otherVersions.some(({ id }) => id === versionId)
-    ? {
-        ...entry,
-        otherVersions: entry.otherVersions.filter(({ id }) => id !== versionId),
-        dismissedVersions: [...entry.dismissedVersions, versionId],
-      }
-    : entry;
 
 /** Of a night's entries, the one that counts: never their sum. */
 export const findMainEntry = <Candidate extends { deviceCopy: boolean }>(

@@ -1,17 +1,17 @@
 import {
   addDays,
-  ERASED_CONTENT,
+  findOrphanedCopy,
   getNight,
   type LocalDate,
+  removeOtherVersion,
   replayStreak,
 } from '@muhasabah/core';
-import { draftDropped } from '../drafts/slice';
 import { streakReplayed } from '../streak';
 import type { AsyncThunk, Thunk } from '../types';
-import type { Diary } from './entryRows';
-import { type EntryKey, getKeyDate, getKeyId, getKeysBetween } from './keys';
+import { type Diary, getReadableEntries } from './entryRows';
+import { type EntryKey, getEntryKey, getKeyDate, getKeysBetween } from './keys';
 import { diaryOpened, entriesRead, entriesWritten } from './slice';
-import { type StoredEntry, toUnsentEntry, withoutVersion } from './storedEntry';
+import { type StoredEntry, toUnsentEntry } from './storedEntry';
 
 export const loadEntries =
   (keys: EntryKey[]): AsyncThunk =>
@@ -19,6 +19,14 @@ export const loadEntries =
     rows.runExclusive(async () => {
       dispatch(entriesRead(await rows.readEach(keys)));
     });
+
+/** Includes deleted entries. */
+export const readNightEntries =
+  (night: LocalDate): AsyncThunk<StoredEntry[]> =>
+  async (_, getState, { rows }) =>
+    getReadableEntries(
+      await rows.readEach(getKeysBetween(getState().diary.keys, night, night)),
+    );
 
 /** Replays the stored streak over the entry dates. Pass `savedNight` if no other date changed. */
 export const refreshStreak =
@@ -43,24 +51,28 @@ export const openDiary =
     dispatch(refreshStreak());
   };
 
-/** Gets the stored entry (null if unreadable), and returns what to write in its place, if anything. */
+/** `stored` is undefined for a missing or damaged row. Returns the entry to write, if any. */
 type Update = (
-  stored: StoredEntry | null | undefined,
+  stored: StoredEntry | undefined,
   index: number,
 ) => StoredEntry | undefined;
 
-/** The one way to write entries. Resolves only once they are on disk. */
+/** Resolves once the updated entries are on disk. A damaged row is copied before it is overwritten. */
 export const updateEntries =
   (keys: EntryKey[], update: Update): AsyncThunk =>
   (dispatch, getState, { rows }) => {
     const { userId } = getState().account;
     const isSameDiary = () => !userId || userId === getState().account.userId;
     return rows.runExclusive(async () => {
-      const stored = await rows.read(keys);
+      const { entries, damagedKeys } = await rows.read(keys);
       const updated = isSameDiary()
-        ? keys.flatMap((key, index) => update(stored[key], index) ?? [])
+        ? keys.flatMap((key, index) => update(entries[key], index) ?? [])
         : [];
       if (updated.length > 0) {
+        const updatedKeys = updated.map(getEntryKey);
+        await rows.copyDamagedRows(
+          damagedKeys.filter(key => updatedKeys.includes(key)),
+        );
         await rows.write(updated);
         if (isSameDiary()) {
           dispatch(entriesWritten(updated));
@@ -78,43 +90,53 @@ export const changeEntry =
   (dispatch, getState) =>
     dispatch(
       updateEntries([key], stored => {
-        if (stored === null) {
-          throw new Error('An unreadable entry is never written over');
-        }
         const changed = change(stored);
         return changed && toUnsentEntry(changed, getState().account.userId);
       }),
     );
 
-/** By the server's clock, and later than the version being edited however wrong the phone's is. */
+/** By the server's clock, and later than `previousTime` however wrong the phone's clock is. */
 export const getEditTime =
-  (previous?: StoredEntry): Thunk<string> =>
+  (previousTime?: string | null): Thunk<string> =>
   (_, getState, { services }) => {
     const now = services.now().getTime() + getState().account.clockOffset;
     return new Date(
-      Math.max(now, previous ? Date.parse(previous.updatedAt) + 1 : 0),
+      Math.max(now, previousTime ? Date.parse(previousTime) + 1 : 0),
     ).toISOString();
   };
 
-export const deleteEntry =
-  (key: EntryKey): AsyncThunk =>
+/** Removes "(device)" from an entry whose counterpart is deleted. The server does the same for its rows. */
+export const relabelNight =
+  (night: LocalDate): AsyncThunk =>
   async dispatch => {
-    await dispatch(
+    const orphan = findOrphanedCopy(await dispatch(readNightEntries(night)));
+    if (orphan) {
+      await dispatch(
+        updateEntries(
+          [getEntryKey(orphan)],
+          stored => stored && { ...stored, deviceCopy: false },
+        ),
+      );
+    }
+  };
+
+export const dismissVersion = (key: EntryKey, versionId: string): AsyncThunk =>
+  changeEntry(key, stored => stored && removeOtherVersion(stored, versionId));
+
+/** The star has its own time, so it neither wins against nor conflicts with a text edit. */
+export const setFavourite =
+  (key: EntryKey, favourite: boolean): AsyncThunk =>
+  dispatch =>
+    dispatch(
       changeEntry(
         key,
         stored =>
           stored && {
             ...stored,
-            ...ERASED_CONTENT,
-            otherVersions: [],
-            deleted: true,
-            updatedAt: dispatch(getEditTime(stored)),
+            favourite,
+            favouriteUpdatedAt: dispatch(
+              getEditTime(stored.favouriteUpdatedAt),
+            ),
           },
       ),
     );
-    dispatch(draftDropped(getKeyId(key)));
-  };
-
-/** Not an edit: `updatedAt` stays, so it cannot beat a real edit made elsewhere. */
-export const dismissVersion = (key: EntryKey, versionId: string): AsyncThunk =>
-  changeEntry(key, stored => stored && withoutVersion(stored, versionId));

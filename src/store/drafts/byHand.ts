@@ -13,7 +13,10 @@ export const freshVerse =
   (...avoid: VerseRef[]): AsyncThunk<VerseRef> =>
   async dispatch => {
     const recent = await dispatch(readRecentEntries());
-    return suggestVerse([...avoid, ...recent.map(getVerse)], Math.random);
+    return suggestVerse(
+      [...avoid, ...recent.flatMap(entry => getVerse(entry) ?? [])],
+      Math.random,
+    );
   };
 
 /** Opens an entry that is written without the AI, and so uses no session. */

@@ -1,8 +1,8 @@
 import {
   type Deed,
-  type EntryContent,
   getVerse,
   LIMITS,
+  type OtherVersion,
   textProblem,
 } from '@muhasabah/core';
 import type { StoredEntry } from '../diary/storedEntry';
@@ -23,19 +23,22 @@ export const canSave = (draft: Draft): boolean =>
 
 export const toDraft = (
   entry: StoredEntry,
-  content: EntryContent = entry,
-): Draft => ({
-  id: entry.id,
-  sessionId: entry.sessionId,
-  localDate: entry.localDate,
-  monthKey: entry.monthKey,
-  baseUpdatedAt: entry.baseUpdatedAt,
-  body: content.body,
-  intention: content.intention,
-  deeds: content.deeds,
-  removedDeedIds: [],
-  verse: getVerse(content),
-});
+  otherVersion?: OtherVersion,
+): Draft => {
+  const content = otherVersion ?? entry;
+  return {
+    id: entry.id,
+    sessionId: entry.sessionId,
+    localDate: entry.localDate,
+    monthKey: entry.monthKey,
+    baseVersionId: otherVersion?.id ?? entry.versionId,
+    body: content.body,
+    intention: content.intention,
+    deeds: content.deeds,
+    removedDeedIds: [],
+    verse: getVerse(content),
+  };
+};
 
 const editableParts = (draft: Draft) =>
   JSON.stringify([

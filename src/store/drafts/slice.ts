@@ -1,16 +1,15 @@
 import {
   deedSchema,
   idSchema,
-  instantSchema,
   localDateSchema,
   monthKeySchema,
 } from '@muhasabah/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import { accountLeft, sessionCompleted } from '../events';
+import { accountLeft, entryDeleted, entrySaved } from '../events';
 
 /** An entry in the editor, under the id that it is saved with. Its text is as typed, so unchecked. */
-const draftSchema = v.object({
+export const draftSchema = v.object({
   id: idSchema,
   sessionId: v.nullable(idSchema),
   localDate: localDateSchema,
@@ -19,10 +18,9 @@ const draftSchema = v.object({
   intention: v.string(),
   deeds: v.array(deedSchema),
   removedDeedIds: v.array(idSchema),
-  verse: v.object({ surah: v.number(), ayah: v.number() }),
-  baseUpdatedAt: v.nullable(instantSchema),
-  /** The other version that this draft began from, which saving dismisses. */
-  usedVersionId: v.optional(idSchema),
+  verse: v.nullable(v.object({ surah: v.number(), ayah: v.number() })),
+  /** The version that this draft began from. Saving replaces that version and keeps all others. */
+  baseVersionId: v.nullable(idSchema),
 });
 export type Draft = v.InferOutput<typeof draftSchema>;
 
@@ -32,7 +30,7 @@ export const BLANK_DRAFT = {
   intention: '',
   deeds: [],
   removedDeedIds: [],
-  baseUpdatedAt: null,
+  baseVersionId: null,
 } satisfies Partial<Draft>;
 
 export const draftsSchema = v.record(v.string(), draftSchema);
@@ -55,6 +53,11 @@ export const draftsSlice = createSlice({
         Object.assign(draft, payload);
       }
     },
+    /** Adds the drafts of an account that has signed in again. */
+    draftsRestored: (
+      drafts,
+      { payload }: PayloadAction<Record<string, Draft>>,
+    ) => ({ ...payload, ...drafts }),
     draftDropped: (drafts, { payload: id }: PayloadAction<string>) => {
       delete drafts[id];
     },
@@ -62,9 +65,13 @@ export const draftsSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(accountLeft, () => initialState)
-      .addCase(sessionCompleted, (drafts, { payload }) => {
-        delete drafts[payload.entryId];
+      .addCase(entrySaved, (drafts, { payload }) => {
+        delete drafts[payload.id];
+      })
+      .addCase(entryDeleted, (drafts, { payload: id }) => {
+        delete drafts[id];
       }),
 });
 
-export const { draftChanged, draftDropped, draftOpened } = draftsSlice.actions;
+export const { draftChanged, draftDropped, draftOpened, draftsRestored } =
+  draftsSlice.actions;

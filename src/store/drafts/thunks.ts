@@ -1,44 +1,56 @@
 import {
+  addVersion,
   cleanText,
   type EntryContent,
   getLiveStreak,
   getTotalPoints,
+  isLaterArrival,
   type Language,
-  type LocalDate,
+  NO_VERSE,
 } from '@muhasabah/core';
+import { v4 as createId } from 'uuid';
 import { loadVerse } from '../../utils/quran';
-import { getEntryKey, getKeysBetween } from '../diary/keys';
-import { toLocalEntry, withoutVersion } from '../diary/storedEntry';
-import { changeEntry, getEditTime, refreshStreak } from '../diary/thunks';
-import { completeSavedSession } from '../reflection/thunks';
+import { getEntryKey, hasKey } from '../diary/keys';
+import { toLocalEntry } from '../diary/storedEntry';
+import {
+  changeEntry,
+  getEditTime,
+  readNightEntries,
+  refreshStreak,
+} from '../diary/thunks';
+import { entrySaved } from '../events';
 import type { AsyncThunk, RootState } from '../types';
 import { canSave, getKeptDeeds } from './rules';
-import { type Draft, draftDropped } from './slice';
+import type { Draft } from './slice';
 
-const savedContentOf = async (
+const loadVerseFields = async ({ verse }: Draft, language: Language) => {
+  if (!verse) {
+    return NO_VERSE;
+  }
+  const { surah, ayah, arabic, translation } = await loadVerse(verse, language);
+  return {
+    verseSurah: surah,
+    verseAyah: ayah,
+    verseArabic: arabic,
+    verseTranslation: translation,
+  };
+};
+
+const buildContent = async (
   draft: Draft,
   language: Language,
 ): Promise<EntryContent> => {
-  const verse = await loadVerse(draft.verse, language);
   const deeds = getKeptDeeds(draft);
   return {
     body: cleanText(draft.body),
     intention: cleanText(draft.intention),
-    verseSurah: verse.surah,
-    verseAyah: verse.ayah,
-    verseArabic: verse.arabic,
-    verseTranslation: verse.translation,
+    ...(await loadVerseFields(draft, language)),
     totalPoints: getTotalPoints(deeds),
     deeds,
   };
 };
 
-const isNightTaken = ({ diary }: RootState, night: LocalDate) =>
-  getKeysBetween(diary.keys, night, night).some(
-    key => diary.loaded[key]?.deleted === false,
-  );
-
-const shownStreak = ({ streak, device }: RootState) =>
+const selectLiveStreak = ({ streak, device }: RootState) =>
   getLiveStreak(streak, device.tonight);
 
 /** Rejects, and keeps the draft, unless the entry is on disk. */
@@ -50,41 +62,49 @@ export const saveDraft =
     if (!draft || !canSave(draft)) {
       return;
     }
-    const { sessionId, localDate, monthKey, baseUpdatedAt } = draft;
-    const content = await savedContentOf(draft, before.profile.language);
+    const { sessionId, localDate, monthKey, baseVersionId } = draft;
+    const key = getEntryKey(draft);
+    const content = await buildContent(draft, before.profile.language);
+    const nightEntries = await dispatch(readNightEntries(localDate));
 
     await dispatch(
-      changeEntry(getEntryKey(draft), stored => {
+      changeEntry(key, stored => {
         if (!getState().drafts[id]) {
           return undefined;
         }
-        const entry = {
+        const updatedAt = dispatch(getEditTime(stored?.updatedAt));
+        if (stored) {
+          return addVersion(
+            stored,
+            { id: createId(), updatedAt, content },
+            baseVersionId ? [baseVersionId] : [],
+          );
+        }
+        const entry = toLocalEntry({
           id,
           sessionId,
           localDate,
           monthKey,
           ...content,
+          updatedAt,
+          imported: false,
+          favourite: false,
           deleted: false,
-          updatedAt: dispatch(getEditTime(stored)),
-        };
-        return stored
-          ? {
-              ...withoutVersion(stored, draft.usedVersionId),
-              ...entry,
-              baseUpdatedAt,
-            }
-          : {
-              ...toLocalEntry(entry),
-              deviceCopy: isNightTaken(getState(), localDate),
-            };
+        });
+        return { ...entry, deviceCopy: isLaterArrival(entry, nightEntries) };
       }),
     );
-    dispatch(completeSavedSession());
-    dispatch(draftDropped(id));
+    // A concurrent save of this draft, or a sign-out, has already removed it.
+    if (!getState().drafts[id]) {
+      return;
+    }
+    const completesSession =
+      sessionId !== null && !hasKey(before.diary.keys, key);
+    dispatch(entrySaved({ id, monthKey, completesSession }));
     dispatch(refreshStreak(localDate));
 
     services.haptics.saved();
-    if (shownStreak(getState()) > shownStreak(before)) {
+    if (selectLiveStreak(getState()) > selectLiveStreak(before)) {
       services.haptics.streakGained();
     }
   };

@@ -1,20 +1,19 @@
-import { backupParts, entryOf } from '@muhasabah/core';
+import { backupParts } from '@muhasabah/core';
 import { translatorFor } from '../../i18n';
 import { entryAsText } from '../../utils/entryAsText';
 import type { Progress } from '../../utils/steps';
 import { scanEntries } from '../diary/scan';
-import { isLive, type StoredEntry } from '../diary/storedEntry';
+import {
+  isLive,
+  omitPhoneFields,
+  type StoredEntry,
+} from '../diary/storedEntry';
 import type { AsyncThunk } from '../types';
 
 export type ExportKind = 'text' | 'backup';
 
 // Deleted entries go in too. They hold no text, and their nights bring the streak back.
-const asJson = (entry: StoredEntry) =>
-  JSON.stringify({
-    ...entryOf(entry),
-    deviceCopy: entry.deviceCopy,
-    otherVersions: entry.otherVersions,
-  });
+const asJson = (entry: StoredEntry) => JSON.stringify(omitPhoneFields(entry));
 
 /** Hands the diary, oldest first, to the share sheet. Resolves to the number of entries left out as unreadable. */
 export const exportDiary =

@@ -1,12 +1,13 @@
-import { entryOf, LANGUAGES } from '@muhasabah/core';
+import { LANGUAGES } from '@muhasabah/core';
 import fc from 'fast-check';
 import { sampleEntries } from '../../../dev/samples/diary';
 import { storedRows } from '../../../dev/samples/storedRows';
 import { createPhone } from '../../../test/support/phone';
 import { getEntryKey } from '../diary/keys';
-import { deleteEntry } from '../diary/thunks';
+import { omitPhoneFields } from '../diary/storedEntry';
 import { toDraft } from '../drafts/rules';
 import { draftOpened } from '../drafts/slice';
+import { deleteEntry } from '../trash/thunks';
 import { exportDiary } from './export';
 
 const phoneWith = (count, seed = 1, profile = {}) =>
@@ -29,7 +30,7 @@ const edit = (phone, entry, body, intention = '') => {
 };
 
 const contentsOf = async phone => ({
-  entries: (await phone.diary()).map(entryOf),
+  entries: (await phone.diary()).map(omitPhoneFields),
   streak: phone.state().streak,
 });
 
@@ -104,7 +105,7 @@ test.each([
   ['empty', () => '', 'foreign'],
   [
     'of a newer version',
-    text => text.replace('"version":1', '"version":2'),
+    text => text.replace('"version":2', '"version":3'),
     'newer',
   ],
   ['over 100 MB', text => text, 'tooLarge'],

@@ -1,6 +1,7 @@
 import {
   BackupError,
   MAX_BACKUP_BYTES,
+  mergeEntries,
   openBackup,
   readBackupEntry,
   type SyncedEntry,
@@ -8,11 +9,7 @@ import {
 import type { PickedFile } from '../../services/files';
 import { mapBatches, type Progress } from '../../utils/steps';
 import { type EntryKey, getEntryKey, getKeyId } from '../diary/keys';
-import {
-  type StoredEntry,
-  toLocalEntry,
-  toUnsentEntry,
-} from '../diary/storedEntry';
+import { type StoredEntry, toUnsentEntry } from '../diary/storedEntry';
 import { refreshStreak, updateEntries } from '../diary/thunks';
 import type { AsyncThunk } from '../types';
 
@@ -21,13 +18,9 @@ export interface RestorePlan {
   counts: { added: number; updated: number; kept: number };
 }
 
-/** A restore never replaces a newer edit or an unreadable row, and never deletes. */
-const shouldRestore = (
-  entry: SyncedEntry,
-  stored: StoredEntry | null | undefined,
-) =>
-  stored === undefined ||
-  (stored !== null && !entry.deleted && entry.updatedAt > stored.updatedAt);
+/** A restore never replaces a newer edit, and never deletes. */
+const shouldRestore = (entry: SyncedEntry, stored?: StoredEntry) =>
+  !stored || (!entry.deleted && entry.updatedAt > stored.updatedAt);
 
 /** Checks the whole file and changes nothing. Rejects with a `BackupError` that names the cause. */
 export const planRestore =
@@ -36,7 +29,7 @@ export const planRestore =
     if (file.bytes > MAX_BACKUP_BYTES) {
       throw new BackupError('tooLarge');
     }
-    const items = openBackup(await file.read());
+    const { items, version } = openBackup(await file.read());
     const keysById = new Map<string, EntryKey>(
       getState().diary.keys.map(key => [getKeyId(key), key]),
     );
@@ -47,7 +40,7 @@ export const planRestore =
     };
 
     await mapBatches(items, onProgress, async batch => {
-      const entries = batch.map(readBackupEntry);
+      const entries = batch.map(item => readBackupEntry(item, version));
       const present = await rows.read(entries.map(getEntryKey));
       for (const entry of entries) {
         const key = getEntryKey(entry);
@@ -56,7 +49,7 @@ export const planRestore =
           throw new BackupError('damaged');
         }
         seen.add(entry.id);
-        const stored = present[key];
+        const stored = present.entries[key];
         const isRestored = shouldRestore(entry, stored);
         if (isRestored) {
           plan.entries.push(entry);
@@ -76,12 +69,12 @@ export const restore =
     await mapBatches(entries, onProgress, batch =>
       dispatch(
         updateEntries(batch.map(getEntryKey), (stored, index) => {
-          const entry = {
-            ...toLocalEntry(batch[index]!),
-            baseUpdatedAt: stored?.baseUpdatedAt ?? null,
-          };
+          const entry = batch[index]!;
           return shouldRestore(entry, stored)
-            ? toUnsentEntry(entry, getState().account.userId)
+            ? toUnsentEntry(
+                stored ? mergeEntries(stored, entry) : entry,
+                getState().account.userId,
+              )
             : undefined;
         }),
       ),

@@ -20,6 +20,6 @@ export const chatOf =
         profile.hijriCorrection,
       ),
       intention: findIntention(localDate, recent),
-      recentVerses: recent.map(getVerse),
+      recentVerses: recent.flatMap(entry => getVerse(entry) ?? []),
     };
   };

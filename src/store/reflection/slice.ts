@@ -1,6 +1,6 @@
 import { LIMITS } from '@muhasabah/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { accountLeft, sessionCompleted } from '../events';
+import { accountLeft, entrySaved } from '../events';
 import {
   awaitsAi,
   type Message,
@@ -68,6 +68,21 @@ export const reflectionSlice = createSlice({
         state.session = null;
       }
     },
+    /** Adds the chats of an account that has signed in again. */
+    reflectionRestored: (
+      state,
+      { payload }: PayloadAction<ReflectionState>,
+    ) => {
+      state.session ??= payload.session;
+      const knownIds = [state.session, ...state.setAside].map(
+        session => session?.id,
+      );
+      for (const session of [payload.session, ...payload.setAside]) {
+        if (session && !knownIds.includes(session.id)) {
+          state.setAside.push(session);
+        }
+      }
+    },
     sessionDiscarded: (state, { payload: id }: PayloadAction<string>) => {
       state.setAside = state.setAside.filter(session => session.id !== id);
       if (state.session?.id === id) {
@@ -78,14 +93,17 @@ export const reflectionSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(accountLeft, () => initialState)
-      .addCase(sessionCompleted, state => {
-        state.session = null;
+      .addCase(entrySaved, (state, { payload }) => {
+        if (state.session?.entryId === payload.id) {
+          state.session = null;
+        }
       }),
 });
 
 export const {
   closingFailed,
   closingStarted,
+  reflectionRestored,
   replySent,
   replyTyped,
   sessionDiscarded,

@@ -13,7 +13,7 @@ import { v4 as newId } from 'uuid';
 import { getFailure } from '../../api/http';
 import { getEntryKey, hasKey } from '../diary/keys';
 import { BLANK_DRAFT, draftDropped, draftOpened } from '../drafts/slice';
-import { sessionCompleted } from '../events';
+import { entrySaved } from '../events';
 import type { AsyncThunk, Thunk } from '../types';
 import { aiCallEnded, aiCallStarted } from './aiCall';
 import { chatOf } from './chatOf';
@@ -110,7 +110,6 @@ export const continueSession =
     try {
       const request = {
         chat: await dispatch(chatOf(session)),
-        token: state.account.token,
         signal,
       };
       const takeAnswer = isClosing
@@ -195,6 +194,6 @@ export const completeSavedSession = (): Thunk => (dispatch, getState) => {
   }
   const { entryId, localDate, monthKey } = reflection.session;
   if (hasKey(diary.keys, getEntryKey({ id: entryId, localDate }))) {
-    dispatch(sessionCompleted({ entryId, monthKey }));
+    dispatch(entrySaved({ id: entryId, monthKey, completesSession: true }));
   }
 };

@@ -1,5 +1,8 @@
+import { getPreferences } from '@muhasabah/core';
+import { resolveLostDeletion } from '../account/leave';
 import { type Watcher, watchState } from '../watchState';
-import { sync } from './thunks';
+import { selectIsLocked } from './selectors';
+import { syncDiary } from './thunks';
 
 const FIRST_RETRY_MS = 2000;
 const LAST_RETRY_MS = 300_000;
@@ -8,27 +11,35 @@ const LAST_RETRY_MS = 300_000;
 export const keepSynced: Watcher = store =>
   watchState(
     store,
-    state => ({
-      token: state.account.token,
-      isOnline: state.device.isOnline,
-      foregroundCount: state.device.foregroundCount,
-      localChanges: state.sync.localChanges,
+    ({ account, device, diary, profile, sync }) => ({
+      token: account.token,
+      hasEndedTokens: account.endedTokens.length > 0,
+      keyId: account.keyId,
+      recoveryCode: account.recoveryCode,
+      isOnline: device.isOnline,
+      foregroundCount: device.foregroundCount,
+      localChangeCount: sync.localChangeCount,
+      damagedCount: diary.damagedKeys.length,
+      profileComplete: profile.profileComplete,
+      ...getPreferences(profile),
     }),
-    ({ token, isOnline }) => {
+    ({ token, hasEndedTokens, isOnline }) => {
       let timer: ReturnType<typeof setTimeout> | undefined;
       let isStopped = false;
 
-      const attempt = async (retryMs: number) => {
-        if (!(await store.dispatch(sync())) && !isStopped) {
+      const attemptSync = async (retryMs: number) => {
+        await store.dispatch(resolveLostDeletion());
+        const isDone = await store.dispatch(syncDiary());
+        if (!isDone && !isStopped && !selectIsLocked(store.getState())) {
           // The jitter keeps phones from all returning at once after an outage.
           timer = setTimeout(
-            () => attempt(Math.min(retryMs * 2, LAST_RETRY_MS)),
+            () => attemptSync(Math.min(retryMs * 2, LAST_RETRY_MS)),
             retryMs * (1 + Math.random() / 2),
           );
         }
       };
-      if (token && isOnline) {
-        attempt(FIRST_RETRY_MS);
+      if ((token || hasEndedTokens) && isOnline) {
+        attemptSync(FIRST_RETRY_MS);
       }
       return () => {
         isStopped = true;

@@ -1,63 +1,79 @@
-import { addDays, type SyncedEntry } from '@muhasabah/core';
-import { toBatches } from '../../utils/steps';
-import { cursorAdvanced } from '../account/slice';
-import { getReadableEntries } from '../diary/entryRows';
-import { getEntryKey, getKeysBetween, hasKey } from '../diary/keys';
-import { isPending, toSyncedEntry } from '../diary/storedEntry';
-import { refreshStreak, updateEntries } from '../diary/thunks';
+import type { EntryPage } from '@muhasabah/core';
+import { getFailure } from '../../api/http';
+import { cursorAdvanced, keyChanged } from '../account/slice';
+import { getEntryKey, getKeyId } from '../diary/keys';
+import { refreshStreak } from '../diary/thunks';
 import type { AsyncThunk } from '../types';
-import { accountSessionsCounted } from '../usage';
-import type { Run } from './run';
+import { receivePreferences } from './preferences';
+import { receiveEntries, recordUndecryptable } from './receive';
+import { type Run, saveCheckpoint } from './run';
 
-const adopt =
-  (run: Run, entries: SyncedEntry[]): AsyncThunk =>
-  (dispatch, getState) =>
-    dispatch(
-      updateEntries(entries.map(getEntryKey), (stored, index) => {
-        run.ensureCurrent();
-        const entry = entries[index]!;
-        const isUnsent =
-          stored === null
-            ? hasKey(getState().diary.pendingKeys, getEntryKey(entry))
-            : stored && isPending(stored);
-        return isUnsent ? undefined : toSyncedEntry(entry, run.userId);
-      }),
-    );
-
-const countAccountSessions =
-  (): AsyncThunk =>
-  async (dispatch, getState, { rows }) => {
-    const { device, diary } = getState();
-    const { month } = device;
-    // A session at 01:00 on the 1st counts for the night before.
-    const keys = getKeysBetween(
-      diary.keys,
-      addDays(`${month}-01`, -1),
-      `${month}-31`,
-    );
-    const entries = getReadableEntries(await rows.readEach(keys));
-    const sessions = entries.filter(
-      entry => entry.sessionId && entry.monthKey === month,
-    ).length;
-    dispatch(accountSessionsCounted({ month, sessions }));
+/** Throws unless the phone and the account agree on a key. No response removes the need for one. */
+const reconcileKey =
+  (run: Run, { keyId }: EntryPage): AsyncThunk =>
+  async (dispatch, _, { api, writeState }) => {
+    run.ensureCurrent();
+    if (keyId && keyId !== run.key?.id) {
+      dispatch(keyChanged({ keyId, recoveryCode: null }));
+      await writeState();
+      throw new Error(`The account requires the key ${keyId}`);
+    }
+    if (run.key && !keyId) {
+      // The key must be in the keychain before the account depends on it.
+      await writeState();
+      run.ensureCurrent();
+      await api.encryption.registerKey(run.key.id);
+    }
   };
 
 /** Entries reach the disk before the cursor does, so a kill can only repeat a page. */
-export const pull =
+export const pullChanges =
   (run: Run): AsyncThunk =>
   async (dispatch, getState, { api }) => {
-    for (let hasMore = true; hasMore;) {
+    let page: EntryPage;
+    let entryCount = 0;
+    do {
       run.ensureCurrent();
-      const page = await api.entries.pull(run.token, getState().account.cursor);
-      for (const entries of toBatches(page.entries)) {
-        await dispatch(adopt(run, entries));
+      const { cursor, checkpoint } = getState().account;
+      page = await api.entries.getPage(cursor, checkpoint);
+      await dispatch(reconcileKey(run, page));
+      if (getState().account.keyId && !run.key) {
+        throw new Error('The diary is locked');
       }
+      await dispatch(saveCheckpoint(run, page.checkpoint));
+      if (page.preferences) {
+        dispatch(receivePreferences(run, page.preferences));
+      }
+      await dispatch(receiveEntries(run, page.entries));
+      await dispatch(
+        recordUndecryptable(run, page.damagedEntries?.map(getEntryKey) ?? []),
+      );
       run.ensureCurrent();
       dispatch(cursorAdvanced(page.cursor));
-      if (page.entries.length > 0) {
-        dispatch(refreshStreak());
-      }
-      hasMore = page.more;
+      entryCount += page.entries.length;
+    } while (page.more);
+    if (entryCount > 0) {
+      dispatch(refreshStreak());
     }
-    await dispatch(countAccountSessions());
+  };
+
+/** Downloads the entries whose rows on this phone are damaged. */
+export const repairDamagedRows =
+  (run: Run): AsyncThunk =>
+  async (dispatch, getState, { api }) => {
+    for (const key of getState().diary.damagedKeys) {
+      run.ensureCurrent();
+      try {
+        const { entry, checkpoint } = await api.entries.getEntry(
+          getKeyId(key),
+          getState().account.checkpoint,
+        );
+        await dispatch(saveCheckpoint(run, checkpoint));
+        await dispatch(receiveEntries(run, [entry]));
+      } catch (error) {
+        if (getFailure(error) !== 'not_found') {
+          throw error;
+        }
+      }
+    }
   };

@@ -1,109 +1,151 @@
-import { entryOf, LIMITS } from '@muhasabah/core';
+import {
+  type EntryWrite,
+  type ErrorReason,
+  getPreferences,
+  LIMITS,
+  type Merge,
+  type Merged,
+  type SyncConditions,
+} from '@muhasabah/core';
+import type { Api } from '../../api';
 import { ApiError, type Failure } from '../../api/http';
 import { toChunks } from '../../utils/steps';
+import { cursorAdvanced, preferencesSynced } from '../account/slice';
 import { getReadableEntries } from '../diary/entryRows';
 import { type EntryKey, getEntryKey } from '../diary/keys';
-import { entriesUnmarked } from '../diary/slice';
-import {
-  isPending,
-  type StoredEntry,
-  toSyncedEntry,
-} from '../diary/storedEntry';
-import { updateEntries } from '../diary/thunks';
+import { damagedRowsFound } from '../diary/slice';
+import { getEditTime } from '../diary/thunks';
 import type { AsyncThunk } from '../types';
-import type { Run } from './run';
+import { correctFutureTimes, moveFutureEntry } from './clockRepair';
+import { encodePreferences, encodeWrite } from './codec';
+import { unmarkUnreadable } from './markers';
+import { selectHasUnsentPreferences } from './preferences';
+import { CIPHER_BATCH_SIZE, receiveEntries } from './receive';
+import { type Run, saveCheckpoint } from './run';
 
-const REFUSALS: Failure[] = ['invalid_request', 'too_large', 'internal'];
+/** Why the server rejected an entry. */
+export type Rejection = ErrorReason | 'unknown';
 
-const isAsSent = (stored: StoredEntry, sent: StoredEntry) =>
-  stored.updatedAt === sent.updatedAt &&
-  stored.dismissedVersions.length === sent.dismissedVersions.length;
+const REJECTIONS: Failure[] = ['invalid_request', 'too_large'];
 
-const upload =
-  (run: Run, sent: StoredEntry[]): AsyncThunk =>
-  async (dispatch, _, { api }) => {
-    const put = async (entry: StoredEntry) => {
-      const { baseUpdatedAt, dismissedVersions } = entry;
-      return (
-        await api.entries.put(run.token, {
-          ...entryOf(entry),
-          baseUpdatedAt,
-          dismissedVersions,
-        })
-      ).entry;
-    };
+const sendMerge = async (
+  api: Api,
+  merge: Merge,
+  conditions: SyncConditions,
+): Promise<Omit<Merged, 'existingDates'>> => {
+  if (merge.entries.length !== 1 || merge.preferences) {
+    return api.entries.mergeEntries(merge, conditions);
+  }
+  const { entry, ...receipt } = await api.entries.putEntry(
+    merge.entries[0]!,
+    conditions,
+  );
+  return { ...receipt, entries: [entry] };
+};
+
+/** Sends `writes` and any unsent preferences in one request. */
+const uploadBatch =
+  (run: Run, writes: EntryWrite[]): AsyncThunk =>
+  async (dispatch, getState, { api }) => {
     run.ensureCurrent();
-    const answers =
-      sent.length === 1
-        ? [await put(sent[0]!)]
-        : (await api.entries.merge(run.token, sent.map(entryOf))).entries;
-
-    // An entry that was edited in the meantime stays pending.
-    await dispatch(
-      updateEntries(sent.map(getEntryKey), (stored, index) => {
-        run.ensureCurrent();
-        const answer = answers.find(({ id }) => id === stored?.id);
-        return stored && answer && isAsSent(stored, sent[index]!)
-          ? toSyncedEntry(answer, run.userId)
-          : undefined;
-      }),
+    const state = getState();
+    const preferences = selectHasUnsentPreferences(state)
+      ? getPreferences(state.profile)
+      : undefined;
+    if (writes.length === 0 && !preferences) {
+      return;
+    }
+    const response = await sendMerge(
+      api,
+      {
+        entries: writes,
+        preferences: preferences && encodePreferences(preferences, run.key),
+      },
+      { checkpoint: state.account.checkpoint ?? undefined, keyId: run.key?.id },
     );
+
+    await dispatch(saveCheckpoint(run, response.checkpoint));
+    await dispatch(receiveEntries(run, response.entries));
+    run.ensureCurrent();
+    if (preferences && response.preferences) {
+      const { updatedAt } = response.preferences;
+      dispatch(
+        preferencesSynced({
+          content: preferences,
+          updatedAt,
+          isOnServer: true,
+        }),
+      );
+    }
+    if (response.previousCursor === getState().account.cursor) {
+      dispatch(cursorAdvanced(response.cursor));
+    }
   };
 
-/** False if the server refused an entry, which then holds up no other. */
-const uploadWhatIsTaken =
-  (run: Run, groups: StoredEntry[][]): AsyncThunk<boolean> =>
+/** Bisects a rejected batch, so that one rejected entry blocks no other. */
+const uploadWrites =
+  (run: Run, writes: EntryWrite[]): AsyncThunk<Rejection[]> =>
   async dispatch => {
-    let isAllTaken = true;
-    for (const group of groups.filter(({ length }) => length > 0)) {
+    const rejections: Rejection[] = [];
+    const queue = [writes];
+    for (let batch = queue.shift(); batch; batch = queue.shift()) {
       try {
-        await dispatch(upload(run, group));
+        await dispatch(uploadBatch(run, batch));
       } catch (error) {
-        if (!(error instanceof ApiError && REFUSALS.includes(error.failure))) {
+        if (!(
+          error instanceof ApiError && REJECTIONS.includes(error.failure)
+        )) {
           throw error;
         }
-        const canSplit = group.length > 1 && error.failure !== 'internal';
-        isAllTaken =
-          canSplit &&
-          (await dispatch(uploadWhatIsTaken(run, toChunks(group, 1)))) &&
-          isAllTaken;
+        if (batch.length > 1) {
+          queue.push(...toChunks(batch, Math.ceil(batch.length / 2)));
+          continue;
+        }
+        rejections.push(error.reason ?? 'unknown');
+        if (error.reason === 'future_date') {
+          await dispatch(moveFutureEntry(run, getEntryKey(batch[0]!)));
+        }
       }
     }
-    return isAllTaken;
+    return rejections;
   };
 
-const unmarkSent =
-  (keys: EntryKey[]): AsyncThunk =>
-  (dispatch, _, { rows }) =>
-    rows.runExclusive(async () => {
-      const stored = await rows.read(keys);
-      const sent = keys.filter(
-        key => stored[key] === undefined || stored[key]?.syncState === 'synced',
-      );
-      await rows.unmark(sent);
-      dispatch(entriesUnmarked(sent));
-    });
+const readWrites =
+  (run: Run, keys: EntryKey[]): AsyncThunk<EntryWrite[]> =>
+  async (dispatch, _, { rows }) => {
+    const writes: EntryWrite[] = [];
+    for (const batch of toChunks(keys, CIPHER_BATCH_SIZE)) {
+      const result = await rows.read(batch);
+      run.ensureCurrent();
+      const entries = getReadableEntries(result);
+      const serverTime = dispatch(getEditTime());
+      for (const entry of entries.filter(
+        ({ ownerId }) => ownerId === run.userId,
+      )) {
+        writes.push(
+          encodeWrite(correctFutureTimes(entry, serverTime), run.key),
+        );
+      }
+      if (entries.length < batch.length) {
+        dispatch(damagedRowsFound(result.damagedKeys));
+        await dispatch(unmarkUnreadable(run, batch));
+      }
+    }
+    return writes;
+  };
 
-/** Sends every pending entry, one request at a time. False if any was refused. */
-export const push =
-  (run: Run): AsyncThunk<boolean> =>
-  async (dispatch, getState, { rows }) => {
-    let isAllTaken = true;
+/** Sends every pending entry and the preferences, one request at a time. */
+export const pushChanges =
+  (run: Run): AsyncThunk<Rejection[]> =>
+  async (dispatch, getState) => {
+    const rejections: Rejection[] = [];
     for (const keys of toChunks(
       getState().diary.pendingKeys,
       LIMITS.mergeEntries,
     )) {
-      const pending = getReadableEntries(await rows.readEach(keys)).filter(
-        entry => isPending(entry) && entry.ownerId === run.userId,
-      );
-      // Only a PUT can say which version an edit was made from.
-      const edited = pending.filter(entry => entry.baseUpdatedAt);
-      const fresh = pending.filter(entry => !entry.baseUpdatedAt);
-      isAllTaken =
-        (await dispatch(
-          uploadWhatIsTaken(run, [fresh, ...toChunks(edited, 1)]),
-        )) && isAllTaken;
-      await dispatch(unmarkSent(keys));
+      const writes = await dispatch(readWrites(run, keys));
+      rejections.push(...(await dispatch(uploadWrites(run, writes))));
     }
-    return isAllTaken;
+    await dispatch(uploadBatch(run, []));
+    return rejections;
   };

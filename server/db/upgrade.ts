@@ -1,0 +1,47 @@
+import path from 'node:path';
+import { sql } from 'drizzle-orm';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import type { Keyring } from '../encryption/keyring';
+import { encryptFormat1Entries } from '../entries/format1';
+import { StartError } from '../settings';
+import { type Database, toDatabase, withConnection } from './database';
+import { diaryKey } from './schema';
+
+const MIGRATION_LOCK = 1;
+
+export const WRONG_KEY_MESSAGE =
+  'DIARY_KEY is not the key that this database was encrypted with.';
+
+const hasTable = async (db: Database, name: string) => {
+  const { rows } = await db.execute(sql`select to_regclass(${name}) as oid`);
+  return rows[0]?.oid !== null;
+};
+
+/** Throws a `StartError` if the database was encrypted with another key. */
+const verifyDiaryKey = async (db: Database, { fingerprint }: Keyring) => {
+  if (await hasTable(db, 'diary_key')) {
+    const [stored] = await db.select().from(diaryKey);
+    if (stored && stored.fingerprint !== fingerprint) {
+      throw new StartError(WRONG_KEY_MESSAGE);
+    }
+  }
+};
+
+/** Brings the database to the current format. Every step can be repeated after a kill. */
+export const upgradeDatabase = (url: string, keyring: Keyring): Promise<void> =>
+  withConnection(url, async client => {
+    // Serializes instances that start together. The lock ends with the connection.
+    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    const db = toDatabase(client);
+    await verifyDiaryKey(db, keyring);
+    await migrate(db, {
+      migrationsFolder: path.join(__dirname, '../migrations'),
+    });
+    await db
+      .insert(diaryKey)
+      .values({ fingerprint: keyring.fingerprint })
+      .onConflictDoNothing();
+    if (await hasTable(db, 'format1_entries')) {
+      await encryptFormat1Entries(db, keyring);
+    }
+  });

@@ -1,0 +1,3 @@
+export const ramadan = {
+  title: 'Your Ramadan',
+};

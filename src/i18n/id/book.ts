@@ -1,0 +1,3 @@
+export const book = {
+  title: 'Buat buku',
+};

@@ -1,0 +1,78 @@
+import { expect, test } from './fixtures';
+
+test('a reply shows at once with dots, and a retry does not double it', async ({
+  phone,
+  page,
+  model,
+}) => {
+  const failed = new Promise(resolve => {
+    model.answer = (_, response) => resolve(response);
+  });
+  await phone.open();
+  await phone.press('home.start');
+  await phone.say('A long day.');
+  await expect(phone.text('A long day.')).toBeVisible();
+  await expect(
+    page.getByRole('progressbar', { name: 'Waiting for a reply' }),
+  ).toBeVisible();
+
+  (await failed).writeHead(500).end();
+  model.answer = () => ({ message: 'How were your prayers?' });
+  await phone.button('Try again').dblclick();
+  await expect(phone.text('How were your prayers?')).toHaveCount(1);
+  await expect(phone.text('A long day.')).toHaveCount(1);
+  expect(model.requests).toHaveLength(2);
+});
+
+test('a reply that is too long stays in the box and cannot be sent', async ({
+  phone,
+  page,
+}) => {
+  await phone.open();
+  await phone.press('home.start');
+  await phone.field('Write a reply').fill('🌙'.repeat(1001));
+  await expect(page.getByRole('alert')).toHaveText(
+    'Too long: 1,001 of 1,000 characters.',
+  );
+  await expect(phone.button('Send')).toBeDisabled();
+  await phone.field('Write a reply').fill('🌙'.repeat(1000));
+  await expect(phone.button('Send')).toBeEnabled();
+});
+
+test('a half-typed reply survives a kill, and the session can be discarded', async ({
+  phone,
+}) => {
+  await phone.open();
+  await phone.press('home.start');
+  await phone.say('I prayed Fajr.');
+  await phone.field('Write a reply').fill('And then I');
+  await phone.killOnceStored('And then I');
+
+  await phone.press('home.resume');
+  await expect(phone.field('Write a reply')).toHaveValue('And then I');
+  await phone.press('common.back');
+  await phone.press('chat.discard');
+  await phone.press('common.discard');
+  await expect(phone.button('Start reflection')).toBeVisible();
+  await expect(phone.text('5 sessions left')).toBeVisible();
+});
+
+test('self-harm shows support, keeps the words and uses no session', async ({
+  phone,
+  page,
+  model,
+}) => {
+  model.answer = () => ({ selfHarm: true });
+  await phone.open();
+  await phone.press('home.start');
+  await phone.say('I gave my things away and wrote the letters.');
+  await expect(
+    page.getByRole('heading', { name: 'You are not alone' }),
+  ).toBeVisible();
+
+  await phone.press('common.back');
+  await expect(phone.text('5 sessions left')).toBeVisible();
+  await expect(phone.button('Start reflection')).toBeEnabled();
+  await phone.row('What you wrote').click();
+  await expect(phone.text('wrote the letters')).toBeVisible();
+});

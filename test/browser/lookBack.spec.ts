@@ -1,0 +1,31 @@
+import { expect, pastNights, test } from './fixtures';
+import { describeLanguages, findControl } from './languages';
+
+describeLanguages(({ language, words, format, openApp }) => {
+  test("looking back shows last Hijri year's entry, totals, and a heat map that opens a night", async ({
+    phone,
+    page,
+  }) => {
+    const entries = pastNights(380, language);
+    entries[4].body = words.body;
+    await openApp(phone, { entries });
+    await phone.openTab('diary');
+    await phone.press('lookBack.title');
+    await expect(
+      findControl(phone, 'button', 'lookBack.lastYear'),
+    ).toHaveAccessibleName(new RegExp(format.date('2026-01-18')));
+
+    await findControl(phone, 'radio', 'lookBack.periods.year').click();
+    await phone.press('lookBack.earlier');
+    const total = entries
+      .filter(entry => entry.localDate.startsWith('2026'))
+      .reduce((sum, entry) => sum + entry.totalPoints, 0);
+    await expect(page.getByRole('group')).toContainText([
+      format.number(365),
+      format.number(total),
+    ]);
+
+    await phone.row(new RegExp(`^${format.date('2027-01-02')}`)).click();
+    await expect(phone.text(words.body)).toBeVisible();
+  });
+});

@@ -1,0 +1,18 @@
+const ignoreCall = async () => {};
+const grantPermission = async () => true;
+
+/** The services of a test phone that keep no state. */
+export const PASSIVE_SERVICES = {
+  locale: () => ({ languageCodes: ['en'], countryCode: 'MY' }),
+  watchConnection: () => () => {},
+  watchAppState: () => () => {},
+  TimePicker: () => null,
+  hideSplash: ignoreCall,
+  reminders: {
+    hasPermission: grantPermission,
+    requestPermission: grantPermission,
+    schedule: ignoreCall,
+    cancel: ignoreCall,
+  },
+  lock: { setPrivate: ignoreCall },
+};
