@@ -4,6 +4,8 @@ import { toAsciiDigits } from './text';
 
 export const CODE_LENGTH = 6;
 export const CODE_MINUTES = 10;
+/** After this many wrong attempts, the server refuses the right code too. */
+export const CODE_ATTEMPTS = 5;
 export const RESEND_SECONDS = 60;
 
 const typedSchema = v.pipe(
@@ -55,6 +57,8 @@ export const socialAttemptSchema = v.object({
   provider: v.picklist(PROVIDERS),
   identityToken: v.pipe(v.string(), v.maxLength(8192)),
   nonce: v.optional(v.pipe(v.string(), v.maxLength(256))),
+  /** From Apple. The server exchanges it for the token that it revokes when the account is deleted. */
+  authorizationCode: v.optional(v.pipe(v.string(), v.maxLength(1024))),
 });
 export type SocialAttempt = v.InferOutput<typeof socialAttemptSchema>;
 
@@ -63,3 +67,10 @@ export const signInSchema = v.object({
   userId: v.pipe(v.string(), v.nonEmpty()),
 });
 export type SignIn = v.InferOutput<typeof signInSchema>;
+
+/** Who runs the server. `contact` is an email address. */
+export const operatorSchema = v.object({
+  name: v.pipe(v.string(), v.nonEmpty()),
+  contact: v.pipe(v.string(), v.includes('@')),
+});
+export type Operator = v.InferOutput<typeof operatorSchema>;

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import {
+  CODE_ATTEMPTS,
   CODE_LENGTH,
   CODE_MINUTES,
   type CodeAttempt,
@@ -15,8 +16,6 @@ import { HttpError } from '../http/errors';
 import { createLimiter, DAY, HOUR, MINUTE } from '../limits/limiter';
 import type { SendMail } from '../mail/mailer';
 import { codeMail } from './codeMail';
-
-const TRIES_PER_CODE = 5;
 
 const sendsTo = (email: string) => ({
   subject: `code-sends:${email}`,
@@ -85,11 +84,7 @@ export const createEmailCodes = (db: Database, secret: string) => {
           .update(emailCodes)
           .set({ tries: sql`${emailCodes.tries} + 1` })
           .where(
-            and(
-              rowOf(email),
-              isUnexpired,
-              lt(emailCodes.tries, TRIES_PER_CODE),
-            ),
+            and(rowOf(email), isUnexpired, lt(emailCodes.tries, CODE_ATTEMPTS)),
           )
           .returning();
         if (!live) {
