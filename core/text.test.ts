@@ -1,8 +1,11 @@
+import * as v from 'valibot';
 import {
   cleanText,
   getTextDirection,
   lengthOf,
   parseWholeNumber,
+  textProblem,
+  textSchema,
   truncateText,
 } from './text';
 
@@ -24,10 +27,39 @@ test.each([
   expect(truncateText(text, max)).toBe(clipped);
 });
 
-test('the first letter decides the direction', () => {
-  expect(
-    ['5 صلوات today', '"Today" صليت', '١٢ …'].map(getTextDirection),
-  ).toEqual(['rtl', 'ltr', null]);
+test.each([
+  ['ab\uDC00c', 'abc'],
+  ['ab\uD83Cc', 'abc'],
+  ['🌙\uDF19', '🌙'],
+  ['\uD83C🌙', '🌙'],
+])('cleaning %j removes only the lone surrogate', (text, expected) => {
+  expect(cleanText(text)).toBe(expected);
+});
+
+test.each([
+  ['WhatsApp كلمت أمي اليوم.', 'rtl'],
+  ['الحمد لله for a quiet evening', 'ltr'],
+  ['بِسْمِ اللَّهِ I started', 'ltr'],
+  ['ok ١٢٣٤٥،', 'ltr'],
+  ['今天很好', 'ltr'],
+  ['١٢ …', null],
+])('the direction of "%s" is %s', (text, expected) => {
+  expect(getTextDirection(text)).toBe(expected);
+});
+
+test.each(['\u200B', '\u200F \u2060', '\u3164', '\u2800', '\uFE0F', '\u0007'])(
+  'typed text of invisible characters is empty (%#)',
+  text => {
+    expect(textProblem(text, 40)).toBe('empty');
+  },
+);
+
+test.each(['🌙', '\u200Fعلي', '7'])('"%s" is not empty', text => {
+  expect(textProblem(text, 40)).toBeNull();
+});
+
+test('stored text of invisible characters stays valid', () => {
+  expect(v.is(textSchema(40), '\u200B')).toBe(true);
 });
 
 test('numbers are read from any keypad', () => {

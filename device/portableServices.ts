@@ -2,7 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
-import { getCountry, getLocales } from 'react-native-localize';
+import { getCountry, getLocales, uses24HourClock } from 'react-native-localize';
 import type { Services } from '../src/services';
 import { STORAGE_NAME } from './storageName';
 
@@ -22,6 +22,7 @@ export const portableServices = (apiUrl: string) => {
     locale: () => ({
       languageCodes: getLocales().map(({ languageCode }) => languageCode),
       countryCode: getCountry(),
+      uses24HourClock: uses24HourClock(),
     }),
     watchConnection: listener =>
       NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>

@@ -27,7 +27,7 @@ const texts = {
 fs.mkdirSync(output, { recursive: true });
 
 let start = 0;
-for (const { number, name, englishName, versesCount } of surahs) {
+for (const { number, versesCount } of surahs) {
   const verses = Object.fromEntries(
     Object.entries(texts).map(([language, text]) => [
       language,
@@ -36,10 +36,18 @@ for (const { number, name, englishName, versesCount } of surahs) {
   );
   fs.writeFileSync(
     path.join(output, `${number}.json`),
-    JSON.stringify({ arabicName: name, latinName: englishName, verses }),
+    JSON.stringify({ verses }),
   );
   start += versesCount;
 }
+
+fs.writeFileSync(
+  path.join(output, 'names.json'),
+  JSON.stringify({
+    ar: surahs.map(({ name }) => name),
+    en: surahs.map(({ englishName }) => englishName),
+  }),
+);
 
 const loaders = surahs.map(
   ({ number }) => `  () => import('./${number}.json'),`,

@@ -1,5 +1,5 @@
 import type { Language, ThemeChoice } from '@muhasabah/core';
-import { type PropsWithChildren, useEffect, useMemo } from 'react';
+import { type PropsWithChildren, useEffect, useMemo, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import {
   Appearance,
@@ -17,11 +17,25 @@ import { formatsFor } from '../i18n/formats';
 import { directionOfLanguage } from '../i18n/languages';
 import type { RootState } from '../store/types';
 import { AppearanceContext } from './AppearanceContext';
+import { useServices } from './ServicesContext';
 
 interface AppearanceProviderProps extends PropsWithChildren {
   language: Language;
   theme: ThemeChoice;
 }
+
+/** The phone's clock setting, read again whenever the app's state changes. */
+const useClockSetting = () => {
+  const { locale, watchAppState } = useServices();
+  const [uses24HourClock, setUses24HourClock] = useState(
+    () => locale().uses24HourClock,
+  );
+  useEffect(
+    () => watchAppState(() => setUses24HourClock(locale().uses24HourClock)),
+    [locale, watchAppState],
+  );
+  return uses24HourClock;
+};
 
 export const AppearanceProvider = ({
   language,
@@ -30,15 +44,16 @@ export const AppearanceProvider = ({
 }: AppearanceProviderProps) => {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme: Scheme = theme === 'system' ? systemScheme : theme;
+  const uses24HourClock = useClockSetting();
   const appearance = useMemo(
     () => ({
       scheme,
       colors: PALETTES[scheme],
       language,
       direction: directionOfLanguage(language),
-      format: formatsFor(language),
+      format: formatsFor(language, uses24HourClock),
     }),
-    [scheme, language],
+    [scheme, language, uses24HourClock],
   );
 
   return (

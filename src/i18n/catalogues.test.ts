@@ -31,6 +31,20 @@ describe.each(LANGUAGES)('%s', language => {
   });
 });
 
+test('Arabic has no middle dot, which reads as a zero', () => {
+  expect(
+    textsOf(CATALOGUES.ar).filter(([, text]) => text.includes('·')),
+  ).toEqual([]);
+});
+
+test('an Arabic dual never repeats its count as a digit', () => {
+  expect(
+    textsOf(CATALOGUES.ar).filter(
+      ([key, text]) => key.endsWith('_two') && text.includes('{{count'),
+    ),
+  ).toEqual([]);
+});
+
 test.each([
   [1, 'بقيت جلسة واحدة هذا الشهر'],
   [2, 'بقيت جلستان هذا الشهر'],

@@ -1,4 +1,5 @@
 import type { Language, LocalDate } from '@muhasabah/core';
+import { formatClockTime } from './clockTime';
 
 const LOCALES: Record<Language, string> = {
   en: 'en-GB',
@@ -11,12 +12,16 @@ const LOCALES: Record<Language, string> = {
 
 const ARABIC_DIGITS = '٠١٢٣٤٥٦٧٨٩';
 
-const createFormats = (language: Language) => {
+const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
+
+const createFormats = (language: Language, uses24HourClock: boolean) => {
   const locale = LOCALES[language];
+  const isArabic = language === 'ar';
 
   // Systems disagree on which digits Arabic uses.
   const digits = (value: string | number): string =>
-    language === 'ar'
+    isArabic
       ? String(value).replace(/\d/g, digit =>
           ARABIC_DIGITS.charAt(Number(digit)),
         )
@@ -34,13 +39,20 @@ const createFormats = (language: Language) => {
   };
 
   const numbers = new Intl.NumberFormat(locale);
-  const clockTime = dateFormat({ hour: 'numeric', minute: '2-digit' });
 
   return {
     /** With no grouping: years, days, verse numbers. */
     digits,
     number: (value: number) => digits(numbers.format(value)),
-    time: (time: string) => clockTime(`2000-01-01T${time}:00Z`),
+    /** Joins the non-empty parts of a line. In Arabic a middle dot would read as a zero. */
+    joinParts: (parts: (string | false | null | undefined)[]) =>
+      parts.filter(Boolean).join(isArabic ? '، ' : ' · '),
+    /** Keeps an email address, phone number or code in order inside Arabic text. */
+    isolateLtr: (text: string) =>
+      isArabic ? LEFT_TO_RIGHT_ISOLATE + text + POP_DIRECTIONAL_ISOLATE : text,
+    /** `time` is `HH:mm`. */
+    time: (time: string) =>
+      digits(formatClockTime(time, language, uses24HourClock)),
     fullDate: dateFormat({
       weekday: 'long',
       day: 'numeric',
@@ -63,7 +75,14 @@ const createFormats = (language: Language) => {
 
 export type Formats = ReturnType<typeof createFormats>;
 
-const formats: Partial<Record<Language, Formats>> = {};
+const formats: Record<string, Formats> = {};
 
-export const formatsFor = (language: Language): Formats =>
-  (formats[language] ??= createFormats(language));
+/** Components use `useAppearance().format`, which follows the phone's clock setting. */
+export const formatsFor = (
+  language: Language,
+  uses24HourClock = true,
+): Formats =>
+  (formats[`${language}:${uses24HourClock}`] ??= createFormats(
+    language,
+    uses24HourClock,
+  ));

@@ -14,6 +14,7 @@ export interface DeviceLocale {
   /** The user's languages, most preferred first. */
   languageCodes: string[];
   countryCode: string;
+  uses24HourClock: boolean;
 }
 
 export interface TimePickerProps {

@@ -5,11 +5,13 @@ import {
   type VerseRef,
 } from '@muhasabah/core';
 import { surahLoaders } from '../../assets/quran';
+import generatedNames from '../../assets/quran/names.json';
 import { formatsFor } from '../i18n/formats';
+import { INDONESIAN_SURAH_NAMES } from '../i18n/id/surahNames';
+import { MALAY_SURAH_NAMES } from '../i18n/ms/surahNames';
 import { TURKISH_SURAH_NAMES } from '../i18n/tr/surahNames';
 
 export interface Verse extends VerseRef {
-  /** Such as "Ash-Sharh · 94:5". */
   reference: string;
   arabic: string;
   /** Empty for Arabic readers. */
@@ -25,6 +27,26 @@ export const TRANSLATORS: Record<Language, string> = {
   tr: 'Diyanet Vakfı',
 };
 
+const SURAH_NAMES: Record<Language, string[]> = {
+  ...generatedNames,
+  ms: MALAY_SURAH_NAMES,
+  id: INDONESIAN_SURAH_NAMES,
+  tr: TURKISH_SURAH_NAMES,
+};
+
+/** `surah` is 1 to 114. */
+export const getSurahName = (surah: number, language: Language): string =>
+  SURAH_NAMES[language][surah - 1]!;
+
+/** Such as "Ash-Sharh · 94:5". */
+export const formatVerseReference = (
+  { surah, ayah }: VerseRef,
+  language: Language,
+): string => {
+  const { digits, joinParts } = formatsFor(language);
+  return joinParts([getSurahName(surah, language), digits(`${surah}:${ayah}`)]);
+};
+
 const openSurahs: Awaited<ReturnType<(typeof surahLoaders)[number]>>[] = [];
 
 /** Loads only the surah that holds the verse. */
@@ -33,18 +55,12 @@ export const loadVerse = async (
   language: Language,
 ): Promise<Verse> => {
   const { surah, ayah } = isVerseInRange(ref) ? ref : DEFAULT_VERSE;
-  const { arabicName, latinName, verses } = (openSurahs[surah] ??=
-    await surahLoaders[surah - 1]!()).default;
-  const localizedNames: Partial<Record<Language, string>> = {
-    ar: arabicName,
-    tr: TURKISH_SURAH_NAMES[surah - 1],
-  };
+  const { verses } = (openSurahs[surah] ??= await surahLoaders[surah - 1]!())
+    .default;
   return {
     surah,
     ayah,
-    reference: formatsFor(language).digits(
-      `${localizedNames[language] ?? latinName} · ${surah}:${ayah}`,
-    ),
+    reference: formatVerseReference({ surah, ayah }, language),
     arabic: verses.ar[ayah - 1]!,
     translation: language === 'ar' ? '' : verses[language][ayah - 1]!,
     translator: TRANSLATORS[language],

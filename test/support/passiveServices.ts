@@ -3,7 +3,11 @@ const grantPermission = async () => true;
 
 /** The services of a test phone that keep no state. */
 export const PASSIVE_SERVICES = {
-  locale: () => ({ languageCodes: ['en'], countryCode: 'MY' }),
+  locale: () => ({
+    languageCodes: ['en'],
+    countryCode: 'MY',
+    uses24HourClock: true,
+  }),
   watchConnection: () => () => {},
   watchAppState: () => () => {},
   TimePicker: () => null,

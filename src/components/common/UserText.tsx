@@ -1,5 +1,5 @@
 import { getTextDirection } from '@muhasabah/core';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import { directed } from '../../i18n/direction';
 import { Text, type TextProps } from './Text';
@@ -8,7 +8,12 @@ interface UserTextProps extends TextProps {
   text: string;
 }
 
-/** Runs in the direction of its own script, whatever the interface language. */
+// Android ignores `writingDirection`, and takes the direction of the first strong character.
+const DIRECTION_MARKS = Platform.select({
+  android: { ltr: '\u200E', rtl: '\u200F' },
+});
+
+/** Runs in the direction of most of its letters, whatever the interface language. */
 export const Paragraph = ({
   text,
   children = text,
@@ -20,6 +25,7 @@ export const Paragraph = ({
   return (
     <View {...directed(direction)}>
       <Text {...props} style={[style, { writingDirection: direction }]}>
+        {DIRECTION_MARKS?.[direction]}
         {children}
       </Text>
     </View>
