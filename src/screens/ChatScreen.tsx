@@ -11,7 +11,7 @@ import { useSummaryDraft } from '../hooks/useSummaryDraft';
 import type { ScreenProps } from '../navigation/routes';
 import {
   canFinish,
-  replyCount,
+  countReplies,
   showsComposer,
 } from '../store/reflection/session';
 import { continueSession, finishSession } from '../store/reflection/thunks';
@@ -47,7 +47,7 @@ export const ChatScreen = ({ navigation }: ScreenProps<'Chat'>) => {
     return null;
   }
 
-  const replies = replyCount(session);
+  const replies = countReplies(session);
   const finish = {
     disabled: !canFinish(session),
     onPress: () => dispatch(finishSession()),

@@ -1,13 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppDispatch } from '../../hooks/useStore';
 import type { Session } from '../../store/reflection/session';
-import { discardSession } from '../../store/reflection/thunks';
-import { ConfirmDialog, IconButton } from '../common';
+import { IconButton } from '../common';
+import { DiscardSessionDialog } from './DiscardSessionDialog';
 
 export const DiscardSessionButton = ({ session }: { session: Session }) => {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const [isAsking, setAsking] = useState(false);
   return (
     <>
@@ -17,11 +15,8 @@ export const DiscardSessionButton = ({ session }: { session: Session }) => {
         onPress={() => setAsking(true)}
       />
       {isAsking && (
-        <ConfirmDialog
-          title={t('chat.discardTitle')}
-          consequence={t('chat.discardText')}
-          confirmLabel={t('common.discard')}
-          onConfirm={() => dispatch(discardSession(session))}
+        <DiscardSessionDialog
+          session={session}
           onClose={() => setAsking(false)}
         />
       )}

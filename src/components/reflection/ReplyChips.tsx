@@ -2,7 +2,11 @@ import { DECLINES } from '@muhasabah/core';
 import { useTranslation } from 'react-i18next';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { replyCount, takesReply } from '../../store/reflection/session';
+import {
+  acceptsReply,
+  awaitsAi,
+  countReplies,
+} from '../../store/reflection/session';
 import { replyTyped } from '../../store/reflection/slice';
 import { sendReply } from '../../store/reflection/thunks';
 import { Chip, ChipGroup } from '../common';
@@ -17,8 +21,11 @@ export const ReplyChips = ({
   const { language } = useAppearance();
   const dispatch = useAppDispatch();
   const replies = useAppSelector(({ reflection: { session } }) =>
-    session && takesReply(session) && session.typedReply === ''
-      ? replyCount(session)
+    session &&
+    acceptsReply(session) &&
+    !awaitsAi(session) &&
+    session.typedReply === ''
+      ? countReplies(session)
       : null,
   );
   if (replies === null) {

@@ -3,8 +3,9 @@ import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
-import { useAppDispatch } from '../../hooks/useStore';
-import { type Session, takesReply } from '../../store/reflection/session';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectCanReply } from '../../store/reflection/selectors';
+import type { Session } from '../../store/reflection/session';
 import { replyTyped } from '../../store/reflection/slice';
 import { sendReply } from '../../store/reflection/thunks';
 import { IconButton, LengthNote, TextBox } from '../common';
@@ -17,6 +18,7 @@ interface ReplyComposerProps {
 export const ReplyComposer = ({ session, input }: ReplyComposerProps) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const canReply = useAppSelector(selectCanReply);
   const problem = textProblem(session.typedReply, LIMITS.replyLength);
   return (
     <>
@@ -35,7 +37,7 @@ export const ReplyComposer = ({ session, input }: ReplyComposerProps) => {
           icon="send"
           variant="primary"
           label={t('chat.send')}
-          disabled={problem !== null || !takesReply(session)}
+          disabled={problem !== null || !canReply}
           onPress={() => dispatch(sendReply())}
         />
       </View>

@@ -1,9 +1,14 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Failure } from '../../api/http';
 
+/** Why a session that was set aside can no longer use the AI. */
+export type SessionLimit = 'night_completed' | 'allowance_used';
+
+export type AiCallFailure = Failure | SessionLimit;
+
 interface AiCallState {
   isWaiting: boolean;
-  failure: Failure | null;
+  failure: AiCallFailure | null;
 }
 
 const initialState: AiCallState = { isWaiting: false, failure: null };
@@ -14,7 +19,7 @@ export const aiCallSlice = createSlice({
   initialState,
   reducers: {
     aiCallStarted: () => ({ isWaiting: true, failure: null }),
-    aiCallEnded: (_, { payload }: PayloadAction<Failure | null>) => ({
+    aiCallEnded: (_, { payload }: PayloadAction<AiCallFailure | null>) => ({
       isWaiting: false,
       failure: payload,
     }),

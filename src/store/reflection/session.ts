@@ -1,5 +1,7 @@
 import {
+  type ChatMessage,
   chatMessageSchema,
+  cleanText,
   getReplies,
   idSchema,
   instantSchema,
@@ -8,6 +10,7 @@ import {
   monthKeySchema,
   textProblem,
 } from '@muhasabah/core';
+import { v4 as createId } from 'uuid';
 import * as v from 'valibot';
 
 const messageSchema = v.object({
@@ -17,32 +20,57 @@ const messageSchema = v.object({
 });
 export type Message = v.InferOutput<typeof messageSchema>;
 
+const supportCauseSchema = v.picklist(['turn', 'close', 'typedReply']);
+export type SupportCause = v.InferOutput<typeof supportCauseSchema>;
+
 // A completed session is not stored: its chat is dropped, and its entry stands for it.
 const sessionSchema = v.object({
   id: idSchema,
   entryId: idSchema,
   localDate: localDateSchema,
   monthKey: monthKeySchema,
+  /** `abandoned` means that the support card ended it. */
   status: v.picklist(['active', 'summarizing', 'abandoned', 'failed']),
   startedAt: instantSchema,
   messages: v.array(messageSchema),
   typedReply: v.string(),
   hasEnded: v.boolean(),
+  /** While it was set aside, another session may have used its night or its month's allowance. */
+  wasSetAside: v.optional(v.boolean()),
+  /** What was being screened when the support card last showed. */
+  supportCause: v.optional(supportCauseSchema),
+  /** The value of `typedReply` for which the user dismissed the support card. */
+  dismissedText: v.optional(v.string()),
 });
 export type Session = v.InferOutput<typeof sessionSchema>;
 
 export const reflectionSchema = v.object({
+  /** The session that the Chat and Summary screens show. */
   session: v.nullable(sessionSchema),
-  /** Chats that ended with the support card, kept until the user discards them. */
+  /** Every other session with words in it, kept until it is saved or discarded. */
   setAside: v.array(sessionSchema),
 });
 export type ReflectionState = v.InferOutput<typeof reflectionSchema>;
 
-export const replyCount = (session: Session): number =>
+export const createMessage = (message: ChatMessage, now: Date): Message => ({
+  ...message,
+  id: createId(),
+  text: cleanText(message.text),
+  createdAt: now.toISOString(),
+});
+
+export const getSessions = ({ session, setAside }: ReflectionState) =>
+  session ? [session, ...setAside] : setAside;
+
+export const countReplies = (session: Session): number =>
   getReplies(session.messages).length;
 
+/** The sent replies, then the typed one. */
+export const getUserWords = ({ messages, typedReply }: Session): string[] =>
+  [...getReplies(messages), cleanText(typedReply)].filter(Boolean);
+
 export const hasUserWords = (session: Session): boolean =>
-  replyCount(session) > 0 || session.typedReply.trim() !== '';
+  getUserWords(session).length > 0;
 
 export const awaitsAi = ({ status, hasEnded, messages }: Session): boolean =>
   status === 'active' && !hasEnded && messages.at(-1)?.role !== 'ai';
@@ -50,13 +78,13 @@ export const awaitsAi = ({ status, hasEnded, messages }: Session): boolean =>
 /** Words typed just as the AI ends the chat stay in view, and go into the entry. */
 export const showsComposer = (session: Session): boolean =>
   session.status !== 'summarizing' &&
-  replyCount(session) < LIMITS.replies &&
+  countReplies(session) < LIMITS.replies &&
   (!session.hasEnded || session.typedReply !== '');
 
-export const takesReply = (session: Session): boolean =>
-  showsComposer(session) && !session.hasEnded && !awaitsAi(session);
+export const acceptsReply = (session: Session): boolean =>
+  showsComposer(session) && !session.hasEnded;
 
 export const canFinish = (session: Session): boolean =>
   session.status !== 'summarizing' &&
-  replyCount(session) > 0 &&
+  countReplies(session) > 0 &&
   !textProblem(session.typedReply, LIMITS.replyLength, 0);

@@ -2,12 +2,15 @@ import { LIMITS } from '@muhasabah/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { accountLeft, entrySaved } from '../events';
 import {
+  acceptsReply,
   awaitsAi,
+  countReplies,
+  getSessions,
+  hasUserWords,
   type Message,
   type ReflectionState,
-  replyCount,
   type Session,
-  takesReply,
+  type SupportCause,
 } from './session';
 
 const initialState: ReflectionState = { session: null, setAside: [] };
@@ -15,6 +18,46 @@ const initialState: ReflectionState = { session: null, setAside: [] };
 const addReply = (session: Session, reply: Message) => {
   session.messages.push(reply);
   session.typedReply = '';
+  delete session.dismissedText;
+};
+
+const removeSession = (state: ReflectionState, entryId: string) => {
+  state.setAside = state.setAside.filter(other => other.entryId !== entryId);
+  if (state.session?.entryId === entryId) {
+    state.session = null;
+  }
+};
+
+const setOpenSessionAside = (state: ReflectionState) => {
+  if (state.session && hasUserWords(state.session)) {
+    state.setAside.push(state.session);
+  }
+  state.session = null;
+};
+
+const reopenSession = (state: ReflectionState, session: Session) => {
+  removeSession(state, session.entryId);
+  setOpenSessionAside(state);
+  session.wasSetAside = true;
+  state.session = session;
+};
+
+const markSupportDismissed = (session: Session) => {
+  const { messages, supportCause } = session;
+  if (supportCause === 'typedReply') {
+    session.dismissedText = session.typedReply;
+    return;
+  }
+  // A close reads every reply. In a turn, those before the last AI message have passed already.
+  const startIndex =
+    supportCause === 'close'
+      ? 0
+      : messages.map(({ role }) => role).lastIndexOf('ai') + 1;
+  for (const message of messages.slice(startIndex)) {
+    if (message.role === 'user') {
+      message.supportDismissed = true;
+    }
+  }
 };
 
 export const reflectionSlice = createSlice({
@@ -22,15 +65,22 @@ export const reflectionSlice = createSlice({
   initialState,
   reducers: {
     sessionStarted: (state, { payload }: PayloadAction<Session>) => {
+      setOpenSessionAside(state);
       state.session = payload;
     },
-    replyTyped: ({ session }, { payload }: PayloadAction<string>) => {
+    sessionResumed: (state, { payload: id }: PayloadAction<string>) => {
+      const session = state.setAside.find(other => other.id === id);
+      if (session && session.status !== 'abandoned') {
+        reopenSession(state, session);
+      }
+    },
+    replyTyped: ({ session }, { payload: text }: PayloadAction<string>) => {
       if (session) {
-        session.typedReply = payload;
+        session.typedReply = text;
       }
     },
     replySent: ({ session }, { payload }: PayloadAction<Message>) => {
-      if (session && takesReply(session)) {
+      if (session && acceptsReply(session)) {
         addReply(session, payload);
         session.status = 'active';
       }
@@ -52,7 +102,7 @@ export const reflectionSlice = createSlice({
     ) => {
       if (session) {
         session.status = 'summarizing';
-        if (unsent && replyCount(session) < LIMITS.replies) {
+        if (unsent && countReplies(session) < LIMITS.replies) {
           addReply(session, unsent);
         }
       }
@@ -62,10 +112,21 @@ export const reflectionSlice = createSlice({
         session.status = 'failed';
       }
     },
-    supportOffered: state => {
+    supportOffered: (state, { payload }: PayloadAction<SupportCause>) => {
       if (state.session) {
-        state.setAside.push({ ...state.session, status: 'abandoned' });
-        state.session = null;
+        state.session.status = 'abandoned';
+        state.session.supportCause = payload;
+        setOpenSessionAside(state);
+      }
+    },
+    /** Reopens the session at the step that the support card interrupted. */
+    supportDismissed: (state, { payload: id }: PayloadAction<string>) => {
+      const session = state.setAside.find(other => other.id === id);
+      if (session?.status === 'abandoned') {
+        markSupportDismissed(session);
+        session.status =
+          session.supportCause === 'close' ? 'summarizing' : 'active';
+        reopenSession(state, session);
       }
     },
     /** Adds the chats of an account that has signed in again. */
@@ -74,30 +135,22 @@ export const reflectionSlice = createSlice({
       { payload }: PayloadAction<ReflectionState>,
     ) => {
       state.session ??= payload.session;
-      const knownIds = [state.session, ...state.setAside].map(
-        session => session?.id,
+      const knownIds = getSessions(state).map(({ id }) => id);
+      state.setAside.push(
+        ...getSessions(payload).filter(
+          session => hasUserWords(session) && !knownIds.includes(session.id),
+        ),
       );
-      for (const session of [payload.session, ...payload.setAside]) {
-        if (session && !knownIds.includes(session.id)) {
-          state.setAside.push(session);
-        }
-      }
     },
-    sessionDiscarded: (state, { payload: id }: PayloadAction<string>) => {
-      state.setAside = state.setAside.filter(session => session.id !== id);
-      if (state.session?.id === id) {
-        state.session = null;
-      }
-    },
+    sessionDiscarded: (state, { payload }: PayloadAction<Session>) =>
+      removeSession(state, payload.entryId),
   },
   extraReducers: builder =>
     builder
       .addCase(accountLeft, () => initialState)
-      .addCase(entrySaved, (state, { payload }) => {
-        if (state.session?.entryId === payload.id) {
-          state.session = null;
-        }
-      }),
+      .addCase(entrySaved, (state, { payload }) =>
+        removeSession(state, payload.id),
+      ),
 });
 
 export const {
@@ -107,7 +160,9 @@ export const {
   replySent,
   replyTyped,
   sessionDiscarded,
+  sessionResumed,
   sessionStarted,
+  supportDismissed,
   supportOffered,
   turnArrived,
 } = reflectionSlice.actions;

@@ -1,74 +1,74 @@
 import {
-  cleanText,
   type Closing,
   getAllowanceMonth,
   getNight,
-  getReplies,
   LIMITS,
-  mentionsSelfHarm,
+  type LocalDate,
   textProblem,
   type Turn,
 } from '@muhasabah/core';
-import { v4 as newId } from 'uuid';
+import { v4 as createId } from 'uuid';
 import { getFailure } from '../../api/http';
 import { getEntryKey, hasKey } from '../diary/keys';
 import { BLANK_DRAFT, draftDropped, draftOpened } from '../drafts/slice';
 import { entrySaved } from '../events';
 import type { AsyncThunk, Thunk } from '../types';
-import { aiCallEnded, aiCallStarted } from './aiCall';
-import { chatOf } from './chatOf';
+import { aiCallEnded, type AiCallFailure, aiCallStarted } from './aiCall';
+import { buildChatRequest } from './chatRequest';
+import { screenReply } from './screening';
+import { selectCanReply, selectResumableSession } from './selectors';
 import {
   awaitsAi,
   canFinish,
-  hasUserWords,
-  type Message,
+  createMessage,
+  getSessions,
   type Session,
 } from './session';
+import { findSessionLimit } from './sessionLimit';
 import {
   closingFailed,
   closingStarted,
   replySent,
   sessionDiscarded,
+  sessionResumed,
   sessionStarted,
+  supportDismissed,
   supportOffered,
   turnArrived,
 } from './slice';
 
-const newMessage = (
-  role: Message['role'],
-  text: string,
-  now: Date,
-): Message => ({
-  id: newId(),
-  role,
-  text: cleanText(text),
-  createdAt: now.toISOString(),
-});
-
-const typedMessage = ({ typedReply }: Session, now: Date) =>
+const createReply = ({ typedReply, dismissedText }: Session, now: Date) =>
   textProblem(typedReply, LIMITS.replyLength)
     ? undefined
-    : newMessage('user', typedReply, now);
+    : createMessage(
+        {
+          role: 'user',
+          text: typedReply,
+          ...(typedReply === dismissedText && { supportDismissed: true }),
+        },
+        now,
+      );
 
 export const cancelAiCall = (): Thunk => (dispatch, _, tools) => {
   tools.aiCall?.abort();
   dispatch(aiCallEnded(null));
 };
 
-const takeTurn =
+const receiveTurn =
   (turn: Turn): Thunk =>
   (dispatch, _, { services }) => {
     if (turn.end && turn.reason === 'support') {
-      dispatch(supportOffered());
+      dispatch(supportOffered('turn'));
       return;
     }
-    const message = turn.message
-      ? newMessage('ai', turn.message, services.now())
+    const { message: text, topic } = turn;
+    const message = text
+      ? createMessage({ role: 'ai', text, topic }, services.now())
       : undefined;
     dispatch(turnArrived({ message, hasEnded: turn.end }));
   };
 
-const takeClosing =
+const receiveClosing =
   (session: Session, { deeds, diary, verse }: Closing): Thunk =>
   dispatch => {
     dispatch(
@@ -79,7 +79,7 @@ const takeClosing =
         localDate: session.localDate,
         monthKey: session.monthKey,
         body: diary,
-        deeds: deeds.map(deed => ({ id: newId(), ...deed })),
+        deeds: deeds.map(deed => ({ id: createId(), ...deed })),
         verse,
       }),
     );
@@ -98,51 +98,70 @@ export const continueSession =
       return;
     }
 
-    // Checked here too, so that support shows with no connection and no model.
-    if (getReplies(session.messages).some(mentionsSelfHarm)) {
-      dispatch(supportOffered());
-      return;
-    }
-
     tools.aiCall = new AbortController();
     const { signal } = tools.aiCall;
+    const fail = (failure: AiCallFailure) => {
+      if (!signal.aborted) {
+        dispatch(
+          failure === 'support' ? supportOffered('close') : closingFailed(),
+        );
+        dispatch(aiCallEnded(failure));
+      }
+    };
+
     dispatch(aiCallStarted());
     try {
+      const limit = await dispatch(findSessionLimit(session));
+      if (limit) {
+        fail(limit);
+        return;
+      }
       const request = {
-        chat: await dispatch(chatOf(session)),
+        chat: await dispatch(buildChatRequest(session)),
         signal,
       };
-      const takeAnswer = isClosing
-        ? takeClosing(session, await tools.api.reflect.close(request))
-        : takeTurn(await tools.api.reflect.turn(request));
+      const receiveResponse = isClosing
+        ? receiveClosing(session, await tools.api.reflect.close(request))
+        : receiveTurn(await tools.api.reflect.turn(request));
       if (!signal.aborted) {
-        dispatch(takeAnswer);
+        dispatch(receiveResponse);
         dispatch(aiCallEnded(null));
       }
     } catch (error) {
-      if (!signal.aborted) {
-        const failure = getFailure(error);
-        dispatch(failure === 'support' ? supportOffered() : closingFailed());
-        dispatch(aiCallEnded(failure));
-      }
+      fail(getFailure(error));
     }
   };
 
-/** Freezes the night, the month and the entry's id. A session with words in it is never replaced. */
+/** Makes the session the open one, and sets aside the one that was open. */
+export const resumeSession =
+  (sessionId: string): Thunk =>
+  (dispatch, getState) => {
+    if (getState().reflection.session?.id !== sessionId) {
+      dispatch(cancelAiCall());
+      dispatch(sessionResumed(sessionId));
+    }
+  };
+
+/**
+ * Opens a session for `night` (tonight by default), or resumes that night's unfinished one.
+ * The session counts against the current month, whichever month `night` is in.
+ */
 export const startSession =
-  (): Thunk =>
+  (night?: LocalDate): Thunk =>
   (dispatch, getState, { services }) => {
-    const { session } = getState().reflection;
-    if (session && hasUserWords(session)) {
+    const now = services.now();
+    const localDate = night ?? getNight(now);
+    const unfinished = selectResumableSession(getState(), localDate);
+    if (unfinished) {
+      dispatch(resumeSession(unfinished.id));
       return;
     }
-    const now = services.now();
     dispatch(cancelAiCall());
     dispatch(
       sessionStarted({
-        id: newId(),
-        entryId: newId(),
-        localDate: getNight(now),
+        id: createId(),
+        entryId: createId(),
+        localDate,
         monthKey: getAllowanceMonth(now),
         status: 'active',
         startedAt: now.toISOString(),
@@ -157,9 +176,10 @@ export const sendReply =
   (): AsyncThunk =>
   async (dispatch, getState, { services }) => {
     const { session } = getState().reflection;
-    const reply = session && typedMessage(session, services.now());
-    if (reply) {
+    const reply = session && createReply(session, services.now());
+    if (reply && selectCanReply(getState())) {
       dispatch(replySent(reply));
+      dispatch(screenReply(reply, 'turn'));
       await dispatch(continueSession());
     }
   };
@@ -169,31 +189,41 @@ export const finishSession =
   (): AsyncThunk =>
   async (dispatch, getState, { services }) => {
     const { session } = getState().reflection;
-    if (session && canFinish(session)) {
-      dispatch(cancelAiCall());
-      dispatch(closingStarted(typedMessage(session, services.now())));
-      await dispatch(continueSession());
+    if (!session || !canFinish(session)) {
+      return;
     }
+    const unsent = createReply(session, services.now());
+    dispatch(cancelAiCall());
+    dispatch(closingStarted(unsent));
+    if (unsent) {
+      dispatch(screenReply(unsent, 'close'));
+    }
+    await dispatch(continueSession());
+  };
+
+export const dismissSupport =
+  (sessionId: string): Thunk =>
+  dispatch => {
+    dispatch(cancelAiCall());
+    dispatch(supportDismissed(sessionId));
   };
 
 export const discardSession =
-  ({ id, entryId }: Session): Thunk =>
+  (session: Session): Thunk =>
   (dispatch, getState) => {
-    if (getState().reflection.session?.id === id) {
+    if (getState().reflection.session?.id === session.id) {
       dispatch(cancelAiCall());
     }
-    dispatch(sessionDiscarded(id));
-    dispatch(draftDropped(entryId));
+    dispatch(sessionDiscarded(session));
+    dispatch(draftDropped(session.entryId));
   };
 
-/** Runs after Save, and again at launch in case the app was killed just after the entry was written. */
+/** Runs at launch, in case the app was killed just after a session's entry was written. */
 export const completeSavedSession = (): Thunk => (dispatch, getState) => {
   const { reflection, diary } = getState();
-  if (!reflection.session) {
-    return;
-  }
-  const { entryId, localDate, monthKey } = reflection.session;
-  if (hasKey(diary.keys, getEntryKey({ id: entryId, localDate }))) {
-    dispatch(entrySaved({ id: entryId, monthKey, completesSession: true }));
+  for (const { entryId: id, localDate, monthKey } of getSessions(reflection)) {
+    if (hasKey(diary.keys, getEntryKey({ id, localDate }))) {
+      dispatch(entrySaved({ id, monthKey, completesSession: true }));
+    }
   }
 };

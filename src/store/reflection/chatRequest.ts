@@ -1,17 +1,23 @@
 import { type Chat, getOccasions, getVerse } from '@muhasabah/core';
 import { findIntention, readRecentEntries } from '../diary/recent';
+import { selectIsExcused } from '../observance';
 import type { AsyncThunk } from '../types';
 import type { Session } from './session';
 
 /** All that leaves the phone for a reflection. The About screen lists it for the user. */
-export const chatOf =
+export const buildChatRequest =
   ({ messages, localDate }: Session): AsyncThunk<Chat> =>
   async (dispatch, getState) => {
     const { profile } = getState();
     const recent = await dispatch(readRecentEntries());
     return {
       language: profile.language,
-      messages: messages.map(({ role, text }) => ({ role, text })),
+      messages: messages.map(({ role, text, topic, supportDismissed }) => ({
+        role,
+        text,
+        topic,
+        supportDismissed,
+      })),
       name: profile.displayName,
       addressForm: profile.addressForm,
       occasions: getOccasions(
@@ -19,6 +25,9 @@ export const chatOf =
         localDate,
         profile.hijriCorrection,
       ),
+      skippedTopics: selectIsExcused(getState(), localDate)
+        ? ['salah']
+        : undefined,
       intention: findIntention(localDate, recent),
       recentVerses: recent.flatMap(entry => getVerse(entry) ?? []),
     };
