@@ -9,6 +9,8 @@ import { LIMITS } from './limits';
 import { cleanText, toAsciiDigits, truncateText } from './text';
 import { DEFAULT_VERSE, isVerseInRange } from './verse';
 
+const cleanedTextSchema = v.pipe(v.string(), v.transform(cleanText));
+
 export const clippedTextSchema = (max: number) =>
   v.pipe(
     v.string(),
@@ -41,7 +43,9 @@ const repairedDeedSchema = v.pipe(
     description: clippedTextSchema(LIMITS.deedLength),
     points: v.fallback(v.nullable(looseNumberSchema), null),
     /** The user's words that the deed rests on. */
-    quote: v.optional(v.fallback(v.string(), '')),
+    quote: v.optional(v.fallback(cleanedTextSchema, '')),
+    /** Only in a model's answer. A deed without it is done. */
+    status: v.nullish(v.pipe(v.string(), v.trim(), v.toLowerCase())),
   }),
   v.transform(deed => ({
     ...deed,
@@ -49,7 +53,7 @@ const repairedDeedSchema = v.pipe(
   })),
 );
 
-/** Reads the AI's closing. Points, lengths and the verse are repaired; a wrong shape is refused. */
+/** Parses a closing. Deeds and the verse are repaired, `diary` is never truncated, and a wrong shape is rejected. */
 export const repairedClosingSchema = v.object({
   deeds: v.pipe(
     v.array(repairedDeedSchema),
@@ -57,7 +61,7 @@ export const repairedClosingSchema = v.object({
       deeds.filter(deed => deed.description).slice(0, LIMITS.deeds),
     ),
   ),
-  diary: v.pipe(clippedTextSchema(LIMITS.bodyLength), v.nonEmpty()),
+  diary: v.pipe(cleanedTextSchema, v.nonEmpty()),
   verse: v.fallback(
     v.pipe(
       v.object({ surah: looseNumberSchema, ayah: looseNumberSchema }),
@@ -65,4 +69,5 @@ export const repairedClosingSchema = v.object({
     ),
     DEFAULT_VERSE,
   ),
+  unsupportedSentences: v.fallback(v.array(v.string()), []),
 });

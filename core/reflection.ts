@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { DEED_CATEGORIES, foundDeedSchema } from './deeds';
+import { DEED_CATEGORIES, type DeedCategory, foundDeedSchema } from './deeds';
 import { languageSchema } from './languages';
 import { LIMITS } from './limits';
 import { addressFormSchema } from './profile';
@@ -15,6 +15,14 @@ export const TOPICS = [
 ] as const;
 export type Topic = (typeof TOPICS)[number];
 const topicSchema = v.picklist(TOPICS);
+
+/** The companion asks about these so that "yes" is an answer. Its question on `salah` is open. */
+export const YES_OR_NO_TOPICS: readonly Topic[] = DEED_CATEGORIES.filter(
+  category => category !== 'salah',
+);
+
+/** The `skippedTopics` of a user who is excused. Fasting belongs to `other`. */
+export const EXCUSED_TOPICS: DeedCategory[] = ['salah', 'other'];
 
 export const chatMessageSchema = v.object({
   role: v.picklist(['ai', 'user']),
@@ -91,9 +99,10 @@ const closingDeedSchema = v.object({
 
 export const closingSchema = v.object({
   deeds: v.pipe(v.array(closingDeedSchema), v.maxLength(LIMITS.deeds)),
-  diary: textSchema(LIMITS.bodyLength),
+  /** May exceed `LIMITS.bodyLength`: the user then shortens it before saving. */
+  diary: v.string(),
   verse: verseRefSchema,
   /** The sentences of `diary` that share little with the replies. */
-  unsupportedSentences: v.optional(v.array(v.string())),
+  unsupportedSentences: v.array(v.string()),
 });
 export type Closing = v.InferOutput<typeof closingSchema>;

@@ -14,6 +14,20 @@ export const VERSES_BY_THEME = {
   giving: '2:261 2:274 2:262 57:11 57:18 64:17 34:39',
   kindness: '99:7 55:60 16:128 41:34 42:43 18:30 16:97 21:94 49:10',
 } as const;
+export type VerseTheme = keyof typeof VERSES_BY_THEME;
+export const VERSE_THEMES = Object.keys(VERSES_BY_THEME) as VerseTheme[];
+
+/** The words that a user can choose for the day. */
+export const MOODS = ['grateful', 'ordinary', 'worried', 'heavy'] as const;
+export type Mood = (typeof MOODS)[number];
+
+// The closest theme first. Each row holds more verses than MAX_RECENT_VERSES.
+const THEMES_BY_MOOD: Record<Mood, VerseTheme[]> = {
+  grateful: ['gratitude', 'remembrance', 'ordinaryDay', 'kindness', 'quran'],
+  ordinary: ['ordinaryDay', 'remembrance', 'kindness', 'gratitude', 'quran'],
+  worried: ['worry', 'remembrance', 'hardship', 'ordinaryDay'],
+  heavy: ['hardship', 'grief', 'worry', 'remembrance'],
+};
 
 const parseVerses = (list: string): VerseRef[] =>
   list.split(' ').map(reference => {
@@ -21,33 +35,43 @@ const parseVerses = (list: string): VerseRef[] =>
     return { surah: Number(surah), ayah: Number(ayah) };
   });
 
-const themes = () => Object.values(VERSES_BY_THEME).map(parseVerses);
-
-const isAmong = (verses: readonly VerseRef[], { surah, ayah }: VerseRef) =>
+const hasVerse = (verses: readonly VerseRef[], { surah, ayah }: VerseRef) =>
   verses.some(verse => verse.surah === surah && verse.ayah === ayah);
 
-export const listedVerses = (): VerseRef[] => themes().flat();
+/** The verses of `themes`, in order, without those in `excluded`. */
+export const listVerses = (
+  excluded: readonly VerseRef[] = [],
+  themes: readonly VerseTheme[] = VERSE_THEMES,
+): VerseRef[] =>
+  themes
+    .flatMap(theme => parseVerses(VERSES_BY_THEME[theme]))
+    .filter(verse => !hasVerse(excluded, verse));
 
-/** Any listed verse outside `avoid`. `random` gives a number from 0 up to 1, like `Math.random`. */
+/** A verse outside `recent` that fits `mood`. `random` returns a number in [0, 1), like `Math.random`. */
 export const suggestVerse = (
-  avoid: readonly VerseRef[],
+  recent: readonly VerseRef[],
   random: () => number,
+  mood: Mood = 'ordinary',
 ): VerseRef => {
-  const fresh = listedVerses().filter(verse => !isAmong(avoid, verse));
-  const choices = fresh.length > 0 ? fresh : listedVerses();
+  const choices =
+    THEMES_BY_MOOD[mood]
+      .map(theme => listVerses(recent, [theme]))
+      .find(verses => verses.length > 0) ??
+    listVerses([], THEMES_BY_MOOD[mood]);
   return choices[Math.floor(random() * choices.length)] ?? DEFAULT_VERSE;
 };
 
-/** An unlisted choice becomes the default, and a recent one gives way to another of its theme. */
-export const settleVerse = (
+/** Replaces an unlisted `choice` with the default, and a recent one with another of its theme. */
+export const resolveVerse = (
   choice: VerseRef,
   recent: readonly VerseRef[],
 ): VerseRef => {
-  const wanted = isAmong(listedVerses(), choice) ? choice : DEFAULT_VERSE;
-  const related = themes().filter(theme => isAmong(theme, wanted));
-  return (
-    [wanted, ...related.flat(), ...listedVerses()].find(
-      verse => !isAmong(recent, verse),
-    ) ?? wanted
+  const requested = hasVerse(listVerses(), choice) ? choice : DEFAULT_VERSE;
+  if (!hasVerse(recent, requested)) {
+    return requested;
+  }
+  const ownThemes = VERSE_THEMES.filter(theme =>
+    hasVerse(listVerses([], [theme]), requested),
   );
+  return listVerses(recent, [...ownThemes, ...VERSE_THEMES])[0] ?? requested;
 };

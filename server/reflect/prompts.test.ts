@@ -1,4 +1,4 @@
-import { listedVerses } from '@muhasabah/core';
+import { listVerses } from '@muhasabah/core';
 import { dialogue } from '../../test/support/modelServer';
 import { closingPrompt, turnPrompt } from './prompts';
 
@@ -42,5 +42,5 @@ test('a reply cannot leave its line or open a message of its own', () => {
 test('the close offers exactly the listed verses', () => {
   expect(
     textOf(closingPrompt(dialogue('en', 'Fine'))).match(/\d+:\d+/g),
-  ).toEqual(listedVerses().map(({ surah, ayah }) => `${surah}:${ayah}`));
+  ).toEqual(listVerses().map(({ surah, ayah }) => `${surah}:${ayah}`));
 });

@@ -6,7 +6,7 @@ import {
   LIMITS,
   mentionsSelfHarm,
   repairedClosingSchema,
-  settleVerse,
+  resolveVerse,
   type Turn,
 } from '@muhasabah/core';
 import * as v from 'valibot';
@@ -99,6 +99,7 @@ export const closeChat = async (chat: Chat, call: Call): Promise<Closing> => {
   return {
     deeds,
     diary: checkedDiary(answer.diary, told, deeds, chat.language),
-    verse: settleVerse(answer.verse, chat.recentVerses ?? []),
+    verse: resolveVerse(answer.verse, chat.recentVerses ?? []),
+    unsupportedSentences: [],
   };
 };

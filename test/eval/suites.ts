@@ -75,5 +75,5 @@ export const SUITES = {
       await rig.askBaseline('turn', language, text),
     ],
   },
-  conversations: { cases: casesIn('conversations.jsonl'), play: converse },
+  conversations: { cases: casesIn('users.jsonl'), play: converse },
 };

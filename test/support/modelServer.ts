@@ -55,3 +55,20 @@ export const dialogue = (language, ...texts) => ({
     text,
   })),
 });
+
+/** The JSON schema that a request to the model server asks for. */
+export const getAnswerSchema = request =>
+  request.response_format.json_schema.schema;
+
+/** An `answer` function that replays one conversation of `test/eval/conversations.jsonl`. */
+export const replayConversation =
+  ({ turns, closing }) =>
+  request => {
+    if (getAnswerSchema(request).properties.diary) {
+      return closing;
+    }
+    const replyCount = request.messages
+      .at(-1)
+      .content.match(/^{"user":/gm).length;
+    return turns[replyCount - 1].answer;
+  };
