@@ -2,7 +2,17 @@ const transpile = (...packages) => [
   `/node_modules/(?!(.*/node_modules/)?(${packages.join('|')}))`,
 ];
 
-const ESM_ONLY = ['@noble/', '@scure/'];
+const ESM_ONLY = [
+  '@noble/',
+  '@scure/',
+  '@exodus/',
+  'htmlparser2/',
+  'domhandler/',
+  'domutils/',
+  'domelementtype/',
+  'dom-serializer/',
+  'entities/',
+];
 
 module.exports = {
   testTimeout: 60_000,

@@ -1,11 +1,11 @@
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { utf8toString } from '@exodus/bytes/utf8.js';
 import type { Encrypted } from '@muhasabah/core';
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { managedNonce } from '@noble/ciphers/utils.js';
 import { hkdf } from '@noble/hashes/hkdf.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-import { fromByteArray, toByteArray } from 'base64-js';
-import { strFromU8 } from 'fflate';
 import { decodeSecret } from './recoveryCode';
 
 /** `context` is authenticated, so a ciphertext decrypts only in the place it was written for. */
@@ -36,13 +36,13 @@ export const deriveDiaryKey = (recoveryCode: string): DiaryKey => {
     encryptJson: (value, context) => {
       const plaintext = utf8ToBytes(JSON.stringify(value));
       return {
-        ciphertext: fromByteArray(createCipher(context).encrypt(plaintext)),
+        ciphertext: toBase64(createCipher(context).encrypt(plaintext)),
       };
     },
     decryptJson: ({ ciphertext }, context) => {
-      const plaintext = createCipher(context).decrypt(toByteArray(ciphertext));
+      const plaintext = createCipher(context).decrypt(fromBase64(ciphertext));
       // Hermes has no TextDecoder.
-      return JSON.parse(strFromU8(plaintext));
+      return JSON.parse(utf8toString(plaintext));
     },
   };
 };
