@@ -21,9 +21,20 @@ interface Run {
   last: number;
 }
 
-const runEnding = (date: LocalDate, nights: number): Run => {
-  const last = dayNumberOf(date);
-  return { first: last - nights + 1, last };
+// `nights` in descending order collapse into few runs, which keeps the sort below short.
+const toRuns = (nights: readonly LocalDate[]): Run[] => {
+  const runs: Run[] = [];
+  let run: Run | undefined;
+  for (const night of nights) {
+    const day = dayNumberOf(night);
+    if (run && day === run.first - 1) {
+      run.first = day;
+    } else {
+      run = { first: day, last: day };
+      runs.push(run);
+    }
+  }
+  return runs;
 };
 
 /**
@@ -36,9 +47,10 @@ export const replayStreak = (
   tonight: LocalDate,
 ): Streak => {
   const tomorrow = dayNumberOf(tonight) + 1;
-  const runs = savedNights.map(night => runEnding(night, 1));
+  const runs = toRuns(savedNights);
   if (stored.lastDate) {
-    runs.push(runEnding(stored.lastDate, stored.current));
+    const lastDay = dayNumberOf(stored.lastDate);
+    runs.push({ first: lastDay - stored.current + 1, last: lastDay });
   }
   runs.sort((a, b) => a.first - b.first);
 

@@ -1,11 +1,10 @@
-import { tonightStep } from '@muhasabah/core';
+import { getNightStep } from '@muhasabah/core';
 import { useNavigation } from '@react-navigation/native';
 import { selectSessionsLeft } from '../store/billing';
 import { getEntryKey } from '../store/diary/keys';
-import { findMainEntry } from '../store/diary/storedEntry';
 import { hasUserWords } from '../store/reflection/session';
 import { startSession } from '../store/reflection/thunks';
-import { useEntriesBetween } from './useEntries';
+import { useNight } from './useNight';
 import { useAppDispatch, useAppSelector } from './useStore';
 import { useSummaryDraft } from './useSummaryDraft';
 
@@ -18,13 +17,11 @@ export const useTonight = () => {
     ({ reflection: { session } }) => session !== null && hasUserWords(session),
   );
   const summary = useSummaryDraft();
-  const { entries, withDeleted } = useEntriesBetween(tonight);
-  const entry = findMainEntry(entries);
+  const night = useNight(tonight);
+  const [entry] = night.ownEntries;
 
-  const step = tonightStep({
+  const step = getNightStep(night, {
     hasUnfinishedSession,
-    hasEntry: entry !== undefined,
-    hasCompletedSession: withDeleted.some(({ sessionId }) => sessionId),
     isOnline,
     sessionsLeft,
   });
@@ -42,5 +39,5 @@ export const useTonight = () => {
     }
   };
 
-  return { step, takeStep, sessionsLeft, points: entry?.totalPoints ?? 0 };
+  return { step, takeStep, sessionsLeft, points: night.totalPoints };
 };

@@ -4,6 +4,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 const readClock = (moment: Date) => ({
   today: localDateOf(moment),
   tonight: getNight(moment),
+  hour: moment.getHours(),
   month: getAllowanceMonth(moment),
   utcOffset: moment.getTimezoneOffset(),
 });

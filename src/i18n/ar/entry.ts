@@ -59,4 +59,11 @@ export const entry: Translation<typeof english, 'ar'> = {
   dismissVersion: 'تجاهل',
   dismissTitle: 'تجاهل هذه النسخة؟',
   dismissText: 'ستُمحى من كل هواتفك، وتبقى اليومية نفسها.',
+  listSeparator: '، ',
+  origins: {
+    session: 'من جلسة المحاسبة',
+    byHand: 'بقلمك',
+    imported: 'مستوردة',
+  },
+  join: 'دمج في يومية واحدة',
 };

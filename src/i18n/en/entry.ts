@@ -54,4 +54,11 @@ export const entry = {
   dismissVersion: 'Dismiss',
   dismissTitle: 'Dismiss this version?',
   dismissText: 'It is erased on all your phones. The entry itself stays.',
+  listSeparator: ', ',
+  origins: {
+    session: 'From your reflection',
+    byHand: 'Written by you',
+    imported: 'Imported',
+  },
+  join: 'Join into one entry',
 };

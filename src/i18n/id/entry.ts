@@ -57,4 +57,11 @@ export const entry: Translation<typeof english, 'id'> = {
   dismissVersion: 'Buang',
   dismissTitle: 'Buang versi ini?',
   dismissText: 'Versi ini dihapus di semua ponselmu. Catatannya tetap ada.',
+  listSeparator: ', ',
+  origins: {
+    session: 'Dari muhasabahmu',
+    byHand: 'Ditulis sendiri',
+    imported: 'Hasil impor',
+  },
+  join: 'Gabungkan catatan',
 };

@@ -56,4 +56,11 @@ export const entry: Translation<typeof english, 'ms'> = {
   dismissVersion: 'Buang',
   dismissTitle: 'Buang versi ini?',
   dismissText: 'Versi ini dipadam dalam semua telefon anda. Catatannya kekal.',
+  listSeparator: ', ',
+  origins: {
+    session: 'Daripada muhasabah anda',
+    byHand: 'Ditulis sendiri',
+    imported: 'Diimport',
+  },
+  join: 'Gabungkan catatan',
 };

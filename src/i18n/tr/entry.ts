@@ -57,4 +57,11 @@ export const entry: Translation<typeof english, 'tr'> = {
   dismissVersion: 'Kaldır',
   dismissTitle: 'Bu sürüm kaldırılsın mı?',
   dismissText: 'Tüm telefonlarından silinir. Kaydın kendisi kalır.',
+  listSeparator: ', ',
+  origins: {
+    session: 'Muhasebenden',
+    byHand: 'Kendi yazdığın',
+    imported: 'İçe aktarılan',
+  },
+  join: 'Tek kayıtta birleştir',
 };

@@ -1,7 +1,12 @@
-import { addDays, type LocalDate, MAX_RECENT_VERSES } from '@muhasabah/core';
+import {
+  addDays,
+  getNightState,
+  type LocalDate,
+  MAX_RECENT_VERSES,
+} from '@muhasabah/core';
 import type { AsyncThunk } from '../types';
 import { getReadableEntries } from './entryRows';
-import { findMainEntry, isLive, type StoredEntry } from './storedEntry';
+import { isLive, type StoredEntry } from './storedEntry';
 
 export const readRecentEntries =
   (): AsyncThunk<StoredEntry[]> =>
@@ -16,7 +21,7 @@ export const findIntention = (
   entries: StoredEntry[],
 ): string | undefined => {
   const nightBefore = addDays(night, -1);
-  return findMainEntry(
-    entries.filter(entry => entry.localDate === nightBefore && entry.intention),
-  )?.intention;
+  return getNightState(
+    entries.filter(entry => entry.localDate === nightBefore),
+  ).entries.find(entry => entry.intention)?.intention;
 };

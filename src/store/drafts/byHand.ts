@@ -4,10 +4,11 @@ import {
   suggestVerse,
   type VerseRef,
 } from '@muhasabah/core';
-import { v4 as newId } from 'uuid';
+import { v4 as createId } from 'uuid';
 import { readRecentEntries } from '../diary/recent';
-import type { AsyncThunk } from '../types';
-import { BLANK_DRAFT, type Draft, draftOpened } from './slice';
+import type { AsyncThunk, RootState } from '../types';
+import { isNewByHand, joinTexts } from './rules';
+import { BLANK_DRAFT, type Draft, draftChanged, draftOpened } from './slice';
 
 export const freshVerse =
   (...avoid: VerseRef[]): AsyncThunk<VerseRef> =>
@@ -19,18 +20,25 @@ export const freshVerse =
     );
   };
 
-/** Opens an entry that is written without the AI, and so uses no session. */
+export const selectByHandDraft = ({ drafts }: RootState, night: LocalDate) =>
+  Object.values(drafts).find(
+    draft => draft.localDate === night && isNewByHand(draft),
+  );
+
+/** Opens or reopens the night's hand-written draft, which uses no session, and appends `text` to it. */
 export const startByHand =
-  (localDate: LocalDate): AsyncThunk<Draft> =>
+  (localDate: LocalDate, text = ''): AsyncThunk<Draft> =>
   async (dispatch, getState) => {
     const verse = await dispatch(freshVerse());
-    const draft = {
+    const opened = selectByHandDraft(getState(), localDate) ?? {
       ...BLANK_DRAFT,
-      id: newId(),
+      id: createId(),
       localDate,
       monthKey: getState().device.month,
       verse,
     };
+    const draft = { ...opened, body: joinTexts(opened.body, text) };
     dispatch(draftOpened(draft));
+    dispatch(draftChanged(draft));
     return draft;
   };

@@ -1,15 +1,29 @@
 import {
-  type Deed,
   getVerse,
   LIMITS,
   type OtherVersion,
   textProblem,
 } from '@muhasabah/core';
 import type { StoredEntry } from '../diary/storedEntry';
-import type { Draft } from './slice';
+import { BLANK_DRAFT, type Draft, type DraftDeed } from './slice';
 
-export const getKeptDeeds = ({ deeds, removedDeedIds }: Draft): Deed[] =>
+export const getKeptDeeds = ({ deeds, removedDeedIds }: Draft): DraftDeed[] =>
   deeds.filter(({ id }) => !removedDeedIds.includes(id));
+
+export const isNewByHand = ({ sessionId, baseVersionId }: Draft): boolean =>
+  sessionId === null && baseVersionId === null;
+
+/** Whether `draft` holds the current text of `entry`, so that saving it replaces that entry. */
+export const isJoinedInto = (draft: Draft, entry: StoredEntry): boolean =>
+  draft.joinedVersionIds[entry.id] === entry.versionId;
+
+/** Omits a text that is empty or equal to the other. */
+export const joinTexts = (
+  first: string,
+  second: string,
+  separator = '\n\n',
+): string =>
+  [...new Set([first.trim(), second.trim()])].filter(Boolean).join(separator);
 
 export const isBlank = (draft: Draft): boolean =>
   textProblem(draft.body, LIMITS.bodyLength) === 'empty' &&
@@ -27,6 +41,7 @@ export const toDraft = (
 ): Draft => {
   const content = otherVersion ?? entry;
   return {
+    ...BLANK_DRAFT,
     id: entry.id,
     sessionId: entry.sessionId,
     localDate: entry.localDate,
@@ -46,6 +61,7 @@ const editableParts = (draft: Draft) =>
     draft.intention,
     getKeptDeeds(draft),
     draft.verse,
+    draft.joinedVersionIds,
   ]);
 
 export const differsFrom = (draft: Draft, entry: StoredEntry): boolean =>

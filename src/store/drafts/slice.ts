@@ -8,6 +8,13 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { accountLeft, entryDeleted, entrySaved } from '../events';
 
+const draftDeedSchema = v.object({
+  ...deedSchema.entries,
+  /** The words of the user's replies that the AI found the deed in. Not saved with the entry. */
+  quote: v.optional(v.string()),
+});
+export type DraftDeed = v.InferOutput<typeof draftDeedSchema>;
+
 /** An entry in the editor, under the id that it is saved with. Its text is as typed, so unchecked. */
 export const draftSchema = v.object({
   id: idSchema,
@@ -16,11 +23,17 @@ export const draftSchema = v.object({
   monthKey: monthKeySchema,
   body: v.string(),
   intention: v.string(),
-  deeds: v.array(deedSchema),
+  deeds: v.array(draftDeedSchema),
   removedDeedIds: v.array(idSchema),
   verse: v.nullable(v.object({ surah: v.number(), ayah: v.number() })),
   /** The version that this draft began from. Saving replaces that version and keeps all others. */
   baseVersionId: v.nullable(idSchema),
+  /** The version of each entry, by entry id, that was joined into this draft. Saving deletes them. */
+  joinedVersionIds: v.optional(v.record(v.string(), idSchema), {}),
+  /** On the Summary, whichever of the AI's text and the user's replies is not in `body`. */
+  hiddenBody: v.optional(v.nullable(v.string()), null),
+  showsReplies: v.optional(v.boolean(), false),
+  unsupportedSentences: v.optional(v.array(v.string()), []),
 });
 export type Draft = v.InferOutput<typeof draftSchema>;
 
@@ -31,6 +44,10 @@ export const BLANK_DRAFT = {
   deeds: [],
   removedDeedIds: [],
   baseVersionId: null,
+  joinedVersionIds: {},
+  hiddenBody: null,
+  showsReplies: false,
+  unsupportedSentences: [],
 } satisfies Partial<Draft>;
 
 export const draftsSchema = v.record(v.string(), draftSchema);

@@ -11,16 +11,18 @@ import {
 import { v4 as createId } from 'uuid';
 import { loadVerse } from '../../utils/quran';
 import { getEntryKey, hasKey } from '../diary/keys';
-import { toLocalEntry } from '../diary/storedEntry';
+import { type StoredEntry, toLocalEntry } from '../diary/storedEntry';
 import {
   changeEntry,
   getEditTime,
   readNightEntries,
-  refreshStreak,
+  setFavourite,
 } from '../diary/thunks';
 import { entrySaved } from '../events';
+import { refreshStreak } from '../streakReplay';
+import { deleteEntry } from '../trash/thunks';
 import type { AsyncThunk, RootState } from '../types';
-import { canSave, getKeptDeeds } from './rules';
+import { canSave, getKeptDeeds, isJoinedInto } from './rules';
 import type { Draft } from './slice';
 
 const loadVerseFields = async ({ verse }: Draft, language: Language) => {
@@ -40,7 +42,7 @@ const buildContent = async (
   draft: Draft,
   language: Language,
 ): Promise<EntryContent> => {
-  const deeds = getKeptDeeds(draft);
+  const deeds = getKeptDeeds(draft).map(({ quote: _quote, ...deed }) => deed);
   return {
     body: cleanText(draft.body),
     intention: cleanText(draft.intention),
@@ -49,6 +51,20 @@ const buildContent = async (
     deeds,
   };
 };
+
+/** Carries over the unresolved conflicts of `joinedEntries`, which are about to be deleted. */
+const addOtherVersions = (
+  entry: StoredEntry,
+  joinedEntries: StoredEntry[],
+): StoredEntry => ({
+  ...entry,
+  otherVersions: [
+    ...entry.otherVersions,
+    ...joinedEntries
+      .flatMap(joined => joined.otherVersions)
+      .map(version => ({ ...version, id: createId() })),
+  ],
+});
 
 const selectLiveStreak = ({ streak, device }: RootState) =>
   getLiveStreak(streak, device.tonight);
@@ -66,6 +82,9 @@ export const saveDraft =
     const key = getEntryKey(draft);
     const content = await buildContent(draft, before.profile.language);
     const nightEntries = await dispatch(readNightEntries(localDate));
+    const joinedEntries = nightEntries.filter(entry =>
+      isJoinedInto(draft, entry),
+    );
 
     await dispatch(
       changeEntry(key, stored => {
@@ -75,7 +94,7 @@ export const saveDraft =
         const updatedAt = dispatch(getEditTime(stored?.updatedAt));
         if (stored) {
           return addVersion(
-            stored,
+            addOtherVersions(stored, joinedEntries),
             { id: createId(), updatedAt, content },
             baseVersionId ? [baseVersionId] : [],
           );
@@ -91,7 +110,10 @@ export const saveDraft =
           favourite: false,
           deleted: false,
         });
-        return { ...entry, deviceCopy: isLaterArrival(entry, nightEntries) };
+        return {
+          ...addOtherVersions(entry, joinedEntries),
+          deviceCopy: isLaterArrival(entry, nightEntries),
+        };
       }),
     );
     // A concurrent save of this draft, or a sign-out, has already removed it.
@@ -102,6 +124,12 @@ export const saveDraft =
       sessionId !== null && !hasKey(before.diary.keys, key);
     dispatch(entrySaved({ id, monthKey, completesSession }));
     dispatch(refreshStreak(localDate));
+    if (joinedEntries.some(entry => entry.favourite)) {
+      await dispatch(setFavourite(key, true));
+    }
+    for (const entry of joinedEntries) {
+      await dispatch(deleteEntry(getEntryKey(entry)));
+    }
 
     services.haptics.saved();
     if (selectLiveStreak(getState()) > selectLiveStreak(before)) {
