@@ -17,11 +17,16 @@ const required = (identityToken: string | null) => {
 const proveWithApple: ProveIdentity = async () => {
   try {
     // The library makes the nonce, and hands Apple its SHA-256.
-    const { identityToken, nonce } = await appleAuth.performRequest({
-      requestedOperation: appleAuth.Operation.LOGIN,
-      requestedScopes: [appleAuth.Scope.EMAIL],
-    });
-    return { identityToken: required(identityToken), nonce };
+    const { identityToken, nonce, authorizationCode } =
+      await appleAuth.performRequest({
+        requestedOperation: appleAuth.Operation.LOGIN,
+        requestedScopes: [appleAuth.Scope.EMAIL],
+      });
+    return {
+      identityToken: required(identityToken),
+      nonce,
+      authorizationCode: authorizationCode ?? undefined,
+    };
   } catch (error) {
     if ((error as { code?: string }).code === appleAuth.Error.CANCELED) {
       return null;

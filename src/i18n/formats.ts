@@ -68,6 +68,8 @@ const createFormats = (language: Language, uses24HourClock: boolean) => {
     dayAndMonth: dateFormat({ day: 'numeric', month: 'short' }),
     monthAndYear: dateFormat({ month: 'long', year: 'numeric' }),
     day: (date: LocalDate) => digits(Number(date.slice(8))),
+    shortMonth: dateFormat({ month: 'short' }),
+    longWeekday: dateFormat({ weekday: 'long' }),
     weekday: dateFormat({ weekday: 'short' }),
     weekdayLetter: dateFormat({ weekday: 'narrow' }),
   };

@@ -2,6 +2,8 @@ export interface IdentityProof {
   identityToken: string;
   /** As generated. The token holds its SHA-256. */
   nonce?: string;
+  /** Apple only. The server exchanges it for the token that it revokes when the account is deleted. */
+  authorizationCode?: string;
 }
 
 /** Opens the provider's own sheet. Null when the user cancels. */

@@ -11,15 +11,23 @@ import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-type Variant = 'primary' | 'secondary' | 'danger' | 'text' | 'quiet' | 'onSky';
+type Variant =
+  | 'primary'
+  | 'secondary'
+  | 'danger'
+  | 'text'
+  | 'quiet'
+  | 'onSky'
+  | 'onSkyOutline';
 
-const VARIANTS: Record<Variant, { fill?: Tone; ink: Tone }> = {
+const VARIANTS: Record<Variant, { fill?: Tone; outline?: Tone; ink: Tone }> = {
   primary: { fill: 'brand', ink: 'onBrand' },
   secondary: { fill: 'inset', ink: 'text' },
   danger: { fill: 'danger', ink: 'onBrand' },
   text: { ink: 'brand' },
   quiet: { ink: 'secondary' },
   onSky: { fill: 'onSky', ink: 'skyTop' },
+  onSkyOutline: { outline: 'skyLine', ink: 'onSky' },
 };
 
 export interface Action {
@@ -47,7 +55,7 @@ export const Button = ({
   style,
 }: ButtonProps) => {
   const { colors } = useAppearance();
-  const { fill, ink } = VARIANTS[variant];
+  const { fill, outline, ink } = VARIANTS[variant];
   return (
     <Tappable
       aria-busy={busy}
@@ -57,6 +65,7 @@ export const Button = ({
         styles.button,
         styles[size],
         fill && { backgroundColor: colors[fill] },
+        outline && [styles.outlined, { borderColor: colors[outline] }],
         style,
       ]}
     >
@@ -84,6 +93,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.lg,
     paddingVertical: SPACE.sm,
   },
+  outlined: { borderWidth: 1 },
   large: { minHeight: 52, paddingHorizontal: SPACE.md },
   small: { paddingHorizontal: SPACE.sm },
   label: { flexShrink: 1 },

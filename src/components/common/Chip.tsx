@@ -1,4 +1,9 @@
-import { View, type ViewProps } from 'react-native';
+import {
+  type StyleProp,
+  View,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { RADIUS, SPACE, tint, type Tone } from '../../constants/theme';
 import { themedStyles } from '../../context/AppearanceContext';
@@ -9,26 +14,33 @@ import { Text } from './Text';
 
 interface ChipProps extends Action {
   icon?: IconName;
+  endIcon?: IconName;
   tone?: Tone;
   role?: 'button' | 'radio' | 'checkbox';
   checked?: boolean;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 export const Chip = ({
   label,
   onPress,
   icon,
+  endIcon,
   tone,
   role = 'button',
   checked,
+  disabled,
+  style,
 }: ChipProps) => {
   const styles = useStyles();
   return (
     <Tappable
       role={role}
       aria-checked={checked}
+      disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.chip, checked && styles.checked]}
+      style={[styles.chip, checked && styles.checked, style]}
     >
       {icon && (
         <Icon
@@ -44,6 +56,9 @@ export const Chip = ({
       >
         {label}
       </Text>
+      {endIcon && (
+        <Icon name={endIcon} tone={checked ? 'brand' : 'secondary'} size={18} />
+      )}
     </Tappable>
   );
 };

@@ -5,7 +5,9 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, SPACE, TOUCH_TARGET } from '../../constants/theme';
 import { themedStyles } from '../../context/AppearanceContext';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface HeaderProps extends PropsWithChildren {
@@ -47,12 +49,52 @@ export const TabHeader = ({ title, subtitle, children }: HeaderProps) => {
   );
 };
 
+interface PushedHeaderProps extends HeaderProps {
+  /** Makes the title a button. */
+  onTitlePress?: () => void;
+  titleHint?: string;
+}
+
 /** Heads a pushed screen, with the way back. Its children are the actions at the end. */
-export const Header = ({ title, subtitle, children }: HeaderProps) => {
+export const Header = ({
+  title,
+  subtitle,
+  onTitlePress,
+  titleHint,
+  children,
+}: PushedHeaderProps) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const titles = (
+    <>
+      <View style={styles.titleLine}>
+        <Text
+          role="heading"
+          size="heading"
+          weight="bold"
+          tone={onTitlePress ? 'brand' : 'text'}
+          centered
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {onTitlePress && <Icon name="chevron-down" tone="brand" size={18} />}
+      </View>
+      {subtitle && (
+        <Text
+          size="caption"
+          tone="secondary"
+          centered
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        >
+          {subtitle}
+        </Text>
+      )}
+    </>
+  );
   return (
     <View style={[styles.band, { paddingTop: top }]}>
       <View style={styles.pushed}>
@@ -64,27 +106,17 @@ export const Header = ({ title, subtitle, children }: HeaderProps) => {
             onPress={navigation.goBack}
           />
         </View>
-        <View style={styles.pushedTitles}>
-          <Text
-            role="heading"
-            size="heading"
-            weight="bold"
-            centered
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        {onTitlePress ? (
+          <Tappable
+            accessibilityHint={titleHint}
+            onPress={() => onTitlePress()}
+            style={styles.pushedTitles}
           >
-            {title}
-          </Text>
-          {subtitle && (
-            <Text
-              size="caption"
-              tone="secondary"
-              centered
-              maxFontSizeMultiplier={MAX_TEXT_SCALE}
-            >
-              {subtitle}
-            </Text>
-          )}
-        </View>
+            {titles}
+          </Tappable>
+        ) : (
+          <View style={styles.pushedTitles}>{titles}</View>
+        )}
         <View style={[styles.side, styles.end]}>{children}</View>
       </View>
     </View>
@@ -114,7 +146,18 @@ const useStyles = themedStyles(colors => ({
     minHeight: 56,
     paddingHorizontal: SPACE.xs,
   },
-  pushedTitles: { flex: 1, paddingVertical: SPACE.xs },
+  pushedTitles: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingVertical: SPACE.xs,
+  },
+  titleLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+  },
+  title: { flexShrink: 1 },
   side: { flexDirection: 'row', minWidth: TOUCH_TARGET + SPACE.md },
   end: { justifyContent: 'flex-end' },
 }));

@@ -1,5 +1,5 @@
 import { type PropsWithChildren, useId } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, {
   Defs,
   LinearGradient,
@@ -9,26 +9,40 @@ import Svg, {
   Stop,
 } from 'react-native-svg';
 import { RADIUS, SPACE } from '../../constants/theme';
-import { themedStyles, useAppearance } from '../../context/AppearanceContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { Star, starPoints } from './Star';
 import { Text } from './Text';
 
 const TILE = 44;
 const LATTICE_STAR = starPoints(TILE / 2, TILE / 2);
 
+const GRADIENTS = {
+  night: { top: 'skyTop', bottom: 'skyBottom' },
+  eid: { top: 'eidTop', bottom: 'eidBottom' },
+} as const;
+
+interface SkyCardProps extends PropsWithChildren {
+  variant?: keyof typeof GRADIENTS;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** The night sky under an eight-point star lattice. Text on it takes the `onSky` tones. */
-export const SkyCard = ({ children }: PropsWithChildren) => {
+export const SkyCard = ({
+  variant = 'night',
+  style,
+  children,
+}: SkyCardProps) => {
   const { colors } = useAppearance();
-  const styles = useStyles();
+  const { top, bottom } = GRADIENTS[variant];
   const id = useId();
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, { backgroundColor: colors[bottom] }, style]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%">
           <Defs>
             <LinearGradient id={`sky${id}`} x1="0" y1="0" x2="0" y2="1">
-              <Stop offset="0" stopColor={colors.skyTop} />
-              <Stop offset="1" stopColor={colors.skyBottom} />
+              <Stop offset="0" stopColor={colors[top]} />
+              <Stop offset="1" stopColor={colors[bottom]} />
             </LinearGradient>
             <Pattern
               id={`stars${id}`}
@@ -78,7 +92,7 @@ export const SkyBanner = ({ title, text }: SkyBannerProps) => (
   </SkyCard>
 );
 
-const useStyles = themedStyles(colors => ({
+const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
     gap: SPACE.sm,
@@ -86,6 +100,5 @@ const useStyles = themedStyles(colors => ({
     paddingVertical: 20,
     borderRadius: RADIUS.xl,
     overflow: 'hidden',
-    backgroundColor: colors.skyBottom,
   },
-}));
+});
