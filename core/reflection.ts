@@ -44,6 +44,15 @@ export const OCCASIONS = [
   'lastTenNights',
   'eidAlFitr',
   'eidAlAdha',
+  'firstNightOfRamadan',
+  'mawlid',
+  'regaib',
+  'israMiraj',
+  'midShaban',
+  'nuzulAlQuran',
+  'laylatulQadr',
+  'eveOfEidAlFitr',
+  'eveOfEidAlAdha',
 ] as const;
 export type Occasion = (typeof OCCASIONS)[number];
 

@@ -25,8 +25,17 @@ const OCCASION_NAMES: Record<Occasion, string> = {
   friday: 'Friday',
   ramadan: 'Ramadan',
   lastTenNights: 'one of the last ten nights of Ramadan',
-  eidAlFitr: 'Eid al-Fitr, when nobody fasts',
-  eidAlAdha: 'Eid al-Adha, when nobody fasts',
+  eidAlFitr: 'Eid al-Fitr',
+  eidAlAdha: 'Eid al-Adha',
+  firstNightOfRamadan: 'the first night of Ramadan, before its first fast',
+  mawlid: 'the night of Mawlid',
+  regaib: 'the Night of Raghaib',
+  israMiraj: "the night of Isra Mi'raj",
+  midShaban: "the night of Mid-Sha'ban",
+  nuzulAlQuran: 'the night of Nuzul al-Quran',
+  laylatulQadr: 'the 27th night, when many seek Laylatul Qadr',
+  eveOfEidAlFitr: 'the eve of Eid: today was the last day of Ramadan',
+  eveOfEidAlAdha: 'the eve of Eid: today was the Day of Arafah',
 };
 
 const MEANINGS: Record<DeedCategory, string> = {

@@ -16,7 +16,7 @@ import { checkedDeeds } from './checks/deeds';
 import { checkedDiary } from './checks/diary';
 import { checkedTurn } from './checks/turn';
 import type { Companion } from './companion';
-import { greetingFor } from './greeting';
+import { buildGreeting } from './greeting';
 import { toldIn } from './told';
 
 export interface Call {
@@ -65,7 +65,7 @@ const needsSupport = ({ messages }: Chat) =>
 
 export const nextTurn = async (chat: Chat, call: Call): Promise<Turn> => {
   if (chat.messages.length === 0) {
-    return { end: false, message: greetingFor(chat) };
+    return { end: false, message: buildGreeting(chat) };
   }
   if (chat.messages.at(-1)?.role !== 'user') {
     throw new HttpError('invalid_request');
