@@ -1,3 +1,20 @@
 export const book = {
   title: 'Make a book',
+  detail: 'A year or any dates, as a PDF to print and keep.',
+  period: 'Period',
+  gregorianYear: 'Year',
+  hijriYear: 'Hijri year',
+  dates: 'Choose dates',
+  from: 'From',
+  to: 'To',
+  starredOnly: 'Starred entries only',
+  includeDeeds: 'Include good deeds',
+  note: 'The book is made on this phone. Anyone who gets the PDF can read it.',
+  volumes: 'A book this long comes in several volumes, each a PDF.',
+  volume: 'Volume {{volume, number}}',
+  empty: 'No entries to print. Choose another period, or include all entries.',
+  make: 'Make the PDF',
+  making: 'Setting the pages…',
+  failed:
+    "Couldn't make the book. Free some space or choose a shorter period, and try again.",
 };
