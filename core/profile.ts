@@ -1,4 +1,8 @@
 import * as v from 'valibot';
+import {
+  correctionDaysSchema,
+  hijriCorrectionsSchema,
+} from './calendar/correction';
 import { instantSchema } from './dates';
 import { idSchema } from './entry';
 import { languageSchema } from './languages';
@@ -20,16 +24,15 @@ export const preferencesSchema = v.object({
   displayName: textSchema(LIMITS.nameLength, 0),
   addressForm: v.nullable(addressFormSchema),
   countryCode: v.pipe(v.string(), v.regex(/^[A-Z]{2}$/)),
-  /** Days added to the Hijri date, for those who follow a local sighting. */
-  hijriCorrection: v.picklist([-2, -1, 0, 1, 2]),
+  /** For those who follow a local sighting. Each names its own country, so it is independent of `countryCode`. */
+  hijriCorrections: v.optional(hijriCorrectionsSchema, []),
   dailyGoal: v.pipe(v.number(), v.integer(), v.minValue(1)),
   quietMode: v.boolean(),
 });
 export type Preferences = v.InferOutput<typeof preferencesSchema>;
 export const getPreferences = createFieldPicker(preferencesSchema);
 
-/** The preferences, and the settings that stay on one phone. */
-export const profileSchema = v.object({
+const profileFieldsSchema = v.object({
   id: idSchema,
   ...preferencesSchema.entries,
   language: languageSchema,
@@ -38,9 +41,34 @@ export const profileSchema = v.object({
   reminderEnabled: v.boolean(),
   showsAllSacredDates: v.optional(v.boolean(), false),
   hasSeenChatNotice: v.optional(v.boolean(), false),
+  hasDismissedReminderNotice: v.optional(v.boolean(), false),
   // No default: a damaged key must fail validation instead of turning the lock off.
   appLock: v.boolean(),
   profileComplete: v.boolean(),
   createdAt: instantSchema,
+  /** Only format 1 wrote this. `profileSchema` moves it into `hijriCorrections`. */
+  hijriCorrection: v.exactOptional(correctionDaysSchema),
 });
-export type Profile = v.InferOutput<typeof profileSchema>;
+export type Profile = v.InferOutput<typeof profileFieldsSchema>;
+
+// Format 1 applied its correction to every date.
+const migrateHijriCorrection = (profile: Profile): Profile => {
+  const { hijriCorrection: days, countryCode } = profile;
+  if (!days) {
+    return profile;
+  }
+  const firstMonth = { year: 1, month: 1 };
+  return {
+    ...profile,
+    hijriCorrection: 0,
+    hijriCorrections: [
+      { countryCode, chosenOn: '1970-01-01', firstMonth, days },
+    ],
+  };
+};
+
+/** The preferences, and the settings that stay on one phone. */
+export const profileSchema = v.pipe(
+  profileFieldsSchema,
+  v.transform(migrateHijriCorrection),
+);

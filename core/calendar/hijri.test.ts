@@ -2,12 +2,8 @@ import { execFileSync } from 'node:child_process';
 import fc from 'fast-check';
 import { OFFICIAL_STARTS } from '../../scripts/calendar/officialStarts';
 import { dateOfDayNumber, dayNumberOf, daysBetween } from '../dates';
-import {
-  gregorianToHijri,
-  hijriToGregorian,
-  sameHijriDateLastYear,
-} from './hijri';
-import { monthOfNumber } from './months';
+import { gregorianToHijri, hijriToGregorian, subtractHijriYear } from './hijri';
+import { toHijriMonth } from './months';
 
 const COUNTRIES = ['MY', 'ID', 'SG', 'BN', 'TR', 'PK', 'SA'];
 const SEEDED = { seed: 1448, numRuns: 2000 };
@@ -46,7 +42,7 @@ test.each(COUNTRIES)(
   'every month in %s has 29 or 30 days, also where a table ends',
   country => {
     const start = month =>
-      hijriToGregorian(country, { ...monthOfNumber(month), day: 1 });
+      hijriToGregorian(country, { ...toHijriMonth(month), day: 1 });
     const lengths = new Set();
     for (let month = 1300 * 12; month < 1550 * 12; month += 1) {
       lengths.add(daysBetween(start(month), start(month + 1)));
@@ -120,5 +116,5 @@ test.each([
   ["1 Sha'ban, by a correction", '2027-01-09', 1, '2026-01-19'],
   ['30 Rajab, by a correction', '2027-01-10', -1, '2026-01-20'],
 ])('a Hijri year before %s', (_, date, correction, lastYear) => {
-  expect(sameHijriDateLastYear('SG', date, correction)).toBe(lastYear);
+  expect(subtractHijriYear('SG', date, correction)).toBe(lastYear);
 });

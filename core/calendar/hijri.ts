@@ -1,50 +1,77 @@
 import { dateOfDayNumber, dayNumberOf, type LocalDate } from '../dates';
-import { type HijriMonth, monthNumberOf, monthOfNumber } from './months';
-import { monthNumberAt, monthStart } from './monthStarts';
+import { type Corrections, findMonthNumber, getMonthStart } from './correction';
+import {
+  type HijriMonth,
+  MAX_MONTH_DAYS,
+  toHijriMonth,
+  toMonthNumber,
+} from './months';
 
 export interface HijriDate extends HijriMonth {
   day: number;
 }
 
-/** The date on which that Hijri date's daytime falls. `correction` is days added to every Hijri date. */
+/** The fields of a profile that determine its calendar. */
+export interface CalendarSettings {
+  countryCode: string;
+  hijriCorrections: Corrections;
+  showsAllSacredDates: boolean;
+}
+
+/** Both dates are included. */
+export interface DateRange {
+  from: LocalDate;
+  to: LocalDate;
+}
+
+/** The date on which the daytime of `date` falls. */
 export const hijriToGregorian = (
   countryCode: string,
   date: HijriDate,
-  correction = 0,
+  corrections: Corrections = 0,
 ): LocalDate =>
   dateOfDayNumber(
-    monthStart(countryCode, monthNumberOf(date)) + date.day - 1 - correction,
+    getMonthStart(countryCode, toMonthNumber(date), corrections) + date.day - 1,
   );
 
-/** The Hijri date of that day's daytime. */
+/** The Hijri date of the daytime of `date`. */
 export const gregorianToHijri = (
   countryCode: string,
   date: LocalDate,
-  correction = 0,
+  corrections: Corrections = 0,
 ): HijriDate => {
-  const day = dayNumberOf(date) + correction;
-  const monthNumber = monthNumberAt(countryCode, day);
-  return {
-    ...monthOfNumber(monthNumber),
-    day: day - monthStart(countryCode, monthNumber) + 1,
-  };
+  const dayNumber = dayNumberOf(date);
+  const monthNumber = findMonthNumber(countryCode, dayNumber, corrections);
+  const start = getMonthStart(countryCode, monthNumber, corrections);
+  // A correction that delays a month lengthens the one before it, whose 30th then repeats.
+  const day = Math.min(dayNumber - start + 1, MAX_MONTH_DAYS);
+  return { ...toHijriMonth(monthNumber), day };
 };
 
-/** The 30th becomes the 29th where last year's month was short. */
-export const sameHijriDateLastYear = (
-  countryCode: string,
+/** The dates of the first and the last daytime of `month`. */
+export const getHijriMonthRange = (
+  { countryCode, hijriCorrections }: CalendarSettings,
+  month: HijriMonth,
+): DateRange => {
+  const monthNumber = toMonthNumber(month);
+  const start = getMonthStart(countryCode, monthNumber, hijriCorrections);
+  const end = getMonthStart(countryCode, monthNumber + 1, hijriCorrections);
+  return { from: dateOfDayNumber(start), to: dateOfDayNumber(end - 1) };
+};
+
+export const getHijriDate = (
+  { countryCode, hijriCorrections }: CalendarSettings,
   date: LocalDate,
-  correction = 0,
+): HijriDate => gregorianToHijri(countryCode, date, hijriCorrections);
+
+/** The 30th becomes the 29th where last year's month was short. */
+export const subtractHijriYear = (
+  settings: CalendarSettings,
+  date: LocalDate,
 ): LocalDate => {
-  const { year, month, day } = gregorianToHijri(countryCode, date, correction);
-  const lastYear = { year: year - 1, month };
-  const monthNumber = monthNumberOf(lastYear);
-  const length =
-    monthStart(countryCode, monthNumber + 1) -
-    monthStart(countryCode, monthNumber);
-  return hijriToGregorian(
-    countryCode,
-    { ...lastYear, day: Math.min(day, length) },
-    correction,
+  const { year, month, day } = getHijriDate(settings, date);
+  const { from, to } = getHijriMonthRange(settings, { year: year - 1, month });
+  return dateOfDayNumber(
+    Math.min(dayNumberOf(from) + day - 1, dayNumberOf(to)),
   );
 };

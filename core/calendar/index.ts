@@ -1,7 +1,16 @@
+export {
+  addHijriCorrection,
+  CORRECTION_DAYS,
+  getCorrectionDays,
+  type HijriCorrection,
+} from './correction';
 export * from './gregorianMonths';
 export * from './hijri';
-export { calendarInUse } from './monthStarts';
-export type { SacredDateKey } from './observances';
+export { RAMADAN, SHAWWAL, toMonthNumber } from './months';
+export { getCalendarName } from './monthStarts';
 export * from './occasions';
+export * from './ramadan';
+export type { SacredDateKey } from './sacredDateRules';
 export * from './sacredDates';
-export { firstWeekdayOf, weekdayOnOrAfter } from './week';
+export * from './sacredNights';
+export { findWeekdayOnOrAfter, getFirstWeekday } from './week';

@@ -1,14 +1,14 @@
-import { dayNumberOf, type LocalDate } from '../dates';
-import { monthNumberOf, nearestMonthNumber } from './months';
+import { dayNumberOf } from '../dates';
+import { type HijriMonth, toMonthNumber } from './months';
 import { COUNTRY_TABLES, FIRST_TABLE_YEAR } from './tables';
-import { ummAlQuraMonthStart } from './ummAlQura';
+import { getUmmAlQuraMonthStart } from './ummAlQura';
 
-const FIRST_TABLE_MONTH = monthNumberOf({ year: FIRST_TABLE_YEAR, month: 1 });
+const FIRST_TABLE_MONTH = toMonthNumber({ year: FIRST_TABLE_YEAR, month: 1 });
 
-const tableOf = (countryCode: string) =>
+const findTable = (countryCode: string) =>
   COUNTRY_TABLES.find(table => table.countryCode === countryCode);
 
-const unpack = ({
+const unpackTable = ({
   firstDay,
   longMonths,
 }: (typeof COUNTRY_TABLES)[number]): number[] => {
@@ -25,26 +25,24 @@ const unpack = ({
 
 const unpacked: Record<string, number[]> = {};
 
-const listedStart = (countryCode: string, monthNumber: number) => {
-  const table = tableOf(countryCode);
-  const starts = table && (unpacked[countryCode] ??= unpack(table));
+const findTableStart = (countryCode: string, monthNumber: number) => {
+  const table = findTable(countryCode);
+  const starts = table && (unpacked[countryCode] ??= unpackTable(table));
   return starts?.[monthNumber - FIRST_TABLE_MONTH];
 };
 
 /** The day number on which a month starts in a country. */
-export const monthStart = (countryCode: string, monthNumber: number): number =>
-  listedStart(countryCode, monthNumber) ?? ummAlQuraMonthStart(monthNumber);
+export const getCountryMonthStart = (
+  countryCode: string,
+  monthNumber: number,
+): number =>
+  findTableStart(countryCode, monthNumber) ??
+  getUmmAlQuraMonthStart(monthNumber);
 
-/** The month that holds a day number. */
-export const monthNumberAt = (countryCode: string, day: number): number => {
-  const nearest = nearestMonthNumber(day);
-  return day < monthStart(countryCode, nearest) ? nearest - 1 : nearest;
-};
-
-export const calendarInUse = (countryCode: string, date: LocalDate) => {
-  const table = tableOf(countryCode);
-  const monthNumber = monthNumberAt(countryCode, dayNumberOf(date));
-  return table && listedStart(countryCode, monthNumber)
+/** The country whose table covers `month`, or else `ummAlQura`. */
+export const getCalendarName = (countryCode: string, month: HijriMonth) => {
+  const table = findTable(countryCode);
+  return table && findTableStart(countryCode, toMonthNumber(month))
     ? table.countryCode
     : 'ummAlQura';
 };

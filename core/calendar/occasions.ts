@@ -1,31 +1,29 @@
 import { addDays, type LocalDate } from '../dates';
-import { gregorianToHijri } from './hijri';
-import { FRIDAY, weekdayOf } from './week';
+import { type Occasion, OCCASIONS } from '../reflection';
+import type { Corrections } from './correction';
+import {
+  findEid,
+  FIRST_OF_LAST_TEN_NIGHTS,
+  getNightInfo,
+} from './sacredNights';
+import { FRIDAY, getWeekday } from './week';
 
-const OCCASIONS = [
-  'friday',
-  'ramadan',
-  'lastTenNights',
-  'eidAlFitr',
-  'eidAlAdha',
-] as const;
-type Occasion = (typeof OCCASIONS)[number];
-
-/** What was special about the day that is reflected on in this night's evening. */
+/** What is special about the evening of `night`. Friday and Eid also cover the evening after their daytime. */
 export const getOccasions = (
   countryCode: string,
   night: LocalDate,
-  correction = 0,
+  hijriCorrections: Corrections = 0,
+  showsAllSacredDates = false,
 ): Occasion[] => {
-  const daytime = gregorianToHijri(countryCode, night, correction);
-  // After sunset it is already the next Hijri date.
-  const evening = gregorianToHijri(countryCode, addDays(night, 1), correction);
-  const holds: Record<Occasion, boolean> = {
-    friday: weekdayOf(night) === FRIDAY,
-    ramadan: daytime.month === 9,
-    lastTenNights: evening.month === 9 && evening.day >= 21,
-    eidAlFitr: daytime.month === 10 && daytime.day === 1,
-    eidAlAdha: daytime.month === 12 && daytime.day === 10,
-  };
-  return OCCASIONS.filter(occasion => holds[occasion]);
+  const settings = { countryCode, hijriCorrections, showsAllSacredDates };
+  const { key, ramadanNight } = getNightInfo(settings, night);
+  const found = [
+    getWeekday(night) === FRIDAY && 'friday',
+    ramadanNight !== null && 'ramadan',
+    (ramadanNight ?? 0) >= FIRST_OF_LAST_TEN_NIGHTS && 'lastTenNights',
+    findEid(settings, night),
+    findEid(settings, addDays(night, 1)),
+    key,
+  ];
+  return OCCASIONS.filter(occasion => found.includes(occasion));
 };

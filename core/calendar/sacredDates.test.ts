@@ -1,7 +1,7 @@
 import { addDays, localDateOf } from '../dates';
 import { getNight } from '../night';
-import { calendarInUse } from './monthStarts';
-import { sacredDatesIn, upcomingSacredDates } from './sacredDates';
+import { getCalendarName } from './monthStarts';
+import { getMonthSacredDates, getUpcomingSacredDates } from './sacredDates';
 
 const choices = (countryCode, changes = {}) => ({
   countryCode,
@@ -16,7 +16,7 @@ const clockAt = time => ({
 const JANUARY = '2027-01-07T21:00';
 
 const upcoming = (country, time = JANUARY, changes = {}) =>
-  upcomingSacredDates(choices(country, changes), clockAt(time));
+  getUpcomingSacredDates(choices(country, changes), clockAt(time));
 const next = (key, ...where) =>
   upcoming(...where).find(date => date.key === key);
 
@@ -44,7 +44,7 @@ test.each(['1900-01-01', '1970-01-01', '2077-11-16', '2500-06-01'])(
   'a clock set to %s still gives a list, by Umm al-Qura',
   today => {
     expectFullSortedList(upcoming('MY', `${today}T12:00`));
-    expect(calendarInUse('MY', today)).toBe('ummAlQura');
+    expect(getCalendarName('MY', today)).toBe('ummAlQura');
   },
 );
 
@@ -113,8 +113,10 @@ test.each([-2, -1, 1, 2])(
 );
 
 test('a past month lists its dates from both Hijri years', () => {
-  const keys = sacredDatesIn('2025-06', choices('SA'), clockAt(JANUARY)).map(
-    date => date.key,
-  );
+  const keys = getMonthSacredDates(
+    '2025-06',
+    choices('SA'),
+    clockAt(JANUARY),
+  ).map(date => date.key);
   expect([keys[0], keys.at(-1)]).toEqual(['tarwiyah', 'newYear']);
 });

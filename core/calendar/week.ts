@@ -6,11 +6,13 @@ export const FRIDAY = 5;
 const SATURDAY = 6;
 
 /** From 0, Sunday, to 6, Saturday. */
-export const weekdayOf = (date: LocalDate): number =>
+export const getWeekday = (date: LocalDate): number =>
   new Date(date).getUTCDay();
 
-export const weekdayOnOrAfter = (date: LocalDate, weekday: number): LocalDate =>
-  addDays(date, (weekday - weekdayOf(date) + 7) % 7);
+export const findWeekdayOnOrAfter = (
+  date: LocalDate,
+  weekday: number,
+): LocalDate => addDays(date, (weekday - getWeekday(date) + 7) % 7);
 
 // From Unicode CLDR's week data, which Hermes does not have.
 const WEEK_STARTS = [
@@ -23,7 +25,7 @@ const WEEK_STARTS = [
   },
 ];
 
-export const firstWeekdayOf = (countryCode: string): number =>
+export const getFirstWeekday = (countryCode: string): number =>
   WEEK_STARTS.find(({ countries }) =>
     countries.split(' ').includes(countryCode),
   )?.weekday ?? MONDAY;

@@ -1,5 +1,5 @@
-import { monthNumberOf } from '../../core/calendar/months';
-import { ummAlQuraMonthStart } from '../../core/calendar/ummAlQura';
+import { toMonthNumber } from '../../core/calendar/months';
+import { getUmmAlQuraMonthStart } from '../../core/calendar/ummAlQura';
 import { dayNumberOf } from '../../core/dates';
 import { CRITERIA, predictedStart } from './criteria';
 import { OFFICIAL_STARTS } from './officialStarts';
@@ -10,12 +10,12 @@ export const measureAccuracy = () =>
     const rows = OFFICIAL_STARTS.filter(row => row.countryCode === countryCode);
     const countRight = (startOf: (monthNumber: number) => number) =>
       rows.filter(
-        row => startOf(monthNumberOf(row)) === dayNumberOf(row.firstDay),
+        row => startOf(toMonthNumber(row)) === dayNumberOf(row.firstDay),
       ).length;
     return {
       countryCode,
       official: rows.length,
       byCriterion: countRight(month => predictedStart(criterion, month)),
-      byUmmAlQura: countRight(ummAlQuraMonthStart),
+      byUmmAlQura: countRight(getUmmAlQuraMonthStart),
     };
   });

@@ -1,5 +1,5 @@
-import { monthNumberOf } from '../../core/calendar/months';
-import { ummAlQuraMonthStart } from '../../core/calendar/ummAlQura';
+import { toMonthNumber } from '../../core/calendar/months';
+import { getUmmAlQuraMonthStart } from '../../core/calendar/ummAlQura';
 import { dateOfDayNumber, dayNumberOf } from '../../core/dates';
 import { CRITERIA, predictedStart } from './criteria';
 import { fitMonths } from './fitMonths';
@@ -8,11 +8,11 @@ import { OFFICIAL_STARTS } from './officialStarts';
 export const FIRST_YEAR = 1443;
 const LAST_YEAR = 1480;
 
-const FIRST_MONTH = monthNumberOf({ year: FIRST_YEAR, month: 1 });
+const FIRST_MONTH = toMonthNumber({ year: FIRST_YEAR, month: 1 });
 const MONTH_COUNT = (LAST_YEAR - FIRST_YEAR + 1) * 12;
 
 const seamAt = (monthNumber: number) => ({
-  day: ummAlQuraMonthStart(monthNumber),
+  day: getUmmAlQuraMonthStart(monthNumber),
   isFixed: true,
 });
 
@@ -31,7 +31,7 @@ export const buildTables = () =>
       const monthNumber = FIRST_MONTH + index;
       const official = OFFICIAL_STARTS.find(
         row =>
-          row.countryCode === countryCode && monthNumberOf(row) === monthNumber,
+          row.countryCode === countryCode && toMonthNumber(row) === monthNumber,
       );
       return official
         ? { day: dayNumberOf(official.firstDay), isFixed: true }

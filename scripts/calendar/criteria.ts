@@ -1,4 +1,4 @@
-import { ummAlQuraMonthStart } from '../../core/calendar/ummAlQura';
+import { getUmmAlQuraMonthStart } from '../../core/calendar/ummAlQura';
 import { conjunctionNear, crescentAt, dawnAfter, type Place } from './crescent';
 import {
   AFRICA_AND_EUROPE,
@@ -69,7 +69,7 @@ export const predictedStart = (
   isMet: Criterion,
   monthNumber: number,
 ): number => {
-  const conjunction = conjunctionNear(ummAlQuraMonthStart(monthNumber));
+  const conjunction = conjunctionNear(getUmmAlQuraMonthStart(monthNumber));
   let evening = Math.floor(conjunction);
   while (!isMet(evening, conjunction)) {
     evening += 1;

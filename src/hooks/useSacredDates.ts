@@ -1,8 +1,8 @@
 import {
+  getMonthSacredDates,
+  getUpcomingSacredDates,
   type MonthKey,
   type SacredDate,
-  sacredDatesIn,
-  upcomingSacredDates,
 } from '@muhasabah/core';
 import { useMemo } from 'react';
 import { useAppSelector } from './useStore';
@@ -15,8 +15,8 @@ export const useSacredDates = (month?: MonthKey): SacredDate[] => {
   return useMemo(
     () =>
       month
-        ? sacredDatesIn(month, profile, { today, tonight })
-        : upcomingSacredDates(profile, { today, tonight }),
+        ? getMonthSacredDates(month, profile, { today, tonight })
+        : getUpcomingSacredDates(profile, { today, tonight }),
     [month, profile, today, tonight],
   );
 };

@@ -1,7 +1,8 @@
 import {
-  gregorianToHijri,
+  type CalendarSettings,
+  getHijriDate,
+  type Language,
   type LocalDate,
-  type Profile,
 } from '@muhasabah/core';
 import { formatsFor } from './formats';
 import { translatorFor } from './index';
@@ -21,22 +22,17 @@ const MONTHS = [
   'dhulHijjah',
 ] as const;
 
-export const hijriFormatsFor = ({
-  language,
-  countryCode,
-  hijriCorrection,
-}: Pick<Profile, 'language' | 'countryCode' | 'hijriCorrection'>) => {
+export const hijriFormatsFor = (
+  settings: CalendarSettings & { language: Language },
+) => {
+  const { language } = settings;
   const { t } = translatorFor(language);
   const { digits } = formatsFor(language);
 
   const dateFormat =
     (...shown: ('day' | 'month' | 'year')[]) =>
     (date: LocalDate): string => {
-      const { year, month, day } = gregorianToHijri(
-        countryCode,
-        date,
-        hijriCorrection,
-      );
+      const { year, month, day } = getHijriDate(settings, date);
       const parts = {
         day: digits(day),
         month: t(`calendar.months.${MONTHS[month - 1]!}`),

@@ -11,6 +11,11 @@ const savedNightsOf = ({ diary, device: { tonight } }: RootState) =>
 const wantsReminders = ({ profile }: RootState) =>
   profile.profileComplete && profile.reminderEnabled;
 
+export const selectIsReminderBlocked = ({
+  profile,
+  device,
+}: RootState): boolean => profile.reminderEnabled && !device.mayNotify;
+
 const replan =
   (): AsyncThunk =>
   async (dispatch, getState, { services: { reminders } }) => {

@@ -1,10 +1,10 @@
 import {
   addDays,
   daysBetween,
+  findWeekdayOnOrAfter,
   type LocalDate,
   monthAfter,
   monthOf,
-  weekdayOnOrAfter,
 } from '@muhasabah/core';
 
 export const PERIODS = ['week', 'month', 'year'] as const;
@@ -30,7 +30,7 @@ export const spanOf = (
   firstWeekday: number,
 ): Span => {
   if (period === 'week') {
-    return daysFrom(weekdayOnOrAfter(addDays(date, -6), firstWeekday), 7);
+    return daysFrom(findWeekdayOnOrAfter(addDays(date, -6), firstWeekday), 7);
   }
   if (period === 'month') {
     const first = `${monthOf(date)}-01`;

@@ -1,9 +1,9 @@
 import {
-  firstWeekdayOf,
+  findWeekdayOnOrAfter,
+  getFirstWeekday,
   monthAfter,
   monthBefore,
   type MonthKey,
-  weekdayOnOrAfter,
 } from '@muhasabah/core';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,7 +37,7 @@ export const MonthGrid = ({
 }: MonthGridProps) => {
   const { t } = useTranslation();
   const { format, language } = useAppearance();
-  const firstWeekday = firstWeekdayOf(
+  const firstWeekday = getFirstWeekday(
     useAppSelector(state => state.profile.countryCode),
   );
   const firstDate = `${month}-01`;
@@ -90,7 +90,9 @@ export const MonthGrid = ({
             maxFontSizeMultiplier={1.3}
             style={styles.share}
           >
-            {weekdayName(weekdayOnOrAfter(firstDate, firstWeekday + column))}
+            {weekdayName(
+              findWeekdayOnOrAfter(firstDate, firstWeekday + column),
+            )}
           </Text>
         ))}
       </View>

@@ -1,36 +1,51 @@
-import type { SacredDate } from '@muhasabah/core';
+import type { LocalDate, SacredDate } from '@muhasabah/core';
 import { useState } from 'react';
 import { useAppearance } from '../../context/AppearanceContext';
+import { useNightName } from '../../hooks/useNightName';
 import { useSacredDates } from '../../hooks/useSacredDates';
+import { useAppSelector } from '../../hooks/useStore';
 import { Card, Row } from '../common';
 import { CountdownPill } from './CountdownPill';
 import { SACRED_DATE_ICONS } from './sacredDateIcons';
+import type { SacredDateRowProps } from './SacredDateRow';
 import { SacredDateSheet } from './SacredDateSheet';
 import { useSacredDateTexts } from './useSacredDateTexts';
 
-const DateCard = ({ date }: { date: SacredDate }) => {
+const CountdownRow = ({ date, onPress }: SacredDateRowProps) => {
   const { format } = useAppearance();
-  const { name, countdown, begins } = useSacredDateTexts(date);
-  const [isOpen, setOpen] = useState(false);
+  const { name, countdown, formatStart } = useSacredDateTexts(date);
   return (
-    <Card variant="rows">
-      <Row
-        {...SACRED_DATE_ICONS[date.key]}
-        title={name}
-        detail={begins(
-          date.isNight ? format.dayAndMonth : format.weekdayAndDate,
-        )}
-        end={<CountdownPill text={countdown} />}
-        onPress={() => setOpen(true)}
-      />
-      {isOpen && (
-        <SacredDateSheet dates={[date]} onClose={() => setOpen(false)} />
+    <Row
+      {...SACRED_DATE_ICONS[date.key]}
+      title={name}
+      detail={formatStart(
+        date.isNight ? format.dayAndMonth : format.weekdayAndDate,
       )}
-    </Card>
+      end={<CountdownPill text={countdown} />}
+      onPress={onPress}
+    />
   );
 };
 
-export const NextSacredDateCard = () => {
-  const [next] = useSacredDates();
-  return next && <DateCard date={next} />;
+interface NextSacredDateCardProps {
+  /** The night that the screen already names, which the card skips. Defaults to tonight. */
+  night?: LocalDate;
+}
+
+export const NextSacredDateCard = ({ night }: NextSacredDateCardProps) => {
+  const tonight = useAppSelector(state => state.device.tonight);
+  const namedKey = useNightName(night ?? tonight).key;
+  const [openDates, setOpenDates] = useState<SacredDate[]>([]);
+  const next = useSacredDates().find(
+    ({ key, status, isHistorical }) =>
+      key !== namedKey && status !== 'current' && !isHistorical,
+  );
+  return (
+    next && (
+      <Card variant="rows">
+        <CountdownRow date={next} onPress={() => setOpenDates([next])} />
+        <SacredDateSheet dates={openDates} onClose={() => setOpenDates([])} />
+      </Card>
+    )
+  );
 };

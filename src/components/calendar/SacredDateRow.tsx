@@ -32,7 +32,7 @@ export const SacredDateRow = ({ date, onPress }: SacredDateRowProps) => {
   const { t } = useTranslation();
   const { format } = useAppearance();
   const hijri = useHijri();
-  const { name, countdown, begins } = useSacredDateTexts(date);
+  const { name, countdown, formatStart } = useSacredDateTexts(date);
   const remaining =
     date.daysLeft === 0 ? (
       <CountdownPill text={countdown} />
@@ -46,9 +46,9 @@ export const SacredDateRow = ({ date, onPress }: SacredDateRowProps) => {
         title={name}
         detail={
           <Text size="caption" tone="secondary">
-            {t('calendar.bothDates', {
-              hijri: hijri.dayAndMonth(date.daytimeDate),
-              gregorian: begins(format.dayAndMonth),
+            {t('calendar.pair', {
+              first: hijri.dayAndMonth(date.daytimeDate),
+              second: formatStart(format.dayAndMonth),
             })}
           </Text>
         }

@@ -15,16 +15,16 @@ const SoonestDate = ({ date, onPress }: SacredDateRowProps) => {
   const { t } = useTranslation();
   const { format } = useAppearance();
   const hijri = useHijri();
-  const { name, countdown, begins } = useSacredDateTexts(date);
+  const { name, countdown, formatStart } = useSacredDateTexts(date);
   return (
     <View role="listitem" style={styles.soonest}>
       <Tappable onPress={onPress}>
         <SkyCountdown
           countdown={countdown}
           title={name}
-          detail={t('calendar.bothDates', {
-            hijri: hijri.full(date.daytimeDate),
-            gregorian: begins(format.weekdayAndDate),
+          detail={t('calendar.pair', {
+            first: hijri.full(date.daytimeDate),
+            second: formatStart(format.weekdayAndDate),
           })}
         />
       </Tappable>

@@ -1,45 +1,56 @@
-import type { LocalDate, SacredDate } from '@muhasabah/core';
+import { addCountdown, type LocalDate, type Occurrence } from '@muhasabah/core';
 import { useTranslation } from 'react-i18next';
+import { useAppearance } from '../../context/AppearanceContext';
 import { useAppSelector } from '../../hooks/useStore';
+
+type DateFormat = (date: LocalDate) => string;
 
 const keepDayWithMonth = (date: string): string =>
   date.replace(/([\d٠-٩]) /, '$1\u00A0');
 
-export const useSacredDateTexts = ({
-  nameKey,
-  isNight,
-  gregorianDate,
-  daysLeft,
-}: SacredDate) => {
+/** Follows the clock, so the texts of an open sheet change at midnight. */
+export const useSacredDateTexts = (occurrence: Occurrence) => {
   const { t } = useTranslation();
+  const { format } = useAppearance();
+  const today = useAppSelector(state => state.device.today);
   const tonight = useAppSelector(state => state.device.tonight);
+  const { key, nameKey, isNight, gregorianDate, lastDate, status, daysLeft } =
+    addCountdown(occurrence, { today, tonight });
+  const isCurrent = status === 'current';
 
-  const countdown = (): string => {
-    if (daysLeft < 0) {
-      return t('calendar.daysAgo', { count: -daysLeft });
+  const getCountdown = (): string => {
+    switch (status) {
+      case 'past':
+        return t('calendar.daysAgo', { count: -daysLeft });
+      case 'upcoming':
+        return daysLeft === 1
+          ? t('calendar.tomorrow')
+          : t('calendar.inDays', { count: daysLeft });
+      default:
+        return t(`calendar.${status}`);
     }
-    if (daysLeft > 1) {
-      return t('calendar.inDays', { count: daysLeft });
-    }
-    if (daysLeft === 1) {
-      return t('calendar.tomorrow');
-    }
-    if (!isNight) {
-      return t('calendar.today');
-    }
-    // In the small hours, "tonight" still means the night that is ending.
-    return t(
-      gregorianDate === tonight ? 'calendar.tonight' : 'calendar.afterSunset',
-    );
+  };
+
+  const formatDate = (date: LocalDate, formatThisYear: DateFormat): string => {
+    const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+    return keepDayWithMonth((isThisYear ? formatThisYear : format.date)(date));
+  };
+
+  const formatStart = (formatThisYear: DateFormat): string => {
+    const date = formatDate(gregorianDate, formatThisYear);
+    return isNight ? t('calendar.eveningOf', { date }) : date;
   };
 
   return {
-    name: t(nameKey),
-    countdown: countdown(),
-    /** Its Gregorian date, which for a night is an evening. */
-    begins: (format: (date: LocalDate) => string): string => {
-      const date = keepDayWithMonth(format(gregorianDate));
-      return isNight ? t('calendar.eveningOf', { date }) : date;
-    },
+    name: t(
+      isCurrent && key === 'ramadan' ? 'calendar.months.ramadan' : nameKey,
+    ),
+    countdown: getCountdown(),
+    /** The Gregorian date, which for a night is an evening. A date in another year gets its year. */
+    formatStart,
+    /** When a current period ends. */
+    until: isCurrent
+      ? t('calendar.until', { date: formatDate(lastDate, format.dayAndMonth) })
+      : null,
   };
 };

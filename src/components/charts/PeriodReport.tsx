@@ -1,4 +1,4 @@
-import { addDays, firstWeekdayOf } from '@muhasabah/core';
+import { addDays, getFirstWeekday } from '@muhasabah/core';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +18,7 @@ export const PeriodReport = () => {
   const tonight = useAppSelector(state => state.device.tonight);
   const revision = useAppSelector(state => state.diary.revision);
   const firstWeekday = useAppSelector(state =>
-    firstWeekdayOf(state.profile.countryCode),
+    getFirstWeekday(state.profile.countryCode),
   );
   const [{ period, date }, setShown] = useState({
     period: 'week' as Period,

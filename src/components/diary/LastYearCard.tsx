@@ -1,4 +1,4 @@
-import { sameHijriDateLastYear } from '@muhasabah/core';
+import { subtractHijriYear } from '@muhasabah/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,11 +14,7 @@ export const LastYearCard = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const night = useAppSelector(({ profile, device }) =>
-    sameHijriDateLastYear(
-      profile.countryCode,
-      device.tonight,
-      profile.hijriCorrection,
-    ),
+    subtractHijriYear(profile, device.tonight),
   );
   const entry = findMainEntry(useEntriesBetween(night).entries);
   return (

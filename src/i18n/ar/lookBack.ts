@@ -8,6 +8,7 @@ export const lookBack: Translation<typeof english, 'ar'> = {
   periods: {
     week: 'أسبوع',
     month: 'شهر',
+    hijriMonth: 'شهر هجري',
     year: 'سنة',
   },
   nights: 'الليالي',

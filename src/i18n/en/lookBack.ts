@@ -5,6 +5,7 @@ export const lookBack = {
   periods: {
     week: 'Week',
     month: 'Month',
+    hijriMonth: 'Hijri month',
     year: 'Year',
   },
   nights: 'Nights',

@@ -1,3 +1,33 @@
 export const ramadan = {
   title: 'Your Ramadan',
+  greeting: '{{greeting}}, {{name}}',
+  nights_one: '{{count, number}} night',
+  nights_other: '{{count, number}} nights',
+  lastTen: 'The last ten',
+  written: 'Nights written',
+  fasts: 'Fasts',
+  tarawih: 'Nights of tarawih',
+  ownWords: 'In your own words',
+  quote: '“{{text}}”',
+  night: 'Night {{night, number}}',
+  empty:
+    'The nights that you write in Ramadan are gathered here. You can still write a past night from the calendar.',
+  excused: 'Excused',
+  excusedText: 'No questions on prayer or fasting, and no daily goal',
+  privateNote:
+    'This is your own record, not a ruling. It stays on this phone and in its backup file, never in your account.',
+  makeUp: {
+    title: 'Fasts to make up',
+    offer: 'Count any days not fasted',
+    owed_one: '{{count, number}} fast to make up',
+    owed_other: '{{count, number}} fasts to make up',
+    noHurry: 'In your own time',
+    allDone: 'All made up',
+    oneDone: 'One done',
+    counted: 'Make-up fast counted',
+    choose: 'Tap the days that you did not fast, whatever the reason.',
+    madeUp: 'Made up so far: {{total, number}}',
+    fromEntries: 'A make-up fast in an entry counts too.',
+    undoOne: 'Undo one',
+  },
 };

@@ -24,7 +24,16 @@ export const calendar: Translation<typeof english, 'id'> = {
   daysAgo_other: '{{count, number}} hari lalu',
   dayUnit_other: 'hari',
   eveningOf: '{{date}} malam',
-  bothDates: '{{hijri}} · {{gregorian}}',
+  pair: '{{first}} · {{second}}',
+  current: 'Sekarang',
+  until: 'Sampai {{date}}',
+  ramadanNight: 'Malam ke-{{night, number}} Ramadan',
+  writeNight: 'Tulis catatan tanggal ini',
+  readNight: 'Baca catatan tanggal ini',
+  nightHint:
+    'Ketuk tanggal yang sudah lewat untuk membaca atau menulis catatannya.',
+  written: 'Sudah ditulis',
+  unwritten: 'Belum ada catatan',
   upcoming: 'Tanggal mendatang',
   monthView: 'Tampilan bulan',
   previousMonth: 'Bulan sebelumnya',
@@ -41,6 +50,9 @@ export const calendar: Translation<typeof english, 'id'> = {
     BN: 'Kalender Brunei',
     TR: 'Kalender Turki (Diyanet)',
     PK: 'Kalender Pakistan (perkiraan)',
+    BD: 'Kalender Bangladesh (perkiraan)',
+    IN: 'Kalender India (perkiraan)',
+    MA: 'Kalender Maroko (perkiraan)',
     ummAlQura: 'Kalender Ummul Qura',
   },
   settings: 'Pengaturan kalender',
@@ -48,7 +60,8 @@ export const calendar: Translation<typeof english, 'id'> = {
   showAllDetail: 'Termasuk yang jarang diperingati di negaramu',
   correction: {
     title: 'Koreksi tanggal Hijriah',
-    note: 'Jika kamu mengikuti rukyat setempat atau lembaga lain, pilih tanggal hari ini. Semua tanggal dan hitung mundur ikut bergeser.',
+    note: 'Jika kamu mengikuti rukyat setempat atau lembaga lain, pilih tanggal untuk {{date}} siang. Koreksi hanya berlaku di {{country}}, dan tanggal bulan-bulan sebelumnya tidak berubah.',
+    fromSunset: 'Setelah Magrib: {{date}}',
     none: 'Tanpa koreksi',
     ahead_other: '{{count, number}} hari lebih awal',
     behind_other: '{{count, number}} hari lebih lambat',
@@ -80,6 +93,15 @@ export const calendar: Translation<typeof english, 'id'> = {
     firstTashriq: 'Hari Tasyrik pertama',
     secondTashriq: 'Hari Tasyrik kedua',
     thirdTashriq: 'Hari Tasyrik ketiga',
+  },
+  eves: {
+    firstNightOfRamadan: 'Malam pertama Ramadan',
+    eveOfEidAlFitr: 'Malam takbiran Idul Fitri',
+    eveOfEidAlAdha: 'Malam takbiran Idul Adha',
+  },
+  eidGreetings: {
+    eidAlFitr: 'Selamat Idul Fitri',
+    eidAlAdha: 'Selamat Idul Adha',
   },
   about: {
     newYear:

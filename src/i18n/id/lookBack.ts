@@ -8,6 +8,7 @@ export const lookBack: Translation<typeof english, 'id'> = {
   periods: {
     week: 'Pekan',
     month: 'Bulan',
+    hijriMonth: 'Bulan Hijriah',
     year: 'Tahun',
   },
   nights: 'Malam',

@@ -8,6 +8,7 @@ export const lookBack: Translation<typeof english, 'ms'> = {
   periods: {
     week: 'Minggu',
     month: 'Bulan',
+    hijriMonth: 'Bulan Hijrah',
     year: 'Tahun',
   },
   nights: 'Malam',

@@ -8,6 +8,7 @@ export const lookBack: Translation<typeof english, 'tr'> = {
   periods: {
     week: 'Hafta',
     month: 'Ay',
+    hijriMonth: 'Hicri ay',
     year: 'Yıl',
   },
   nights: 'Gece',

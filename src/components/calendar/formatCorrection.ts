@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-export const correctionName = (t: TFunction, days: number): string =>
+export const formatCorrection = (t: TFunction, days: number): string =>
   days === 0
     ? t('calendar.correction.none')
     : t(`calendar.correction.${days > 0 ? 'ahead' : 'behind'}`, {
