@@ -12,6 +12,7 @@ export * from './entryChanges';
 export * from './entryFormat';
 export * from './errors';
 export * from './history';
+export * from './import';
 export * from './languages';
 export * from './limits';
 export * from './night';

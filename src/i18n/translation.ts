@@ -11,7 +11,7 @@ interface PluralForms {
 type KeysIn<
   Target extends Language,
   Key,
-> = Key extends `${infer Stem}_${string}`
+> = Key extends `${infer Stem}_${PluralForms['en']}`
   ? `${Stem}_${PluralForms[Target]}`
   : Key;
 

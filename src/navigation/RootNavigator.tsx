@@ -1,4 +1,3 @@
-import { CODE_MINUTES } from '@muhasabah/core';
 import {
   DarkTheme,
   DefaultTheme,
@@ -11,41 +10,45 @@ import { useServices } from '../context/ServicesContext';
 import { useAppSelector } from '../hooks/useStore';
 import { AboutScreen } from '../screens/AboutScreen';
 import { ChatScreen } from '../screens/ChatScreen';
+import { EncryptionScreen } from '../screens/EncryptionScreen';
 import { EntryScreen } from '../screens/EntryScreen';
 import { ExportScreen } from '../screens/ExportScreen';
 import { LookBackScreen } from '../screens/LookBackScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
+import { RecentlyDeletedScreen } from '../screens/RecentlyDeletedScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SummaryScreen } from '../screens/SummaryScreen';
 import { SupportScreen } from '../screens/SupportScreen';
+import { isCodeUnexpired } from '../store/account/signIn';
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator<StackRoutes>();
 
 // Phones kill apps in the background, such as while the user fetches a code from the mail app.
-const AT_CODE_FORM = {
+const getCodeFormState = (isOnboarded: boolean) => ({
   index: 1,
   routes: [
-    { name: 'Tabs', params: { screen: 'Settings' } },
+    isOnboarded
+      ? { name: 'Tabs', params: { screen: 'Settings' } }
+      : { name: 'Onboarding' },
     { name: 'SignIn' },
   ],
-};
+});
 
 export const RootNavigator = () => {
   const { scheme, colors, direction } = useAppearance();
   const isOnboarded = useAppSelector(state => state.profile.profileComplete);
   const services = useServices();
-  const codeSentAt = useAppSelector(state => state.account.sentCode?.sentAt);
-  const awaitsCode =
-    codeSentAt && services.now().getTime() < codeSentAt + CODE_MINUTES * 60_000;
+  const sentCode = useAppSelector(state => state.account.sentCode);
+  const awaitsCode = isCodeUnexpired(sentCode, services.now());
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
 
   return (
     <NavigationContainer
       direction={direction}
-      initialState={awaitsCode ? AT_CODE_FORM : undefined}
+      initialState={awaitsCode ? getCodeFormState(isOnboarded) : undefined}
       documentTitle={{ enabled: false }}
       theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
     >
@@ -61,13 +64,18 @@ export const RootNavigator = () => {
             <Stack.Screen name="Entry" component={EntryScreen} />
             <Stack.Screen name="LookBack" component={LookBackScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
-            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen
+              name="RecentlyDeleted"
+              component={RecentlyDeletedScreen}
+            />
+            <Stack.Screen name="Encryption" component={EncryptionScreen} />
             <Stack.Screen name="Export" component={ExportScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         )}
+        <Stack.Screen name="SignIn" component={SignInScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

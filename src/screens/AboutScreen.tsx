@@ -4,7 +4,10 @@ import { Linking } from 'react-native';
 import { version } from '../../package.json';
 import { Header, Notice, Screen, SkyBanner } from '../components/common';
 import { SettingsGroup } from '../components/settings/SettingsGroup';
+import { usePrivacyPage } from '../hooks/usePrivacyPage';
+import { useAppDispatch } from '../hooks/useStore';
 import { LANGUAGE_NAMES } from '../i18n/languages';
+import { fetchOperator } from '../store/operator';
 import { TRANSLATORS } from '../utils/quran';
 
 const WHAT_LEAVES = [
@@ -20,6 +23,19 @@ const TRANSLATION_CREDITS = LANGUAGES.filter(language => TRANSLATORS[language])
 
 export const AboutScreen = () => {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const openPrivacyPage = usePrivacyPage();
+
+  const handleContact = async () => {
+    try {
+      const { contact } = await dispatch(fetchOperator());
+      await Linking.openURL(`mailto:${contact}`);
+    } catch {
+      // `openURL` rejects on a phone without a mail app.
+      await openPrivacyPage('#contact');
+    }
+  };
+
   return (
     <Screen header={<Header title={t('about.title')} />}>
       <SkyBanner
@@ -34,6 +50,20 @@ export const AboutScreen = () => {
           title: t(`about.${topic}.title`),
           detail: t(`about.${topic}.text`),
         }))}
+      />
+      <SettingsGroup
+        settings={[
+          {
+            icon: 'file-document-outline',
+            title: t('about.privacyPolicy'),
+            onPress: openPrivacyPage,
+          },
+          {
+            icon: 'email-outline',
+            title: t('about.contact'),
+            onPress: handleContact,
+          },
+        ]}
       />
       <SettingsGroup
         caption={t('about.credits')}

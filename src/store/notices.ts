@@ -7,6 +7,7 @@ export const noticesSchema = v.object({
   trashedEdits: v.boolean(),
   damagedState: v.boolean(),
   guestDiary: v.boolean(),
+  encryptionOffer: v.boolean(),
 });
 export type Notices = v.InferOutput<typeof noticesSchema>;
 
@@ -14,6 +15,7 @@ const initialState: Notices = {
   trashedEdits: false,
   damagedState: false,
   guestDiary: true,
+  encryptionOffer: true,
 };
 
 export const noticesSlice = createSlice({

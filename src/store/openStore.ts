@@ -14,9 +14,11 @@ import {
 import { clockRead, storageFailingChanged } from './device';
 import { createEntryRows } from './diary/entryRows';
 import { openDiary } from './diary/thunks';
+import { dropUnchangedDrafts } from './drafts/unsaved';
 import { createPersistConfig } from './persistence/persistConfig';
 import { completeSavedSession } from './reflection/thunks';
 import { rootReducer } from './rootReducer';
+import { createSearchIndex } from './search/searchIndex';
 import { createTrashRows } from './trash/trashRows';
 import type { ThunkTools } from './types';
 
@@ -47,6 +49,7 @@ export const openStore = async (services: Services) => {
     api: createApi(http),
     rows,
     held: createHeldRows(services.storage),
+    searchIndex: createSearchIndex(),
     trash: createTrashRows(services.storage),
     scheduleSync: createCoalescingQueue(),
     writeState: async () => {
@@ -63,7 +66,7 @@ export const openStore = async (services: Services) => {
         thunk: { extraArgument: tools },
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(tools.searchIndex.middleware),
   });
 
   const persistor = await new Promise<Persistor>(resolve => {
@@ -78,6 +81,7 @@ export const openStore = async (services: Services) => {
     store.dispatch(openDiary(diary));
   }
   store.dispatch(completeSavedSession());
+  await store.dispatch(dropUnchangedDrafts());
   return store;
 };
 

@@ -8,6 +8,7 @@ import type { Services } from '../services';
 import type { HeldRows } from './account/heldRows';
 import type { EntryRows } from './diary/entryRows';
 import type { rootReducer } from './rootReducer';
+import type { SearchIndex } from './search/searchIndex';
 import type { TrashRows } from './trash/trashRows';
 
 export type RootState = ReturnType<typeof rootReducer>;
@@ -17,6 +18,7 @@ export interface ThunkTools {
   api: Api;
   rows: EntryRows;
   held: HeldRows;
+  searchIndex: SearchIndex;
   trash: TrashRows;
   /** Resolves once the small slices are on disk, and rejects if they cannot be written. */
   writeState(): Promise<void>;

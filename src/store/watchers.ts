@@ -1,6 +1,8 @@
 import { keepEntitlementFresh } from './billing';
 import { keepRemindersPlanned } from './reminders';
+import { keepStreakCurrent } from './streakReplay';
 import { keepSynced } from './sync/keepSynced';
+import { keepTrashPruned } from './trash/thunks';
 import { watchDevice } from './watchDevice';
 import type { Watcher } from './watchState';
 
@@ -8,7 +10,9 @@ import type { Watcher } from './watchState';
 export const startWatchers: Watcher = store => {
   const stops = [
     store.dispatch(watchDevice()),
+    keepStreakCurrent(store),
     keepSynced(store),
+    keepTrashPruned(store),
     keepRemindersPlanned(store),
     keepEntitlementFresh(store),
   ];

@@ -1,26 +1,28 @@
-import { codeSchema, RESEND_SECONDS } from '@muhasabah/core';
+import { CODE_ATTEMPTS, codeSchema, RESEND_SECONDS } from '@muhasabah/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { getFailure } from '../../api/http';
+import { useAppearance } from '../../context/AppearanceContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useTask } from '../../hooks/useTask';
-import {
-  enterAccount,
-  requestCode,
-  verifyCode,
-} from '../../store/account/signIn';
-import { sentCodeChanged } from '../../store/account/slice';
+import { requestCode, verifyCode } from '../../store/account/signIn';
+import { type NewSignIn, sentCodeChanged } from '../../store/account/slice';
 import { Button, Field, Text } from '../common';
 import { SignInFailure } from './SignInFailure';
 
-interface CodeFormProps {
+interface ResendButtonProps {
   email: string;
   sentAt: number;
 }
 
-const ResendButton = ({ email, sentAt }: CodeFormProps) => {
+interface CodeFormProps extends ResendButtonProps {
+  failedAttempts: number;
+  onVerified: (signIn: NewSignIn) => Promise<void>;
+}
+
+const ResendButton = ({ email, sentAt }: ResendButtonProps) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const services = useServices();
@@ -51,24 +53,28 @@ const ResendButton = ({ email, sentAt }: CodeFormProps) => {
   );
 };
 
-export const CodeForm = ({ email, sentAt }: CodeFormProps) => {
+export const CodeForm = ({
+  email,
+  sentAt,
+  failedAttempts,
+  onVerified,
+}: CodeFormProps) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { run, isBusy, hasFailed, error } = useTask();
+  const { format } = useAppearance();
   const [typed, setTyped] = useState('');
   const [submitted, setSubmitted] = useState<string | null>(null);
   const code = v.safeParse(codeSchema, typed);
   const isRefused = getFailure(error) === 'unauthorized';
 
+  const isExhausted = failedAttempts >= CODE_ATTEMPTS;
+
   const handleSubmit = () => {
     setSubmitted(typed);
-    if (code.success) {
+    if (code.success && !isExhausted) {
       run(async () =>
-        dispatch(
-          enterAccount(
-            await dispatch(verifyCode({ email, code: code.output })),
-          ),
-        ),
+        onVerified(await dispatch(verifyCode({ email, code: code.output }))),
       );
     }
   };
@@ -78,11 +84,15 @@ export const CodeForm = ({ email, sentAt }: CodeFormProps) => {
     : t('account.codeInvalid');
   return (
     <>
-      <Text>{t('account.codeSent', { email })}</Text>
+      <Text>{t('account.codeSent', { email: format.isolateLtr(email) })}</Text>
       <Field
         label={t('account.code')}
         value={typed}
-        error={submitted === typed && problem}
+        error={
+          isExhausted
+            ? t('account.codeExhausted')
+            : submitted === typed && problem
+        }
         inputMode="numeric"
         autoComplete="one-time-code"
         onChangeText={setTyped}
@@ -91,6 +101,7 @@ export const CodeForm = ({ email, sentAt }: CodeFormProps) => {
       {hasFailed && !isRefused && <SignInFailure error={error} />}
       <Button
         label={t('account.signIn')}
+        disabled={isExhausted}
         busy={isBusy}
         onPress={handleSubmit}
       />

@@ -2,6 +2,7 @@ import { emailSchema } from '@muhasabah/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
+import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useTask } from '../../hooks/useTask';
 import { requestCode } from '../../store/account/signIn';
@@ -12,6 +13,7 @@ import { SignInFailure } from './SignInFailure';
 export const EmailForm = () => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const services = useServices();
   const { run, isBusy, hasFailed, error } = useTask();
   const [typed, setTyped] = useState('');
   const [isSubmitted, setSubmitted] = useState(false);
@@ -29,7 +31,13 @@ export const EmailForm = () => {
     ? {
         label: t('account.haveCode'),
         onPress: () =>
-          dispatch(sentCodeChanged({ email, sentAt: 0, failedAttempts: 0 })),
+          dispatch(
+            sentCodeChanged({
+              email,
+              sentAt: services.now().getTime(),
+              failedAttempts: 0,
+            }),
+          ),
       }
     : undefined;
 

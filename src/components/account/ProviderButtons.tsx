@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useTask } from '../../hooks/useTask';
-import {
-  enterAccount,
-  PROVIDER_NAMES,
-  verifyProvider,
-} from '../../store/account/signIn';
+import { PROVIDER_NAMES, verifyProvider } from '../../store/account/signIn';
+import type { NewSignIn } from '../../store/account/slice';
 import { Button } from '../common';
 import { SignInFailure } from './SignInFailure';
 
-export const ProviderButtons = () => {
+interface ProviderButtonsProps {
+  onVerified: (signIn: NewSignIn) => Promise<void>;
+}
+
+export const ProviderButtons = ({ onVerified }: ProviderButtonsProps) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { identityProviders } = useServices();
@@ -31,7 +32,7 @@ export const ProviderButtons = () => {
             onPress={() =>
               run(async () => {
                 const signIn = await dispatch(verifyProvider(provider));
-                await (signIn && dispatch(enterAccount(signIn)));
+                await (signIn && onVerified(signIn));
               })
             }
           />

@@ -1,8 +1,6 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { deleteAccount, signOut } from '../../store/account/leave';
-import { syncDiary } from '../../store/sync/thunks';
 import { ConfirmDialog } from '../common';
 import type { PanelProps } from '../settings/SettingsGroup';
 
@@ -10,19 +8,16 @@ export const SignOutDialog = ({ onClose }: PanelProps) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const count = useAppSelector(state => state.diary.pendingKeys.length);
-
-  // The warning goes away by itself if this gets the edits through.
-  useEffect(() => {
-    dispatch(syncDiary());
-  }, [dispatch]);
-
-  const warning = count
-    ? `${t('account.signOutUnsent', { unsent: t('account.unsent', { count }) })}\n\n`
-    : '';
+  const isEncrypted = useAppSelector(state => state.account.keyId !== null);
+  const paragraphs = [
+    count > 0 && t('account.unsent', { count }),
+    t('account.signOutText'),
+    isEncrypted && t('account.signOutEncrypted'),
+  ];
   return (
     <ConfirmDialog
       title={t('account.signOutTitle')}
-      consequence={warning + t('account.signOutText')}
+      consequence={paragraphs.filter(Boolean).join('\n\n')}
       confirmLabel={t('account.signOut')}
       onConfirm={() => dispatch(signOut())}
       onClose={onClose}

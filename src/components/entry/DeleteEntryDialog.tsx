@@ -2,7 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { getEntryKey } from '../../store/diary/keys';
 import type { StoredEntry } from '../../store/diary/storedEntry';
-import { deleteEntry } from '../../store/trash/thunks';
+import {
+  deleteEntry,
+  restoreTrashItem,
+  TRASH_DAYS,
+} from '../../store/trash/thunks';
 import { ConfirmDialog, showToast } from '../common';
 
 interface DeleteEntryDialogProps {
@@ -18,19 +22,21 @@ export const DeleteEntryDialog = ({
   const dispatch = useAppDispatch();
   const tonight = useAppSelector(state => state.device.tonight);
   const endsTonight = entry.localDate === tonight && entry.sessionId !== null;
+  const consequence = t('trash.deleteText', { days: TRASH_DAYS });
 
   const handleConfirm = async () => {
-    await dispatch(deleteEntry(getEntryKey(entry)));
-    showToast(t('entry.deleted'));
+    const trashId = await dispatch(deleteEntry(getEntryKey(entry)));
+    showToast(t('entry.deleted'), {
+      label: t('common.undo'),
+      onPress: () => dispatch(restoreTrashItem(trashId)),
+    });
   };
 
   return (
     <ConfirmDialog
       title={t('entry.deleteTitle')}
       consequence={
-        endsTonight
-          ? `${t('entry.deleteText')} ${t('entry.deleteTonight')}`
-          : t('entry.deleteText')
+        endsTonight ? `${consequence} ${t('entry.deleteTonight')}` : consequence
       }
       confirmLabel={t('common.delete')}
       onConfirm={handleConfirm}

@@ -3,46 +3,58 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectEncryptionState } from '../../store/account/selectors';
 import { selectEntitlement } from '../../store/entitlement';
+import { selectSyncStatus } from '../../store/sync/selectors';
 import { syncDiary } from '../../store/sync/thunks';
 import { DeleteAccountDialog, SignOutDialog } from '../account/accountDialogs';
 import { type Setting, SettingsGroup } from './SettingsGroup';
 
-const useSyncSetting = (): Setting => {
+const useSyncSettings = (): Setting[] => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { token, userId } = useAppSelector(state => state.account);
-  const status = useAppSelector(state =>
-    state.device.isOnline
-      ? state.sync.isRunning
-        ? 'syncing'
-        : state.sync.problem
-          ? 'failed'
-          : 'idle'
-      : 'offline',
-  );
+  const status = useAppSelector(selectSyncStatus);
+  const problem = useAppSelector(state => state.sync.problem ?? 'unknown');
+  const encryptionState = useAppSelector(selectEncryptionState);
   const count = useAppSelector(state => state.diary.pendingKeys.length);
 
-  if (!token) {
-    return {
-      icon: 'login',
-      title: t('account.signIn'),
-      detail: t(userId ? 'account.signInAgain' : 'account.signInWhy'),
-      onPress: () => navigation.navigate('SignIn'),
-    };
+  if (status === 'ended') {
+    return [];
+  }
+  if (status === 'guest') {
+    return [
+      {
+        icon: 'login',
+        title: t('account.signIn'),
+        detail: t('account.signInWhy'),
+        onPress: () => navigation.navigate('SignIn'),
+      },
+    ];
   }
   const lines = [
-    (status !== 'idle' || !count) && t(`account.status.${status}`),
-    count && t('account.unsent', { count }),
+    status === 'failed'
+      ? t(`account.problems.${problem}`)
+      : t(`account.status.${status}`),
+    count > 0 && t('account.unsent', { count }),
   ];
-  return {
-    icon: 'cloud-sync-outline',
-    tone: 'teal',
-    title: t('account.sync'),
-    detail: lines.filter(Boolean).join('\n'),
-    onPress: () => dispatch(syncDiary()),
-  };
+  const handleEncryption = () => navigation.navigate('Encryption');
+  return [
+    {
+      icon: 'cloud-sync-outline',
+      tone: 'teal',
+      title: t('account.sync'),
+      detail: lines.filter(Boolean).join('\n'),
+      onPress:
+        status === 'locked' ? handleEncryption : () => dispatch(syncDiary()),
+    },
+    {
+      icon: 'shield-lock-outline',
+      title: t('encryption.setting'),
+      detail: t(`encryption.states.${encryptionState}`),
+      onPress: handleEncryption,
+    },
+  ];
 };
 
 export const AccountSettings = () => {
@@ -66,14 +78,14 @@ export const AccountSettings = () => {
   return (
     <SettingsGroup
       caption={t('account.title')}
-      settings={[useSyncSetting(), subscription]}
+      settings={[...useSyncSettings(), subscription]}
     />
   );
 };
 
 export const LeaveSettings = () => {
   const { t } = useTranslation();
-  const hasAccount = useAppSelector(state => state.account.userId !== null);
+  const hasAccount = useAppSelector(state => state.account.token !== null);
   return (
     hasAccount && (
       <SettingsGroup

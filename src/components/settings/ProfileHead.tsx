@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/theme';
-import { themedStyles } from '../../context/AppearanceContext';
+import { themedStyles, useAppearance } from '../../context/AppearanceContext';
 import { useProfile } from '../../hooks/useProfile';
 import { useAppSelector } from '../../hooks/useStore';
 import { Card, IconButton, Star, Text } from '../common';
@@ -10,6 +10,7 @@ import { NameSheet } from './profileSheets';
 
 export const ProfileHead = () => {
   const { t } = useTranslation();
+  const { format } = useAppearance();
   const styles = useStyles();
   const { profile } = useProfile();
   const accountLabel = useAppSelector(state => state.account.label);
@@ -21,10 +22,10 @@ export const ProfileHead = () => {
       </View>
       <View style={styles.texts}>
         <Text size="large" weight="bold">
-          {profile.displayName}
+          {profile.displayName || t('account.addName')}
         </Text>
         <Text size="detail" tone="secondary">
-          {accountLabel || t('account.guest')}
+          {accountLabel ? format.isolateLtr(accountLabel) : t('account.guest')}
         </Text>
       </View>
       <IconButton

@@ -4,19 +4,19 @@ export const about = {
   leaves: 'What leaves your phone',
   chat: {
     title: 'When you reflect',
-    text: "Your messages, name, form of address, yesterday's intention and the numbers of recent verses go to our server to be answered. They are not kept there.",
+    text: "Your messages, name, form of address, language, yesterday's intention, the night's occasions, the topics to skip and the numbers of recent verses go to our server to be answered. They are not kept there.",
   },
   sync: {
     title: 'When you sign in',
-    text: 'Your email address and saved entries are stored on our server until you delete them. They are encrypted on the way, but not end to end.',
+    text: 'Your email address, saved entries and preferences are stored on our server until you delete them. With end-to-end encryption on, only you can read the entries and preferences.',
   },
   report: {
     title: 'When you report a text',
     text: 'That text alone is emailed to our team.',
   },
   never: {
-    title: 'Nothing else',
-    text: 'No ads, analytics or trackers. The app only checks that our server can be reached.',
+    title: 'No tracking',
+    text: 'No ads, analytics or trackers. The app checks that our server can be reached, which shows the server your network address.',
   },
   credits: 'Credits',
   quranText: 'Quran text',
@@ -24,4 +24,6 @@ export const about = {
   fonts: 'Fonts and icons',
   notScholar:
     'The companion is an AI and can be wrong. It is no scholar and gives no rulings.',
+  privacyPolicy: 'Privacy policy',
+  contact: 'Contact us',
 };

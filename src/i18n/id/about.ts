@@ -7,19 +7,19 @@ export const about: Translation<typeof english, 'id'> = {
   leaves: 'Apa yang dikirim dari ponselmu',
   chat: {
     title: 'Saat bermuhasabah',
-    text: 'Pesan, nama, bentuk sapaan, niatmu kemarin, dan nomor ayat yang baru ditampilkan dikirim ke server kami untuk dijawab. Semuanya tidak disimpan di sana.',
+    text: 'Pesan, nama, bentuk sapaan, bahasa, niatmu kemarin, momen istimewa malam itu, topik yang dilewati, dan nomor ayat yang baru ditampilkan dikirim ke server kami untuk dijawab. Semuanya tidak disimpan di sana.',
   },
   sync: {
     title: 'Saat masuk ke akun',
-    text: 'Alamat email dan catatanmu disimpan di server kami sampai kamu menghapusnya. Data dienkripsi saat dikirim, tetapi tidak secara end-to-end.',
+    text: 'Alamat email, catatan, dan preferensimu disimpan di server kami sampai kamu menghapusnya. Dengan enkripsi end-to-end, hanya kamu yang bisa membaca catatan dan preferensi itu.',
   },
   report: {
     title: 'Saat melaporkan teks',
     text: 'Hanya teks itu yang dikirim lewat email ke tim kami.',
   },
   never: {
-    title: 'Tidak ada yang lain',
-    text: 'Tanpa iklan, analitik, atau pelacak. Aplikasi hanya memeriksa apakah server kami bisa dijangkau.',
+    title: 'Tanpa pelacakan',
+    text: 'Tanpa iklan, analitik, atau pelacak. Aplikasi memeriksa apakah server kami bisa dijangkau, sehingga server melihat alamat jaringanmu.',
   },
   credits: 'Atribusi',
   quranText: "Teks Al-Qur'an",
@@ -27,4 +27,6 @@ export const about: Translation<typeof english, 'id'> = {
   fonts: 'Fon dan ikon',
   notScholar:
     'Teman bicaramu adalah AI dan bisa keliru. Ia bukan ulama dan tidak memberi fatwa.',
+  privacyPolicy: 'Kebijakan privasi',
+  contact: 'Hubungi kami',
 };

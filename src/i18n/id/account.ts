@@ -26,23 +26,75 @@ export const account: Translation<typeof english, 'id'> = {
   signInAgain: 'Sesi masukmu sudah berakhir. Silakan masuk lagi.',
   sync: 'Sinkronisasi',
   status: {
-    idle: 'Sudah terbaru',
     syncing: 'Menyinkronkan…',
-    failed: 'Gagal menyinkronkan. Kami akan terus mencoba.',
     offline: 'Menunggu koneksi',
+    upToDate: 'Sudah terbaru',
+    locked: 'Terkunci. Masukkan kode pemulihanmu.',
+    undecryptable:
+      'Sebagian catatan di akunmu tidak bisa dibuka. Salinan di ponsel ini tidak berubah.',
   },
   unsent_other: '{{count, number}} catatan belum tersinkron',
   pending: 'Belum tersinkron',
   signOut: 'Keluar',
   signOutTitle: 'Keluar dari akun?',
   signOutText:
-    'Jurnalmu dihapus dari ponsel ini dan tetap ada di akunmu. Muhasabah yang belum selesai dan tulisan yang belum disimpan akan dibuang.',
-  signOutUnsent:
-    '{{unsent}}. Perubahan itu disembunyikan di ponsel ini sampai kamu masuk lagi di sini.',
+    'Jurnalmu dihapus dari ponsel ini dan tetap ada di akunmu. Yang belum tersimpan di akun disembunyikan di sini sampai kamu masuk lagi.',
   delete: 'Hapus akun',
   deleteTitle: 'Hapus akunmu?',
   deleteText:
     'Semua catatan akan dihapus dari server kami dan ponsel ini, selamanya. Ekspor jurnalmu dulu jika ingin menyimpannya.',
   deleteFailed:
     'Server belum mengonfirmasi, jadi tidak ada yang dihapus dari ponsel ini. Coba lagi.',
+  whoCanRead:
+    'Server kami menyimpan jurnalmu secara terenkripsi, tetapi memegang kuncinya dan bisa membacanya, kecuali kamu mengaktifkan enkripsi end-to-end.',
+  codeExhausted: 'Terlalu banyak percobaan yang salah. Minta kode baru.',
+  addName: 'Tambahkan namamu',
+  problems: {
+    unknown: 'Gagal menyinkronkan. Kami akan terus mencoba.',
+    future_date:
+      'Ada catatan bertanggal lebih dari setahun ke depan. Betulkan tanggal ponsel ini, dan catatan itu akan pindah ke malam ini.',
+    night_full:
+      'Catatan pada satu hari melebihi batas akun. Sisanya tetap di ponsel ini.',
+    account_full:
+      'Akunmu sudah penuh. Catatan baru tetap di ponsel ini, jadi buatlah cadangan.',
+    too_many_versions:
+      'Satu catatan punya terlalu banyak versi lain untuk disinkronkan. Buka catatan itu dan buang beberapa versi.',
+  },
+  signOutEncrypted:
+    'Kamu memerlukan kode pemulihan untuk membaca jurnalmu lagi.',
+  ended: {
+    title: 'Sesi masukmu sudah berakhir',
+    text: 'Akunnya mungkin sudah dihapus. Catatanmu aman di ponsel ini, tetapi tidak tersinkron.',
+    signIn: 'Masuk lagi bersama catatanku',
+    keep: 'Simpan sebagai tamu',
+    keepText:
+      'Catatanmu hanya ada di ponsel ini, dan akan masuk ke akun berikutnya yang dipakai di sini.',
+    erase: 'Hapus dari ponsel ini',
+    eraseText:
+      'Semua catatan dihapus dari ponsel ini selamanya. Jika akunnya sudah tidak ada, ini mungkin satu-satunya salinan.',
+  },
+  transfer: {
+    title: 'Ini akun yang berbeda',
+    text: 'Catatan di ponsel ini ditulis dengan akun lain. Tambahkan ke akun ini hanya jika itu milikmu. Jika tidak, catatan disembunyikan sampai pemiliknya masuk di sini.',
+    add: 'Itu milikku: tambahkan',
+    hide: 'Sembunyikan saja',
+  },
+  guestDiary: {
+    title: 'Jurnalmu hanya ada di ponsel ini',
+    text: 'Masuk atau buat cadangan agar tidak ikut hilang bersama ponsel.',
+  },
+  damagedState: {
+    title: 'Periksa pengaturanmu',
+    text: 'Sebagian rusak di ponsel ini, dan kami sudah memulihkan yang bisa dipulihkan. Catatan yang tersimpan tidak terpengaruh.',
+  },
+  load: {
+    loading: 'Memuat jurnalmu…',
+    failed:
+      'Jurnalmu tidak bisa dimuat dari akun. Periksa koneksi lalu coba lagi.',
+  },
+  existing: {
+    title: 'Aku sudah punya jurnal',
+    signIn: 'Ambil dari akunmu',
+    ready: 'Selamat datang kembali. Periksa rincian di bawah, lalu mulai.',
+  },
 };

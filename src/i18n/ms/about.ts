@@ -7,19 +7,19 @@ export const about: Translation<typeof english, 'ms'> = {
   leaves: 'Apa yang keluar dari telefon anda',
   chat: {
     title: 'Semasa bermuhasabah',
-    text: 'Mesej, nama, kata sapaan, niat anda semalam dan nombor ayat al-Quran yang baru dipaparkan dihantar ke pelayan kami untuk dijawab. Semuanya tidak disimpan di sana.',
+    text: 'Mesej, nama, kata sapaan, bahasa, niat anda semalam, peristiwa pada malam itu, topik yang dilangkau dan nombor ayat al-Quran yang baru dipaparkan dihantar ke pelayan kami untuk dijawab. Semuanya tidak disimpan di sana.',
   },
   sync: {
     title: 'Apabila log masuk',
-    text: 'Alamat e-mel dan catatan anda disimpan dalam pelayan kami sehingga anda memadamnya. Data disulitkan semasa dihantar, tetapi bukan hujung ke hujung.',
+    text: 'Alamat e-mel, catatan dan pilihan anda disimpan dalam pelayan kami sehingga anda memadamnya. Dengan penyulitan hujung ke hujung, hanya anda boleh membaca catatan dan pilihan itu.',
   },
   report: {
     title: 'Apabila melaporkan teks',
     text: 'Teks itu sahaja dihantar melalui e-mel kepada pasukan kami.',
   },
   never: {
-    title: 'Tiada yang lain',
-    text: 'Tiada iklan, analitik atau penjejak. Aplikasi hanya menyemak sama ada pelayan kami dapat dihubungi.',
+    title: 'Tiada penjejakan',
+    text: 'Tiada iklan, analitik atau penjejak. Aplikasi menyemak sama ada pelayan kami dapat dihubungi, maka pelayan melihat alamat rangkaian anda.',
   },
   credits: 'Penghargaan',
   quranText: 'Teks al-Quran',
@@ -27,4 +27,6 @@ export const about: Translation<typeof english, 'ms'> = {
   fonts: 'Fon dan ikon',
   notScholar:
     'Teman anda ialah AI dan boleh tersilap. Ia bukan ulama dan tidak memberi fatwa.',
+  privacyPolicy: 'Dasar privasi',
+  contact: 'Hubungi kami',
 };

@@ -7,19 +7,19 @@ export const about: Translation<typeof english, 'tr'> = {
   leaves: 'Telefonundan hangi veriler gönderilir',
   chat: {
     title: 'Muhasebe yaparken',
-    text: 'Mesajların, adın, hitap biçimin, dünkü niyetin ve son ayetlerin numaraları yanıtlanmak üzere sunucumuza gider. Orada saklanmaz.',
+    text: 'Mesajların, adın, hitap biçimin, dilin, dünkü niyetin, o geceye denk gelen özel günler, atlanacak konular ve son ayetlerin numaraları yanıtlanmak üzere sunucumuza gider. Orada saklanmaz.',
   },
   sync: {
     title: 'Giriş yaptığında',
-    text: 'E-posta adresin ve kayıtların sen silene kadar sunucumuzda saklanır. Aktarımda şifrelenir, ama uçtan uca değil.',
+    text: 'E-posta adresin, kayıtların ve tercihlerin sen silene kadar sunucumuzda saklanır. Uçtan uca şifreleme açıkken kayıtlarını ve tercihlerini yalnızca sen okuyabilirsin.',
   },
   report: {
     title: 'Bir metni bildirdiğinde',
     text: 'Yalnızca o metin e-postayla ekibimize gönderilir.',
   },
   never: {
-    title: 'Başka hiçbir şey',
-    text: 'Reklam, analiz ya da takip aracı yok. Uygulama yalnızca sunucumuza ulaşılabildiğini denetler.',
+    title: 'Takip yok',
+    text: 'Reklam, analiz ya da takip aracı yok. Uygulama sunucumuza ulaşılabildiğini denetler; bu sırada sunucu ağ adresini görür.',
   },
   credits: 'Kaynaklar',
   quranText: "Kur'an metni",
@@ -27,4 +27,6 @@ export const about: Translation<typeof english, 'tr'> = {
   fonts: 'Yazı tipleri ve simgeler',
   notScholar:
     'Sohbet arkadaşın bir yapay zekâdır ve yanılabilir. Âlim değildir, fetva vermez.',
+  privacyPolicy: 'Gizlilik politikası',
+  contact: 'Bize ulaş',
 };

@@ -26,10 +26,12 @@ export const account: Translation<typeof english, 'tr'> = {
   signInAgain: 'Oturumun sona erdi. Yeniden giriş yap.',
   sync: 'Eşitleme',
   status: {
-    idle: 'Güncel',
     syncing: 'Eşitleniyor…',
-    failed: 'Eşitlenemedi. Denemeye devam edeceğiz.',
     offline: 'Bağlantı bekleniyor',
+    upToDate: 'Güncel',
+    locked: 'Kilitli. Kurtarma kodunu gir.',
+    undecryptable:
+      'Hesabındaki bazı kayıtlar açılamadı. Bu telefondaki kopyalar değişmedi.',
   },
   unsent_one: '{{count, number}} kayıt henüz eşitlenmedi',
   unsent_other: '{{count, number}} kayıt henüz eşitlenmedi',
@@ -37,13 +39,62 @@ export const account: Translation<typeof english, 'tr'> = {
   signOut: 'Çıkış yap',
   signOutTitle: 'Çıkış yapılsın mı?',
   signOutText:
-    'Günlüğün bu telefondan kaldırılır, hesabında kalır. Yarım kalan muhasebe ve kaydedilmemiş yazılar silinir.',
-  signOutUnsent:
-    '{{unsent}}. Gönderilmeyen değişiklikler, burada yeniden giriş yapana kadar bu telefonda gizli kalır.',
+    'Günlüğün bu telefondan kaldırılır, hesabında kalır. Hesabına henüz ulaşmayanlar, yeniden giriş yapana kadar burada gizli tutulur.',
   delete: 'Hesabı sil',
   deleteTitle: 'Hesabın silinsin mi?',
   deleteText:
     'Tüm kayıtlar sunucumuzdan ve bu telefondan kalıcı olarak silinir. Saklamak istiyorsan önce günlüğünü dışa aktar.',
   deleteFailed:
     'Sunucu onay vermedi; bu telefondan hiçbir şey silinmedi. Tekrar dene.',
+  whoCanRead:
+    'Sunucumuz günlüğünü şifreli saklar; ancak uçtan uca şifrelemeyi açmadıkça anahtar sunucudadır ve günlüğün orada okunabilir.',
+  codeExhausted: 'Çok fazla yanlış deneme yapıldı. Yeni bir kod iste.',
+  addName: 'Adını ekle',
+  problems: {
+    unknown: 'Eşitlenemedi. Denemeye devam edeceğiz.',
+    future_date:
+      'Bir kaydın tarihi bir yıldan fazla ileride. Telefonun tarihini düzeltince kayıt bu geceye taşınır.',
+    night_full:
+      'Bir günde, hesabın alabileceğinden fazla kayıt var. Kalanlar bu telefonda duruyor.',
+    account_full:
+      'Hesabın doldu. Yeni kayıtlar bu telefonda kalıyor; bir yedek al.',
+    too_many_versions:
+      'Bir kaydın eşitlenemeyecek kadar çok sürümü var. Kaydı açıp birkaçını kaldır.',
+  },
+  signOutEncrypted: 'Günlüğünü yeniden okumak için kurtarma kodun gerekecek.',
+  ended: {
+    title: 'Oturumun sona erdi',
+    text: 'Hesap silinmiş olabilir. Kayıtların bu telefonda güvende, ama eşitlenmiyor.',
+    signIn: 'Kayıtlarımla yeniden giriş yap',
+    keep: 'Misafir olarak sakla',
+    keepText:
+      'Kayıtların yalnızca bu telefonda kalır ve burada giriş yapılan bir sonraki hesaba eklenir.',
+    erase: 'Bu telefondan sil',
+    eraseText:
+      'Tüm kayıtlar bu telefondan kalıcı olarak silinir. Hesap artık yoksa tek kopya bu olabilir.',
+  },
+  transfer: {
+    title: 'Bu farklı bir hesap',
+    text: 'Bu telefondaki kayıtlar başka bir hesapla yazıldı. Yalnızca sana aitse bu hesaba ekle. Aksi hâlde sahibi burada giriş yapana kadar gizli kalırlar.',
+    add: 'Bana ait: ekle',
+    hide: 'Gizli kalsınlar',
+  },
+  guestDiary: {
+    title: 'Günlüğün yalnızca bu telefonda',
+    text: 'Telefonla birlikte kaybolmaması için giriş yap ya da yedek al.',
+  },
+  damagedState: {
+    title: 'Ayarlarını kontrol et',
+    text: 'Bazıları bu telefonda bozulmuştu; kurtarabildiklerimizi kurtardık. Kayıtların etkilenmedi.',
+  },
+  load: {
+    loading: 'Günlüğün yükleniyor…',
+    failed:
+      'Günlüğün hesabından yüklenemedi. Bağlantını kontrol edip tekrar dene.',
+  },
+  existing: {
+    title: 'Zaten bir günlüğüm var',
+    signIn: 'Hesabından getir',
+    ready: 'Tekrar hoş geldin. Aşağıdaki bilgileri kontrol edip başla.',
+  },
 };

@@ -3,12 +3,13 @@ import { toBatches } from '../../utils/steps';
 import { getReadableEntries } from '../diary/entryRows';
 import { getEntryKey, hasKey } from '../diary/keys';
 import { countAccountSessions } from '../diary/sessions';
+import { diaryOpened } from '../diary/slice';
 import { type StoredEntry, toUnsentEntry } from '../diary/storedEntry';
-import { openDiary } from '../diary/thunks';
 import { draftsRestored } from '../drafts/slice';
 import type { EntryPolicy } from '../events';
 import { observanceRestored } from '../observance';
 import { reflectionRestored } from '../reflection/slice';
+import { refreshStreak } from '../streakReplay';
 import type { AsyncThunk, ThunkTools } from '../types';
 import { type Account, keyChanged, ownerMigrationFinished } from './slice';
 
@@ -163,7 +164,8 @@ export const finishOwnerMigration =
 
       const diary = await tools.rows.open();
       if (getState().account.userId === userId) {
-        dispatch(openDiary(diary));
+        dispatch(diaryOpened(diary));
+        dispatch(refreshStreak());
         dispatch(ownerMigrationFinished());
         await dispatch(countAccountSessions());
       }

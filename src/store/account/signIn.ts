@@ -1,4 +1,4 @@
-import type { CodeAttempt, Provider } from '@muhasabah/core';
+import { CODE_MINUTES, type CodeAttempt, type Provider } from '@muhasabah/core';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { jwtDecode } from 'jwt-decode';
@@ -47,6 +47,13 @@ export const enterAccount =
     dispatch(signedIn(signIn));
     await dispatch(finishOwnerMigration());
   };
+
+export const isCodeUnexpired = (
+  sentCode: Account['sentCode'],
+  now: Date,
+): boolean =>
+  sentCode !== null &&
+  Math.abs(now.getTime() - sentCode.sentAt) < CODE_MINUTES * 60_000;
 
 export const requestCode =
   (email: string): AsyncThunk =>

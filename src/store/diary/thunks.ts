@@ -1,15 +1,12 @@
 import {
-  addDays,
   findOrphanedCopy,
-  getNight,
   type LocalDate,
   removeOtherVersion,
-  replayStreak,
 } from '@muhasabah/core';
-import { streakReplayed } from '../streak';
+import { refreshStreak } from '../streakReplay';
 import type { AsyncThunk, Thunk } from '../types';
 import { type Diary, getReadableEntries } from './entryRows';
-import { type EntryKey, getEntryKey, getKeyDate, getKeysBetween } from './keys';
+import { type EntryKey, getEntryKey, getKeysBetween } from './keys';
 import { diaryOpened, entriesRead, entriesWritten } from './slice';
 import { type StoredEntry, toUnsentEntry } from './storedEntry';
 
@@ -28,27 +25,13 @@ export const readNightEntries =
       await rows.readEach(getKeysBetween(getState().diary.keys, night, night)),
     );
 
-/** Replays the stored streak over the entry dates. Pass `savedNight` if no other date changed. */
-export const refreshStreak =
-  (savedNight?: LocalDate): Thunk =>
-  (dispatch, getState, { services }) => {
-    const { streak, diary } = getState();
-    const { lastDate } = streak;
-    const tonight = getNight(services.now());
-    // A `savedNight` on or after `lastDate` cannot join an older run, so older keys are skipped.
-    const keys =
-      savedNight && lastDate && savedNight >= lastDate
-        ? getKeysBetween(diary.keys, lastDate, addDays(tonight, 1))
-        : diary.keys;
-    const nights = keys.map(getKeyDate);
-    dispatch(streakReplayed(replayStreak(streak, nights, tonight)));
-  };
+export { refreshStreak };
 
 export const openDiary =
   (diary: Diary): Thunk =>
-  dispatch => {
+  (dispatch, getState) => {
     dispatch(diaryOpened(diary));
-    dispatch(refreshStreak());
+    dispatch(refreshStreak(getState().device.tonight));
   };
 
 /** `stored` is undefined for a missing or damaged row. Returns the entry to write, if any. */

@@ -30,7 +30,7 @@ export interface RemoteEntry {
 }
 
 // Format 1 version ids derive from a time, so two different texts can share one.
-const separateVersionIds = (
+export const separateVersionIds = (
   local: StoredEntry,
   remote: SyncedEntry,
 ): StoredEntry => {

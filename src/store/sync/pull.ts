@@ -2,8 +2,8 @@ import type { EntryPage } from '@muhasabah/core';
 import { getFailure } from '../../api/http';
 import { cursorAdvanced, keyChanged } from '../account/slice';
 import { getEntryKey, getKeyId } from '../diary/keys';
-import { refreshStreak } from '../diary/thunks';
-import type { AsyncThunk } from '../types';
+import { refreshStreak } from '../streakReplay';
+import type { AsyncThunk, Thunk } from '../types';
 import { receivePreferences } from './preferences';
 import { receiveEntries, recordUndecryptable } from './receive';
 import { type Run, saveCheckpoint } from './run';
@@ -26,12 +26,24 @@ const reconcileKey =
     }
   };
 
+/** A rescan replays the streak once, after its last page. */
+const updateStreak =
+  ({ entries, more }: EntryPage): Thunk =>
+  (dispatch, getState) => {
+    const [oldestNight] = entries.map(entry => entry.localDate).sort();
+    const { isRescanning } = getState().account;
+    if (isRescanning && !more) {
+      dispatch(refreshStreak());
+    } else if (!isRescanning && oldestNight) {
+      dispatch(refreshStreak(oldestNight));
+    }
+  };
+
 /** Entries reach the disk before the cursor does, so a kill can only repeat a page. */
 export const pullChanges =
   (run: Run): AsyncThunk =>
   async (dispatch, getState, { api }) => {
     let page: EntryPage;
-    let entryCount = 0;
     do {
       run.ensureCurrent();
       const { cursor, checkpoint } = getState().account;
@@ -49,12 +61,9 @@ export const pullChanges =
         recordUndecryptable(run, page.damagedEntries?.map(getEntryKey) ?? []),
       );
       run.ensureCurrent();
+      dispatch(updateStreak(page));
       dispatch(cursorAdvanced(page.cursor));
-      entryCount += page.entries.length;
     } while (page.more);
-    if (entryCount > 0) {
-      dispatch(refreshStreak());
-    }
   };
 
 /** Downloads the entries whose rows on this phone are damaged. */

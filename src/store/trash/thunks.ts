@@ -18,16 +18,14 @@ import {
 import { draftOpened } from '../drafts/slice';
 import { entryDeleted } from '../events';
 import type { AsyncThunk, Thunk } from '../types';
+import { type Watcher, watchState } from '../watchState';
 import type { TrashItem } from './trashRows';
 
 export const TRASH_DAYS = 30;
 const DAY_MS = 86_400_000;
 
-export const getDaysLeft = ({ deletedAt }: TrashItem, now: string): number =>
-  Math.min(
-    TRASH_DAYS,
-    TRASH_DAYS - Math.floor((Date.parse(now) - Date.parse(deletedAt)) / DAY_MS),
-  );
+export const getExpiryTime = ({ deletedAt }: TrashItem): Date =>
+  new Date(Date.parse(deletedAt) + TRASH_DAYS * DAY_MS);
 
 /** Moves the entry to Recently deleted. Resolves to the id for `restoreTrashItem`. */
 export const deleteEntry =
@@ -119,8 +117,8 @@ export const pruneTrash =
   (): AsyncThunk<TrashItem[]> =>
   async (dispatch, getState, { trash }) => {
     const items = await trash.readAll();
-    const now = dispatch(getEditTime());
-    const isExpired = (item: TrashItem) => getDaysLeft(item, now) <= 0;
+    const now = new Date(dispatch(getEditTime()));
+    const isExpired = (item: TrashItem) => getExpiryTime(item) <= now;
     await trash.remove(items.filter(isExpired).map(({ id }) => id));
     return items
       .filter(
@@ -129,3 +127,13 @@ export const pruneTrash =
       )
       .sort((a, b) => Date.parse(b.deletedAt) - Date.parse(a.deletedAt));
   };
+
+export const keepTrashPruned: Watcher = store =>
+  watchState(
+    store,
+    state => [state.device.today],
+    () => {
+      // The next launch or day repeats a failed attempt.
+      store.dispatch(pruneTrash()).catch(() => {});
+    },
+  );

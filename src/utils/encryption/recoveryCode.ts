@@ -30,14 +30,23 @@ export class RecoveryCodeError extends Error {
   }
 }
 
-/** Returns the canonical form of `input`, or throws a `RecoveryCodeError`. */
-export const parseRecoveryCode = (input: string): string => {
-  const code = toAsciiDigits(input)
+const normalizeInput = (input: string) =>
+  toAsciiDigits(input)
     .replace(/[\s\p{P}\p{Cf}]/gu, '')
     .toUpperCase()
     // Crockford's aliases, and the capital that a Turkish keyboard makes of "i".
     .replace(/O/g, '0')
     .replace(/[ILİ]/g, '1');
+
+/** Whether `input` is the last four or more characters of `recoveryCode`. */
+export const isCodeEnding = (input: string, recoveryCode: string): boolean => {
+  const ending = normalizeInput(input);
+  return ending.length >= 4 && recoveryCode.endsWith(ending);
+};
+
+/** Returns the canonical form of `input`, or throws a `RecoveryCodeError`. */
+export const parseRecoveryCode = (input: string): string => {
+  const code = normalizeInput(input);
   if (code.length !== RECOVERY_CODE_LENGTH) {
     throw new RecoveryCodeError('length');
   }
