@@ -1,4 +1,4 @@
-import type { DeedCategory, ThemeChoice } from '@muhasabah/core';
+import type { DeedCategory, FoundDeed, Practice, ThemeChoice } from '@muhasabah/core';
 import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons/static';
 import type { Tone } from './theme';
 
@@ -13,6 +13,19 @@ export const DEED_ICONS: Record<DeedCategory, { icon: IconName; tone: Tone }> =
     kindness: { icon: 'hand-heart', tone: 'rose' },
     other: { icon: 'sprout', tone: 'success' },
   };
+
+const PRACTICE_ICONS: Partial<Record<Practice, IconName>> = {
+  witr: 'star-crescent',
+  tahajjud: 'weather-night',
+  duha: 'weather-sunny',
+  fast: 'weather-sunset-down',
+  makeUpFast: 'calendar-refresh',
+};
+
+export const getDeedIcon = ({ category, practice }: FoundDeed) => {
+  const { icon, tone } = DEED_ICONS[category];
+  return { icon: (practice && PRACTICE_ICONS[practice]) ?? icon, tone };
+};
 
 export const THEME_ICONS: Record<ThemeChoice, IconName> = {
   system: 'theme-light-dark',

@@ -4,10 +4,12 @@ import { DraftEditor } from '../components/entry/DraftEditor';
 import { EntryReader } from '../components/entry/EntryReader';
 import { NightHeader } from '../components/entry/NightHeader';
 import { useEntries } from '../hooks/useEntries';
+import { useLastPresent } from '../hooks/useLastPresent';
 import { useLeaveWhen } from '../hooks/useLeaveWhen';
 import { useAppSelector } from '../hooks/useStore';
 import type { ScreenProps } from '../navigation/routes';
 import { getKeyDate, getKeyId, hasKey } from '../store/diary/keys';
+import { isNewByHand } from '../store/drafts/rules';
 
 export const EntryScreen = ({ route }: ScreenProps<'Entry'>) => {
   const { t } = useTranslation();
@@ -18,10 +20,15 @@ export const EntryScreen = ({ route }: ScreenProps<'Entry'>) => {
   );
   const [entry] = entries;
   const isUnreadable = unreadable.length > 0;
-  useLeaveWhen(!draft && !entry && !isLoading && !isUnreadable);
+  // A new entry has no reader to return to: saving or discarding it closes the screen.
+  const lastDraft = useLastPresent(draft);
+  const newDraft = lastDraft && isNewByHand(lastDraft) ? lastDraft : undefined;
+  const hasEntry = !!entry || isLoading || isUnreadable;
+  useLeaveWhen(!draft && (!!newDraft || !hasEntry));
 
-  if (draft) {
-    return <DraftEditor draft={draft} saved={entry} />;
+  const shownDraft = draft ?? newDraft;
+  if (shownDraft) {
+    return <DraftEditor draft={shownDraft} />;
   }
   if (entry) {
     return <EntryReader entry={entry} />;

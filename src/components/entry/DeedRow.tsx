@@ -1,14 +1,14 @@
-import type { Deed } from '@muhasabah/core';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { DEED_ICONS } from '../../constants/icons';
-import { useAppearance } from '../../context/AppearanceContext';
+import { getDeedIcon } from '../../constants/icons';
+import { SPACE } from '../../constants/theme';
+import type { DraftDeed } from '../../store/drafts/slice';
 import { IconTile, Tappable, UserText } from '../common';
-import { Points } from './Points';
+import { AddedPoints } from './Points';
 
 interface DeedRowProps extends PropsWithChildren {
-  deed: Deed;
+  deed: DraftDeed;
   isRemoved?: boolean;
   onPress?: () => void;
 }
@@ -20,8 +20,7 @@ export const DeedRow = ({
   children,
 }: DeedRowProps) => {
   const { t } = useTranslation();
-  const { format } = useAppearance();
-  const { icon, tone } = DEED_ICONS[deed.category];
+  const { icon, tone } = getDeedIcon(deed);
   const content = (
     <>
       <View
@@ -31,14 +30,23 @@ export const DeedRow = ({
       >
         <IconTile icon={icon} tone={isRemoved ? 'secondary' : tone} />
       </View>
-      <View style={styles.text}>
-        <UserText
-          text={deed.description}
-          tone={isRemoved ? 'secondary' : 'text'}
-          style={isRemoved && styles.removed}
-        />
+      <View style={styles.details}>
+        <View style={styles.texts}>
+          <UserText
+            text={deed.description}
+            tone={isRemoved ? 'secondary' : 'text'}
+            style={isRemoved && styles.removed}
+          />
+          {!!deed.quote && (
+            <UserText
+              text={t('entry.quote', { text: deed.quote })}
+              size="caption"
+              tone="secondary"
+            />
+          )}
+        </View>
+        {!isRemoved && <AddedPoints points={deed.points} />}
       </View>
-      {!isRemoved && <Points>{`+${format.number(deed.points)}`}</Points>}
     </>
   );
   return (
@@ -66,9 +74,15 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    paddingVertical: 4,
+    paddingVertical: SPACE.xs,
   },
-  text: { flex: 1 },
+  details: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+  },
+  texts: { flex: 1 },
   removed: { textDecorationLine: 'line-through' },
   action: { marginEnd: -12 },
 });

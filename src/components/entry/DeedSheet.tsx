@@ -1,24 +1,25 @@
 import {
   BASE_POINTS,
   cleanText,
+  type Deed,
   DEED_CATEGORIES,
-  type DeedCategory,
   type FoundDeed,
   LIMITS,
   parseWholeNumber,
   textProblem,
 } from '@muhasabah/core';
-import { useState } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as createId } from 'uuid';
 import { DEED_ICONS } from '../../constants/icons';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useAppSelector } from '../../hooks/useStore';
 import { Button, Chip, ChipGroup, Field, Notice, Sheet } from '../common';
+import type { DraftPartProps } from './DraftPart';
 
-interface DeedSheetProps {
+interface DeedSheetProps extends DraftPartProps, PropsWithChildren {
   /** The deed to correct, or none to add one. */
-  deed?: FoundDeed;
-  onDone: (deed: FoundDeed) => void;
+  deed?: Deed;
   onClose: () => void;
 }
 
@@ -29,47 +30,60 @@ const NEW_DEED: FoundDeed = {
   points: BASE_POINTS.kindness,
 };
 
+/** `children` are alternatives to typing, so they show only while the description is empty. */
 export const DeedSheet = ({
-  deed = NEW_DEED,
-  onDone,
+  draft,
+  deed,
+  onChange,
   onClose,
+  children,
 }: DeedSheetProps) => {
   const { t } = useTranslation();
   const { format } = useAppearance();
   const isQuiet = useAppSelector(state => state.profile.quietMode);
-  const [category, setCategory] = useState(deed.category);
-  const [description, setDescription] = useState(deed.description);
-  const [typedPoints, setTypedPoints] = useState(format.digits(deed.points));
+  const initial = deed ?? NEW_DEED;
+  const [category, setCategory] = useState(initial.category);
+  const [description, setDescription] = useState(initial.description);
+  // Null while the points follow the category's base value.
+  const [typedPoints, setTypedPoints] = useState(
+    initial.points === BASE_POINTS[initial.category]
+      ? null
+      : format.digits(initial.points),
+  );
   const [isSubmitted, setSubmitted] = useState(false);
   const [isLeaving, setLeaving] = useState(false);
 
   const { minPoints: min, maxPoints: max } = LIMITS;
-  const points = parseWholeNumber(typedPoints, min, max);
+  const pointsText = typedPoints ?? format.digits(BASE_POINTS[category]);
+  const points = parseWholeNumber(pointsText, min, max);
   const problem = textProblem(description, LIMITS.deedLength);
-
-  const handleCategory = (chosen: DeedCategory) => {
-    setCategory(chosen);
-    setTypedPoints(format.digits(BASE_POINTS[chosen]));
-  };
 
   const handleDone = () => {
     setSubmitted(true);
-    if (points && !problem) {
-      onDone({
-        category,
-        practice: deed.practice,
-        description: cleanText(description),
-        points,
-      });
-      onClose();
+    if (!points || problem) {
+      return;
     }
+    const fields = {
+      category,
+      practice: category === initial.category ? initial.practice : null,
+      description: cleanText(description),
+      points,
+    };
+    onChange({
+      deeds: deed
+        ? draft.deeds.map(other =>
+            other.id === deed.id ? { ...other, ...fields } : other,
+          )
+        : [...draft.deeds, { id: createId(), ...fields }],
+    });
+    onClose();
   };
 
   return (
     <Sheet
       title={t(deed === NEW_DEED ? 'entry.addDeed' : 'entry.editDeed')}
       onClose={
-        description === deed.description ? onClose : () => setLeaving(true)
+        description === initial.description ? onClose : () => setLeaving(true)
       }
     >
       {/* Not a dialog: iOS can freeze when two nested modals close at once. */}
@@ -88,7 +102,7 @@ export const DeedSheet = ({
             {...DEED_ICONS[choice]}
             label={t(`entry.categories.${choice}`)}
             checked={choice === category}
-            onPress={() => handleCategory(choice)}
+            onPress={() => setCategory(choice)}
           />
         ))}
       </ChipGroup>
@@ -103,12 +117,13 @@ export const DeedSheet = ({
         <Field
           label={t('entry.deedPoints')}
           inputMode="numeric"
-          value={typedPoints}
+          value={pointsText}
           error={!points && t('common.numberRange', { min, max })}
           onChangeText={setTypedPoints}
         />
       )}
       <Button label={t('common.done')} onPress={handleDone} />
+      {description === '' && children}
     </Sheet>
   );
 };

@@ -1,37 +1,32 @@
-import { type Deed, type FoundDeed, LIMITS } from '@muhasabah/core';
+import type { Deed } from '@muhasabah/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as newId } from 'uuid';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/theme';
+import { toggleDeeds } from '../../store/drafts/deeds';
 import { getKeptDeeds } from '../../store/drafts/rules';
-import type { Draft } from '../../store/drafts/slice';
-import { Button, IconButton, Notice, Text } from '../common';
+import { getDailyPrayers } from '../../utils/standardDeeds';
+import { Button, Card, IconButton, Text } from '../common';
+import { AllPrayersCheckbox } from './AllPrayersCheckbox';
 import { DeedRow } from './DeedRow';
-import { DeedsCard } from './DeedsCard';
 import { DeedSheet } from './DeedSheet';
+import { DeedsTotal } from './DeedsTotal';
+import { DeedSuggestions } from './DeedSuggestions';
+import type { DraftPartProps } from './DraftPart';
+import { PrayersItem } from './PrayersItem';
 
-export interface DraftPartProps {
-  draft: Draft;
-  onChange: (change: Partial<Draft>) => void;
-}
-
-export const DeedsEditor = ({ draft, onChange }: DraftPartProps) => {
+export const DeedsEditor = (props: DraftPartProps) => {
+  const { draft, onChange } = props;
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<{ deed?: Deed } | null>(null);
   const { deeds, removedDeedIds } = draft;
-  const kept = getKeptDeeds(draft);
+  const keptDeeds = getKeptDeeds(draft);
+  const prayers = getDailyPrayers(deeds);
+  const closeSheet = () => setSheet(null);
 
-  const handleDone = (edited: FoundDeed) =>
-    onChange({
-      deeds: sheet?.deed
-        ? deeds.map(deed =>
-            deed.id === sheet.deed?.id ? { ...deed, ...edited } : deed,
-          )
-        : [...deeds, { id: newId(), ...edited }],
-    });
-
-  const rows = deeds.map(deed => {
+  const renderRow = (deed: Deed) => {
     const isRemoved = removedDeedIds.includes(deed.id);
-    const toggled = isRemoved
+    const toggledIds = isRemoved
       ? removedDeedIds.filter(id => id !== deed.id)
       : [...removedDeedIds, deed.id];
     return (
@@ -44,38 +39,51 @@ export const DeedsEditor = ({ draft, onChange }: DraftPartProps) => {
         <IconButton
           icon={isRemoved ? 'undo' : 'close'}
           tone={isRemoved ? 'brand' : 'secondary'}
+          size={isRemoved ? 'large' : 'small'}
           label={t(isRemoved ? 'entry.restoreDeed' : 'entry.removeDeed', {
             deed: deed.description,
           })}
-          onPress={() => onChange({ removedDeedIds: toggled })}
+          onPress={() => onChange({ removedDeedIds: toggledIds })}
         />
       </DeedRow>
     );
-  });
+  };
 
   return (
-    <DeedsCard deeds={kept} rows={rows}>
+    <Card>
       {draft.sessionId !== null && deeds.length === 0 && (
         <Text tone="secondary">{t('entry.noDeeds')}</Text>
       )}
-      {kept.length < LIMITS.deeds ? (
-        <Button
-          variant="text"
-          size="small"
-          icon="plus"
-          label={t('entry.addDeed')}
-          onPress={() => setSheet({})}
+      <View role="list">
+        <PrayersItem
+          prayers={prayers.filter(prayer => keptDeeds.includes(prayer))}
+          action={<AllPrayersCheckbox {...props} />}
+          onToggle={prayer => onChange(toggleDeeds(draft, [prayer]))}
         />
-      ) : (
-        <Notice text={t('entry.tooManyDeeds', { limit: LIMITS.deeds })} />
-      )}
+        {deeds.filter(deed => !prayers.includes(deed)).map(renderRow)}
+      </View>
+      <DeedsTotal
+        deeds={keptDeeds}
+        action={
+          <Button
+            variant="text"
+            size="small"
+            icon="plus"
+            label={t('entry.addDeed')}
+            onPress={() => setSheet({})}
+            style={styles.add}
+          />
+        }
+      />
       {sheet && (
-        <DeedSheet
-          deed={sheet.deed}
-          onDone={handleDone}
-          onClose={() => setSheet(null)}
-        />
+        <DeedSheet {...props} deed={sheet.deed} onClose={closeSheet}>
+          {!sheet.deed && <DeedSuggestions {...props} onAdded={closeSheet} />}
+        </DeedSheet>
       )}
-    </DeedsCard>
+    </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  add: { flexShrink: 1, marginStart: -SPACE.sm },
+});

@@ -1,18 +1,20 @@
 import { LIMITS } from '@muhasabah/core';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/theme';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useTask } from '../../hooks/useTask';
-import { freshVerse } from '../../store/drafts/byHand';
-import { canSave, isBlank } from '../../store/drafts/rules';
+import { findSaveProblem } from '../../store/drafts/rules';
 import { type Draft, draftChanged } from '../../store/drafts/slice';
 import { saveDraft } from '../../store/drafts/thunks';
-import { Button, Field, Notice, Screen, showToast, Text } from '../common';
-import { ReportButton } from '../reflection/ReportButton';
+import { Button, Field, LengthNote, Notice, Screen, showToast, Text, TextBox } from '../common';
 import { DeedsEditor } from './DeedsEditor';
+import { IntentionRecall } from './IntentionRecall';
+import { DraftJoinNotice } from './JoinNotice';
 import { QuickDeeds } from './QuickDeeds';
-import { VerseCard } from './VerseCard';
+import { SummaryBody } from './SummaryBody';
+import { VerseEditor } from './VerseEditor';
 
 interface EntryEditorProps extends PropsWithChildren {
   draft: Draft;
@@ -24,12 +26,14 @@ export const EntryEditor = ({ draft, header, children }: EntryEditorProps) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { run, isBusy, hasFailed } = useTask();
+  const isNew = draft.baseVersionId === null;
+  const isByAi = draft.sessionId !== null;
+  const problem = findSaveProblem(draft);
 
+  // Text typed during a save would be in neither the entry nor a draft.
   const handleChange = (change: Partial<Draft>) =>
-    dispatch(draftChanged({ ...change, id: draft.id }));
-
-  const handleAnotherVerse = async () =>
-    handleChange({ verse: await dispatch(freshVerse(draft.verse!)) });
+    isBusy || dispatch(draftChanged({ ...change, id: draft.id }));
+  const partProps = { draft, onChange: handleChange };
 
   const handleSave = () =>
     run(async () => {
@@ -43,60 +47,60 @@ export const EntryEditor = ({ draft, header, children }: EntryEditorProps) => {
       footer={
         <>
           {hasFailed && <Notice variant="error" text={t('entry.saveFailed')} />}
-          {isBlank(draft) && (
-            <Text size="caption" tone="secondary" centered>
-              {t('entry.blank')}
+          {problem && (
+            <Text
+              aria-live="polite"
+              size="caption"
+              tone={problem === 'blank' ? 'secondary' : 'danger'}
+              centered
+              maxFontSizeMultiplier={1.5}
+            >
+              {t(`entry.problems.${problem}`, LIMITS)}
             </Text>
           )}
           <Button
             label={t('common.save')}
-            disabled={!canSave(draft)}
+            disabled={!!problem}
             busy={isBusy}
             onPress={handleSave}
           />
         </>
       }
     >
-      {draft.sessionId === null && (
-        <QuickDeeds draft={draft} onChange={handleChange} />
-      )}
-      <DeedsEditor draft={draft} onChange={handleChange} />
-      <Field
-        multiline
-        scrollEnabled={false}
-        label={t('entry.body')}
-        placeholder={t('entry.bodyHint')}
-        value={draft.body}
-        limit={LIMITS.bodyLength}
-        readOnly={isBusy}
-        onChangeText={body => handleChange({ body })}
-        style={styles.body}
-      />
-      {draft.verse && (
-        <VerseCard verse={draft.verse}>
-          <Button
-            variant="text"
-            size="small"
-            icon="autorenew"
-            label={t('entry.anotherVerse')}
-            onPress={handleAnotherVerse}
+      {isNew && <DraftJoinNotice draft={draft} />}
+      {isNew && isByAi ? (
+        <SummaryBody {...partProps} />
+      ) : (
+        <View style={styles.body}>
+          <TextBox
+            multiline
+            scrollEnabled={false}
+            label={t('entry.body')}
+            placeholder={t('entry.bodyHint')}
+            value={draft.body}
+            invalid={problem === 'bodyTooLong'}
+            onChangeText={body => handleChange({ body })}
+            style={styles.input}
           />
-        </VerseCard>
+          <LengthNote text={draft.body} limit={LIMITS.bodyLength} />
+        </View>
       )}
+      {isNew && <IntentionRecall night={draft.localDate} />}
+      {draft.verse && <VerseEditor {...partProps} verse={draft.verse} />}
+      {isByAi ? <DeedsEditor {...partProps} /> : <QuickDeeds {...partProps} />}
       <Field
         label={t('entry.intention')}
         placeholder={t('entry.intentionHint')}
         value={draft.intention}
         limit={LIMITS.intentionLength}
-        readOnly={isBusy}
         onChangeText={intention => handleChange({ intention })}
       />
-      {draft.sessionId !== null && !!draft.body && (
-        <ReportButton variant="entry" text={draft.body} />
-      )}
       {children}
     </Screen>
   );
 };
 
-const styles = StyleSheet.create({ body: { minHeight: 120 } });
+const styles = StyleSheet.create({
+  body: { gap: SPACE.xs },
+  input: { minHeight: 96 },
+});

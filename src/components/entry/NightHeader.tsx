@@ -10,12 +10,14 @@ interface NightHeaderProps extends PropsWithChildren {
   /** The night's date by default. */
   title?: string;
   isDeviceCopy?: boolean;
+  onChangeNight?: () => void;
 }
 
 export const NightHeader = ({
   night,
   title,
   isDeviceCopy,
+  onChangeNight,
   children,
 }: NightHeaderProps) => {
   const { t } = useTranslation();
@@ -24,6 +26,8 @@ export const NightHeader = ({
     <Header
       title={title ?? (isDeviceCopy ? t('diary.deviceCopy', { date }) : date)}
       subtitle={useHijri().full(night)}
+      titleHint={t('entry.changeNight')}
+      onTitlePress={onChangeNight}
     >
       {children}
     </Header>

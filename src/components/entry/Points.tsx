@@ -1,3 +1,4 @@
+import { useAppearance } from '../../context/AppearanceContext';
 import { useAppSelector } from '../../hooks/useStore';
 import { Text, type TextProps } from '../common';
 
@@ -6,3 +7,12 @@ export const Points = (props: TextProps) =>
   !useAppSelector(state => state.profile.quietMode) && (
     <Text weight="bold" tone="brand" {...props} />
   );
+
+export const AddedPoints = ({ points }: { points: number }) => {
+  const { format } = useAppearance();
+  return (
+    <Points size="detail" maxFontSizeMultiplier={1.3}>
+      {`+${format.number(points)}`}
+    </Points>
+  );
+};

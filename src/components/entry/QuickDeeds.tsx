@@ -1,56 +1,87 @@
-import { BASE_POINTS, type DeedCategory } from '@muhasabah/core';
+import { DAILY_PRAYERS, type FoundDeed } from '@muhasabah/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as newId } from 'uuid';
-import { DEED_ICONS } from '../../constants/icons';
-import { getKeptDeeds } from '../../store/drafts/rules';
-import { Caption, Card, Chip, ChipGroup } from '../common';
-import type { DraftPartProps } from './DeedsEditor';
+import { getDeedIcon } from '../../constants/icons';
+import { useAppearance } from '../../context/AppearanceContext';
+import { useOfferedDeeds } from '../../hooks/useOfferedDeeds';
+import { hasDeed, toggleDeeds } from '../../store/drafts/deeds';
+import {
+  createStandardDeed,
+  getDeedKey,
+  getDistinctDeeds,
+} from '../../utils/standardDeeds';
+import { Chip, ChipGroup } from '../common';
+import { AllPrayersCheckbox } from './AllPrayersCheckbox';
+import { chipRowStyles } from './chipRowStyles';
+import { DeedsEditor } from './DeedsEditor';
+import { DeedSheet } from './DeedSheet';
+import type { DraftPartProps } from './DraftPart';
+import { Section, SectionAction } from './Section';
 
-const QUICK_DEEDS = [
-  ['salah', 'entry.quick.fajr'],
-  ['salah', 'entry.quick.dhuhr'],
-  ['salah', 'entry.quick.asr'],
-  ['salah', 'entry.quick.maghrib'],
-  ['salah', 'entry.quick.isha'],
-  ['quran', 'entry.categories.quran'],
-  ['dhikr', 'entry.categories.dhikr'],
-  ['sadaqah', 'entry.categories.sadaqah'],
-  ['kindness', 'entry.categories.kindness'],
-  ['other', 'entry.quick.fasting'],
-] as const;
-
-export const QuickDeeds = ({ draft, onChange }: DraftPartProps) => {
+/** The deeds of a hand-written entry, as one chip each or as a list to correct. */
+export const QuickDeeds = (props: DraftPartProps) => {
+  const { draft, onChange } = props;
   const { t } = useTranslation();
-  const isKept = (description: string) =>
-    getKeptDeeds(draft).some(deed => deed.description === description);
+  const { language } = useAppearance();
+  const { standardDeeds, recentDeeds } = useOfferedDeeds(draft.localDate);
+  const [isAdding, setAdding] = useState(false);
+  const [showsList, setShowsList] = useState(false);
 
-  const handleToggle = (category: DeedCategory, description: string) => {
-    const others = draft.deeds.filter(deed => deed.description !== description);
-    const deed = {
-      id: newId(),
-      category,
-      practice: null,
-      description,
-      points: BASE_POINTS[category],
-    };
-    onChange({ deeds: isKept(description) ? others : [...others, deed] });
-  };
+  if (showsList) {
+    return (
+      <Section title={t('entry.goodDeeds')} end={<SectionAction icon="check" label={t('common.done')} onPress={() => setShowsList(false)} />}>
+        <DeedsEditor {...props} />
+      </Section>
+    );
+  }
+
+  const prayers = DAILY_PRAYERS.map(name => createStandardDeed(name, language));
+  const otherDeeds = getDistinctDeeds([
+    ...prayers,
+    ...standardDeeds,
+    ...recentDeeds,
+    ...draft.deeds,
+  ]).slice(prayers.length);
+
+  const getCheckboxProps = (deed: FoundDeed) => ({
+    role: 'checkbox' as const,
+    label: deed.description,
+    checked: hasDeed(draft, deed),
+    onPress: () => onChange(toggleDeeds(draft, [deed])),
+  });
 
   return (
-    <Card>
-      <Caption>{t('entry.tapDeeds')}</Caption>
-      <ChipGroup>
-        {QUICK_DEEDS.map(([category, name]) => (
-          <Chip
-            key={name}
-            role="checkbox"
-            {...DEED_ICONS[category]}
-            label={t(name)}
-            checked={isKept(t(name))}
-            onPress={() => handleToggle(category, t(name))}
+    <>
+      <Section
+        title={t('entry.prayers')}
+        end={<AllPrayersCheckbox {...props} />}
+      >
+        <ChipGroup style={chipRowStyles.group}>
+          {prayers.map(prayer => <Chip key={prayer.practice} {...getCheckboxProps(prayer)} style={chipRowStyles.chip} />)}
+        </ChipGroup>
+      </Section>
+      <Section
+        title={t('entry.otherDeeds')}
+        end={
+          <SectionAction
+            icon="format-list-bulleted"
+            label={t('entry.showList')}
+            onPress={() => setShowsList(true)}
           />
-        ))}
-      </ChipGroup>
-    </Card>
+        }
+      >
+        <ChipGroup style={chipRowStyles.group}>
+          {otherDeeds.map(deed => <Chip key={getDeedKey(deed)} {...getCheckboxProps(deed)} {...getDeedIcon(deed)} style={chipRowStyles.wideChip} />)}
+          <Chip
+            icon="plus"
+            tone="brand"
+            label={t('entry.addDeed')}
+            onPress={() => setAdding(true)}
+            style={chipRowStyles.wideChip}
+          />
+        </ChipGroup>
+      </Section>
+      {isAdding && <DeedSheet {...props} onClose={() => setAdding(false)} />}
+    </>
   );
 };

@@ -1,9 +1,9 @@
 import type { VerseRef } from '@muhasabah/core';
-import type { PropsWithChildren } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { RADIUS, SPACE, TYPE } from '../../constants/theme';
+import { RADIUS, SPACE, TOUCH_TARGET, TYPE } from '../../constants/theme';
 import { themedStyles, useAppearance } from '../../context/AppearanceContext';
 import { useVerse } from '../../hooks/useVerse';
 import { type Verse, withBoundPauseMarks } from '../../utils/quran';
@@ -31,22 +31,25 @@ const VerseText = ({ verse }: { verse: Verse }) => {
           {verse.translation}
         </Text>
       )}
-      <Text size="detail" weight="bold" tone="gold" centered>
+      <View style={styles.source}><Text size="detail" weight="bold" tone="gold" centered>
         {verse.reference}
       </Text>
       {!!verse.translator && (
         <Text size="caption" tone="secondary" centered>
           {t('entry.translatedBy', { translator: verse.translator })}
         </Text>
-      )}
+      )}</View>
     </>
   );
 };
 
-export const VerseCard = ({
-  verse: reference,
-  children,
-}: PropsWithChildren<{ verse: VerseRef }>) => {
+interface VerseCardProps {
+  verse: VerseRef;
+  /** An IconButton, shown in the bottom corner. */
+  action?: ReactNode;
+}
+
+export const VerseCard = ({ verse: reference, action }: VerseCardProps) => {
   const { t } = useTranslation();
   const { colors } = useAppearance();
   const styles = useStyles();
@@ -76,7 +79,7 @@ export const VerseCard = ({
           <Notice variant="error" text={t('entry.verseFailed')} />
         )}
         {verse && <VerseText verse={verse} />}
-        {children}
+        <View style={styles.action}>{action}</View>
       </View>
     </View>
   );
@@ -95,6 +98,8 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.parchment,
   },
   star: { alignSelf: 'center', marginTop: -SPACE.xl },
+  source: { paddingHorizontal: TOUCH_TARGET - SPACE.md },
+  action: { position: 'absolute', end: 0, bottom: SPACE.xs },
   arabic: {
     fontSize: TYPE.title.fontSize,
     lineHeight: TYPE.title.fontSize * 2.4,

@@ -1,9 +1,10 @@
 import {
-  addDays,
+  addDays, type FoundDeed,
   getNightState,
   type LocalDate,
   MAX_RECENT_VERSES,
 } from '@muhasabah/core';
+import { findStandardName, getDeedKey, getDistinctDeeds } from '../../utils/standardDeeds';
 import type { AsyncThunk } from '../types';
 import { getReadableEntries } from './entryRows';
 import { isLive, type StoredEntry } from './storedEntry';
@@ -24,4 +25,25 @@ export const findIntention = (
   return getNightState(
     entries.filter(entry => entry.localDate === nightBefore),
   ).entries.find(entry => entry.intention)?.intention;
+};
+
+const RECENT_DEED_COUNT = 3;
+// A longer description records one occasion, and would not fit a chip.
+const MAX_CHIP_LENGTH = 32;
+
+/** The deeds in the user's own wording: the most frequent first, then the newest. */
+export const getRecentDeeds = (entries: StoredEntry[]): FoundDeed[] => {
+  const deeds = entries
+    .flatMap(entry => entry.deeds)
+    .filter(
+      deed =>
+        !findStandardName(deed) && deed.description.length <= MAX_CHIP_LENGTH,
+    );
+  const keys = deeds.map(getDeedKey);
+  const countUses = (key: string) => keys.filter(other => other === key).length;
+  return getDistinctDeeds(deeds)
+    .map(deed => ({ deed, useCount: countUses(getDeedKey(deed)) }))
+    .sort((a, b) => b.useCount - a.useCount)
+    .slice(0, RECENT_DEED_COUNT)
+    .map(({ deed }) => deed);
 };

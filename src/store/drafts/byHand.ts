@@ -1,26 +1,17 @@
 import {
-  getVerse,
   type LocalDate,
   suggestVerse,
-  type VerseRef,
 } from '@muhasabah/core';
 import { v4 as createId } from 'uuid';
-import { readRecentEntries } from '../diary/recent';
-import type { AsyncThunk, RootState } from '../types';
+import type { AsyncThunk } from '../types';
 import { isNewByHand, joinTexts } from './rules';
 import { BLANK_DRAFT, type Draft, draftChanged, draftOpened } from './slice';
+import { readRecentVerses } from './verses';
 
-export const freshVerse =
-  (...avoid: VerseRef[]): AsyncThunk<VerseRef> =>
-  async dispatch => {
-    const recent = await dispatch(readRecentEntries());
-    return suggestVerse(
-      [...avoid, ...recent.flatMap(entry => getVerse(entry) ?? [])],
-      Math.random,
-    );
-  };
-
-export const selectByHandDraft = ({ drafts }: RootState, night: LocalDate) =>
+export const findByHandDraft = (
+  drafts: Record<string, Draft>,
+  night: LocalDate,
+) =>
   Object.values(drafts).find(
     draft => draft.localDate === night && isNewByHand(draft),
   );
@@ -29,13 +20,14 @@ export const selectByHandDraft = ({ drafts }: RootState, night: LocalDate) =>
 export const startByHand =
   (localDate: LocalDate, text = ''): AsyncThunk<Draft> =>
   async (dispatch, getState) => {
-    const verse = await dispatch(freshVerse());
-    const opened = selectByHandDraft(getState(), localDate) ?? {
+    const recentVerses = await dispatch(readRecentVerses());
+    const { drafts, device } = getState();
+    const opened = findByHandDraft(drafts, localDate) ?? {
       ...BLANK_DRAFT,
       id: createId(),
       localDate,
-      monthKey: getState().device.month,
-      verse,
+      monthKey: device.month,
+      verse: suggestVerse(recentVerses, Math.random),
     };
     const draft = { ...opened, body: joinTexts(opened.body, text) };
     dispatch(draftOpened(draft));

@@ -29,11 +29,19 @@ export const isBlank = (draft: Draft): boolean =>
   textProblem(draft.body, LIMITS.bodyLength) === 'empty' &&
   getKeptDeeds(draft).length === 0;
 
-export const canSave = (draft: Draft): boolean =>
-  !isBlank(draft) &&
-  !textProblem(draft.body, LIMITS.bodyLength, 0) &&
-  !textProblem(draft.intention, LIMITS.intentionLength, 0) &&
-  getKeptDeeds(draft).length <= LIMITS.deeds;
+/** Why `draft` cannot be saved, or null if it can. */
+export const findSaveProblem = (draft: Draft) => {
+  if (isBlank(draft)) {
+    return 'blank';
+  }
+  if (textProblem(draft.body, LIMITS.bodyLength, 0)) {
+    return 'bodyTooLong';
+  }
+  if (textProblem(draft.intention, LIMITS.intentionLength, 0)) {
+    return 'intentionTooLong';
+  }
+  return getKeptDeeds(draft).length > LIMITS.deeds ? 'tooManyDeeds' : null;
+};
 
 export const toDraft = (
   entry: StoredEntry,

@@ -3,6 +3,7 @@ import {
   idSchema,
   localDateSchema,
   monthKeySchema,
+  MOODS,
 } from '@muhasabah/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
@@ -26,6 +27,8 @@ export const draftSchema = v.object({
   deeds: v.array(draftDeedSchema),
   removedDeedIds: v.array(idSchema),
   verse: v.nullable(v.object({ surah: v.number(), ayah: v.number() })),
+  /** The word for the day, which only chooses the verse. */
+  mood: v.optional(v.nullable(v.picklist(MOODS)), null),
   /** The version that this draft began from. Saving replaces that version and keeps all others. */
   baseVersionId: v.nullable(idSchema),
   /** The version of each entry, by entry id, that was joined into this draft. Saving deletes them. */
@@ -43,6 +46,7 @@ export const BLANK_DRAFT = {
   intention: '',
   deeds: [],
   removedDeedIds: [],
+  mood: null,
   baseVersionId: null,
   joinedVersionIds: {},
   hiddenBody: null,

@@ -22,7 +22,7 @@ import { entrySaved } from '../events';
 import { refreshStreak } from '../streakReplay';
 import { deleteEntry } from '../trash/thunks';
 import type { AsyncThunk, RootState } from '../types';
-import { canSave, getKeptDeeds, isJoinedInto } from './rules';
+import { findSaveProblem, getKeptDeeds, isJoinedInto } from './rules';
 import type { Draft } from './slice';
 
 const loadVerseFields = async ({ verse }: Draft, language: Language) => {
@@ -75,7 +75,7 @@ export const saveDraft =
   async (dispatch, getState, { services }) => {
     const before = getState();
     const draft = before.drafts[id];
-    if (!draft || !canSave(draft)) {
+    if (!draft || findSaveProblem(draft)) {
       return;
     }
     const { sessionId, localDate, monthKey, baseVersionId } = draft;

@@ -1,6 +1,6 @@
 import { getEntryKey, hasKey } from '../diary/keys';
 import { loadEntries } from '../diary/thunks';
-import type { AsyncThunk, RootState } from '../types';
+import type { AsyncThunk, RootState, Thunk } from '../types';
 import { differsFrom, isBlank } from './rules';
 import { draftDropped } from './slice';
 
@@ -21,6 +21,17 @@ export const selectHasUnsavedChanges = (
         draft.intention.trim() !== '';
 };
 
+/** Drops the draft unless it has unsaved changes. */
+export const closeDraft =
+  (id: string): Thunk<'kept' | 'dropped'> =>
+  (dispatch, getState) => {
+    if (selectHasUnsavedChanges(getState(), id)) {
+      return 'kept';
+    }
+    dispatch(draftDropped(id));
+    return 'dropped';
+  };
+
 /** Runs at launch, for editors that were open and untouched when the app was killed. */
 export const dropUnchangedDrafts =
   (): AsyncThunk => async (dispatch, getState) => {
@@ -31,9 +42,5 @@ export const dropUnchangedDrafts =
     if (savedKeys.length > 0) {
       await dispatch(loadEntries(savedKeys));
     }
-    for (const { id } of drafts) {
-      if (!selectHasUnsavedChanges(getState(), id)) {
-        dispatch(draftDropped(id));
-      }
-    }
+    drafts.forEach(({ id }) => dispatch(closeDraft(id)));
   };
