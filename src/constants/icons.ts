@@ -1,4 +1,9 @@
-import type { DeedCategory, FoundDeed, Practice, ThemeChoice } from '@muhasabah/core';
+import type {
+  DeedCategory,
+  FoundDeed,
+  Practice,
+  ThemeChoice,
+} from '@muhasabah/core';
 import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons/static';
 import type { Tone } from './theme';
 

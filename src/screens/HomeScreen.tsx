@@ -1,37 +1,59 @@
-import { addDays } from '@muhasabah/core';
 import { useTranslation } from 'react-i18next';
+import { AccountNotices } from '../components/account/AccountNotices';
 import { NextSacredDateCard } from '../components/calendar/NextSacredDateCard';
 import { Screen, TabHeader } from '../components/common';
 import { IntentionCard } from '../components/entry/IntentionCard';
+import { JoinNotice } from '../components/entry/JoinNotice';
+import { NightSwitch } from '../components/home/NightSwitch';
 import { StreakCard } from '../components/home/StreakCard';
 import { TonightCard } from '../components/home/TonightCard';
 import { UnfinishedCard } from '../components/home/UnfinishedCard';
-import { WriteYourselfCard } from '../components/home/WriteYourselfCard';
-import { useEntriesBetween } from '../hooks/useEntries';
-import { useProfile } from '../hooks/useProfile';
+import { YourRamadanCard } from '../components/ramadan/YourRamadanCard';
+import { ReminderNotice } from '../components/settings/ReminderNotice';
+import { useHomeNight } from '../hooks/useHomeNight';
+import { useIntention } from '../hooks/useIntention';
+import { useNightName } from '../hooks/useNightName';
 import { useAppSelector } from '../hooks/useStore';
-import { findIntention } from '../store/diary/recent';
 
 export const HomeScreen = () => {
   const { t } = useTranslation();
-  const { profile } = useProfile();
-  const tonight = useAppSelector(state => state.device.tonight);
-  const { entries } = useEntriesBetween(addDays(tonight, -1));
+  const displayName = useAppSelector(state => state.profile.displayName);
+  const { today, tonight } = useAppSelector(state => state.device);
+  const { night, offersLastNight, chooseNight } = useHomeNight();
+  const intention = useIntention(tonight);
+  const { eidGreeting } = useNightName(today);
+  const { key } = useNightName(night);
+  const isEid =
+    !!eidGreeting || key === 'eveOfEidAlFitr' || key === 'eveOfEidAlAdha';
+  const greeting = eidGreeting ?? t('home.greeting');
+
   return (
     <Screen
       header={
-        <TabHeader subtitle={t('home.greeting')} title={profile.displayName} />
+        displayName ? (
+          <TabHeader subtitle={greeting} title={displayName} />
+        ) : (
+          <TabHeader title={greeting} />
+        )
       }
     >
-      <TonightCard />
-      <UnfinishedCard />
-      <IntentionCard
-        title={t('home.intention')}
-        intention={findIntention(tonight, entries)}
+      <TonightCard
+        night={night}
+        isEid={isEid}
+        nightSwitch={
+          offersLastNight && (
+            <NightSwitch chosenNight={night} onChoose={chooseNight} />
+          )
+        }
       />
-      {!profile.quietMode && <StreakCard />}
-      <NextSacredDateCard />
-      <WriteYourselfCard />
+      <AccountNotices />
+      <JoinNotice night={night} />
+      <YourRamadanCard />
+      <UnfinishedCard />
+      <IntentionCard title={t('home.intention')} intention={intention} />
+      <StreakCard currentNight={night} />
+      <ReminderNotice />
+      <NextSacredDateCard night={night} />
     </Screen>
   );
 };

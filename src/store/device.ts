@@ -1,4 +1,9 @@
-import { getAllowanceMonth, getNight, localDateOf } from '@muhasabah/core';
+import {
+  getAllowanceMonth,
+  getNight,
+  type LocalDate,
+  localDateOf,
+} from '@muhasabah/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 const readClock = (moment: Date) => ({
@@ -15,6 +20,8 @@ export const deviceSlice = createSlice({
     ...readClock(new Date(0)),
     /** How often the app has returned to the foreground since launch. */
     foregroundCount: 0,
+    /** The night that the user chose on Home this morning. */
+    chosenNight: null as LocalDate | null,
     isOnline: true,
     isStorageFailing: false,
     mayNotify: true,
@@ -22,7 +29,14 @@ export const deviceSlice = createSlice({
   },
   reducers: {
     clockRead: (device, { payload: now }: PayloadAction<number>) => {
-      Object.assign(device, readClock(new Date(now)));
+      const clock = readClock(new Date(now));
+      if (clock.tonight !== device.tonight) {
+        device.chosenNight = null;
+      }
+      Object.assign(device, clock);
+    },
+    nightChosen: (device, { payload }: PayloadAction<LocalDate>) => {
+      device.chosenNight = payload;
     },
     foregrounded: device => {
       device.foregroundCount += 1;
@@ -48,6 +62,7 @@ export const {
   clockRead,
   connectionChanged,
   foregrounded,
+  nightChosen,
   notificationsChecked,
   storageFailingChanged,
 } = deviceSlice.actions;

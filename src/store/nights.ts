@@ -1,4 +1,9 @@
-import { getNightState, type LocalDate } from '@muhasabah/core';
+import {
+  addDays,
+  getLiveStreak,
+  getNightState,
+  type LocalDate,
+} from '@muhasabah/core';
 import { getKeysBetween } from './diary/keys';
 import type { RootState } from './types';
 
@@ -9,3 +14,19 @@ export const selectNightState = ({ diary }: RootState, night: LocalDate) =>
       key => diary.loaded[key] ?? [],
     ),
   );
+
+/** `needsLastNight` holds while last night is the only gap after an earlier run. */
+export const selectStreakStatus = ({ streak, diary, device }: RootState) => {
+  const { tonight } = device;
+  const nightBeforeLast = addDays(tonight, -2);
+  if (streak.lastDate === nightBeforeLast) {
+    return { count: streak.current, needsLastNight: true };
+  }
+  const startsTonight = streak.lastDate === tonight && streak.current === 1;
+  return {
+    count: getLiveStreak(streak, tonight),
+    needsLastNight:
+      startsTonight &&
+      getKeysBetween(diary.keys, nightBeforeLast, nightBeforeLast).length > 0,
+  };
+};

@@ -89,6 +89,10 @@ export const browserPhone = (page, siteUrl) => {
         contents ? storedRows(contents) : {},
       );
     },
+    erase: async () => {
+      await page.goto(`${siteUrl}storage.html`);
+      await page.evaluate(() => window.appStorage.clear());
+    },
     open: async (...setUp) => {
       await phone.install(...setUp);
       await phone.relaunch();

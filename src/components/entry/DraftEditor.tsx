@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { isNewByHand } from '../../store/drafts/rules';
 import { type Draft, draftDropped } from '../../store/drafts/slice';
-import { closeDraft, selectHasUnsavedChanges } from '../../store/drafts/unsaved';
+import {
+  closeDraft,
+  selectHasUnsavedChanges,
+} from '../../store/drafts/unsaved';
 import { ConfirmDialog, IconButton, showToast } from '../common';
 import { DraftNightSheet } from './DraftNightSheet';
 import { EntryEditor } from './EntryEditor';

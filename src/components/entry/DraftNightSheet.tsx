@@ -44,7 +44,9 @@ export const DraftNightSheet = ({ draft, onClose }: DraftNightSheetProps) => {
         detail: hijri.full(night),
       }))}
       chosen={draft.localDate}
-      onChoose={localDate => dispatch(draftChanged({ id: draft.id, localDate }))}
+      onChoose={localDate =>
+        dispatch(draftChanged({ id: draft.id, localDate }))
+      }
       onClose={onClose}
     />
   );

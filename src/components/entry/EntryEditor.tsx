@@ -8,7 +8,16 @@ import { useTask } from '../../hooks/useTask';
 import { findSaveProblem } from '../../store/drafts/rules';
 import { type Draft, draftChanged } from '../../store/drafts/slice';
 import { saveDraft } from '../../store/drafts/thunks';
-import { Button, Field, LengthNote, Notice, Screen, showToast, Text, TextBox } from '../common';
+import {
+  Button,
+  Field,
+  LengthNote,
+  Notice,
+  Screen,
+  showToast,
+  Text,
+  TextBox,
+} from '../common';
 import { DeedsEditor } from './DeedsEditor';
 import { IntentionRecall } from './IntentionRecall';
 import { DraftJoinNotice } from './JoinNotice';

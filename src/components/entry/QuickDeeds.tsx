@@ -29,7 +29,16 @@ export const QuickDeeds = (props: DraftPartProps) => {
 
   if (showsList) {
     return (
-      <Section title={t('entry.goodDeeds')} end={<SectionAction icon="check" label={t('common.done')} onPress={() => setShowsList(false)} />}>
+      <Section
+        title={t('entry.goodDeeds')}
+        end={
+          <SectionAction
+            icon="check"
+            label={t('common.done')}
+            onPress={() => setShowsList(false)}
+          />
+        }
+      >
         <DeedsEditor {...props} />
       </Section>
     );
@@ -57,7 +66,13 @@ export const QuickDeeds = (props: DraftPartProps) => {
         end={<AllPrayersCheckbox {...props} />}
       >
         <ChipGroup style={chipRowStyles.group}>
-          {prayers.map(prayer => <Chip key={prayer.practice} {...getCheckboxProps(prayer)} style={chipRowStyles.chip} />)}
+          {prayers.map(prayer => (
+            <Chip
+              key={prayer.practice}
+              {...getCheckboxProps(prayer)}
+              style={chipRowStyles.chip}
+            />
+          ))}
         </ChipGroup>
       </Section>
       <Section
@@ -71,7 +86,14 @@ export const QuickDeeds = (props: DraftPartProps) => {
         }
       >
         <ChipGroup style={chipRowStyles.group}>
-          {otherDeeds.map(deed => <Chip key={getDeedKey(deed)} {...getCheckboxProps(deed)} {...getDeedIcon(deed)} style={chipRowStyles.wideChip} />)}
+          {otherDeeds.map(deed => (
+            <Chip
+              key={getDeedKey(deed)}
+              {...getCheckboxProps(deed)}
+              {...getDeedIcon(deed)}
+              style={chipRowStyles.wideChip}
+            />
+          ))}
           <Chip
             icon="plus"
             tone="brand"

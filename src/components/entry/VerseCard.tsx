@@ -31,14 +31,16 @@ const VerseText = ({ verse }: { verse: Verse }) => {
           {verse.translation}
         </Text>
       )}
-      <View style={styles.source}><Text size="detail" weight="bold" tone="gold" centered>
-        {verse.reference}
-      </Text>
-      {!!verse.translator && (
-        <Text size="caption" tone="secondary" centered>
-          {t('entry.translatedBy', { translator: verse.translator })}
+      <View style={styles.source}>
+        <Text size="detail" weight="bold" tone="gold" centered>
+          {verse.reference}
         </Text>
-      )}</View>
+        {!!verse.translator && (
+          <Text size="caption" tone="secondary" centered>
+            {t('entry.translatedBy', { translator: verse.translator })}
+          </Text>
+        )}
+      </View>
     </>
   );
 };

@@ -11,16 +11,17 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 import { useAppearance } from '../../context/AppearanceContext';
-import { Icon, Tappable, Text } from '../common';
+import { Star, Tappable, Text } from '../common';
 
 interface PointsRingProps {
   points: number;
-  goal: number;
+  /** Null on an excused night, when the ring is full and names no goal. */
+  goal: number | null;
   onPress: () => void;
 }
 
-const SIZE = 168;
-const STROKE = 12;
+const SIZE = 124;
+const STROKE = 9;
 const RING = {
   cx: SIZE / 2,
   cy: SIZE / 2,
@@ -40,7 +41,7 @@ export const PointsRing = ({ points, goal, onPress }: PointsRingProps) => {
   const { t } = useTranslation();
   const { colors, format } = useAppearance();
   const isFocused = useIsFocused();
-  const target = ringFill(points, goal);
+  const target = goal === null ? 1 : ringFill(points, goal);
   const fill = useSharedValue(target);
 
   useEffect(() => {
@@ -53,13 +54,20 @@ export const PointsRing = ({ points, goal, onPress }: PointsRingProps) => {
 
   const arc = useAnimatedProps(() => ({
     strokeDashoffset: LENGTH * (1 - fill.get()),
-    strokeOpacity: fill.get() > 0 ? 1 : 0,
   }));
 
-  const ofGoal = t('home.ofGoal', { count: goal });
+  const caption =
+    goal === null
+      ? t('home.pointsUnit', { count: points })
+      : t('home.ofGoal', { count: goal });
+  const showsFigure = goal !== null || points > 0;
   return (
     <Tappable
-      aria-label={`${format.number(points)} ${ofGoal}`}
+      aria-label={
+        showsFigure
+          ? `${format.number(points)} ${caption}`
+          : t('home.aboutPoints')
+      }
       accessibilityHint={t('home.aboutPoints')}
       onPress={onPress}
       style={styles.ring}
@@ -67,6 +75,12 @@ export const PointsRing = ({ points, goal, onPress }: PointsRingProps) => {
       <View style={styles.drawing}>
         <Svg width={SIZE} height={SIZE}>
           <Circle {...RING} stroke={colors.skyTrack} />
+          <Circle
+            cx={RING.cx + RING.r}
+            cy={RING.cy}
+            r={STROKE / 2}
+            fill={colors.skyGold}
+          />
           <AnimatedCircle
             {...RING}
             testID="ring-arc"
@@ -77,19 +91,29 @@ export const PointsRing = ({ points, goal, onPress }: PointsRingProps) => {
           />
         </Svg>
       </View>
-      <Text
-        size="figure"
-        weight="bold"
-        tone="onSky"
-        centered
-        maxFontSizeMultiplier={1.3}
-      >
-        {format.number(points)}
-      </Text>
-      <Text size="detail" tone="onSkySoft" centered maxFontSizeMultiplier={1.1}>
-        {ofGoal}
-      </Text>
-      <Icon name="information-outline" tone="onSkySoft" size={16} />
+      {showsFigure ? (
+        <>
+          <Text
+            size="title"
+            weight="bold"
+            tone="onSky"
+            centered
+            maxFontSizeMultiplier={1.3}
+          >
+            {format.number(points)}
+          </Text>
+          <Text
+            size="caption"
+            tone="onSkySoft"
+            centered
+            maxFontSizeMultiplier={1.1}
+          >
+            {caption}
+          </Text>
+        </>
+      ) : (
+        <Star size={56} tone="skyGold" />
+      )}
     </Tappable>
   );
 };
@@ -100,7 +124,7 @@ const styles = StyleSheet.create({
     height: SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: STROKE,
+    padding: STROKE + 6,
   },
   drawing: {
     position: 'absolute',

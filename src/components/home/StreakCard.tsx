@@ -1,94 +1,81 @@
-import { addDays, getLiveStreak, type LocalDate } from '@muhasabah/core';
+import { addDays, type LocalDate } from '@muhasabah/core';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { RADIUS, SPACE } from '../../constants/theme';
-import { themedStyles, useAppearance } from '../../context/AppearanceContext';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { SPACE, TOUCH_TARGET } from '../../constants/theme';
+import { useOpenNight } from '../../hooks/useOpenNight';
 import { useAppSelector } from '../../hooks/useStore';
-import { getKeysBetween } from '../../store/diary/keys';
-import { Card, Icon, Row, Text } from '../common';
+import { selectStreakStatus } from '../../store/nights';
+import { Card, Row } from '../common';
+import { NightDot } from './NightDot';
 
-const DAYS_BACK = [6, 5, 4, 3, 2, 1, 0];
+const WEEK_LENGTH = 7;
 
-const NightDot = ({
-  night,
-  isTonight,
-}: {
-  night: LocalDate;
-  isTonight: boolean;
-}) => {
+/** Quiet mode keeps the dots, which open the nights, and hides the counts. */
+export const StreakCard = ({ currentNight }: { currentNight: LocalDate }) => {
   const { t } = useTranslation();
-  const { format } = useAppearance();
-  const styles = useStyles();
-  const isKept = useAppSelector(
-    state => getKeysBetween(state.diary.keys, night, night).length > 0,
-  );
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={t(isKept ? 'home.nightKept' : 'home.nightEmpty', {
-        date: format.weekdayAndDate(night),
-      })}
-      style={styles.night}
-    >
-      <View
-        style={[styles.dot, isTonight && styles.tonight, isKept && styles.kept]}
-      >
-        {isKept && <Icon name="check" tone="onBrand" size={18} />}
-      </View>
-      <Text size="caption" tone="secondary" centered>
-        {format.weekdayLetter(night)}
-      </Text>
-    </View>
-  );
-};
-
-export const StreakCard = () => {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const streak = useAppSelector(state => state.streak);
+  const { width } = useWindowDimensions();
+  const { openNight, entryChooser } = useOpenNight();
   const tonight = useAppSelector(state => state.device.tonight);
+  const isQuiet = useAppSelector(state => state.profile.quietMode);
+  const { longest, lastDate } = useAppSelector(state => state.streak);
+  const { count, needsLastNight } = useAppSelector(
+    selectStreakStatus,
+    shallowEqual,
+  );
+
+  const getDetail = () => {
+    if (isQuiet) {
+      return t('home.tapNight');
+    }
+    if (needsLastNight) {
+      return t('home.lastNightOpen');
+    }
+    if (longest === 0) {
+      return t('home.firstNight');
+    }
+    return lastDate === currentNight
+      ? t('home.longest', { count: longest })
+      : t('home.tapNight');
+  };
+
+  // Seven touch targets do not fit a 320-point screen.
+  const dotCount = Math.min(
+    WEEK_LENGTH,
+    Math.floor((width - 2 * SPACE.lg) / TOUCH_TARGET),
+  );
+  const nights = Array.from({ length: dotCount }, (_, index) =>
+    addDays(tonight, index + 1 - dotCount),
+  );
+
   return (
     <Card variant="rows">
       <Row
         icon="moon-waning-crescent"
         tone="gold"
-        title={t('home.streak', { count: getLiveStreak(streak, tonight) })}
-        detail={
-          streak.longest
-            ? t('home.longest', { count: streak.longest })
-            : t('home.firstNight')
-        }
+        title={isQuiet ? t('home.recentNights') : t('home.streak', { count })}
+        detail={getDetail()}
       />
       <View style={styles.week}>
-        {DAYS_BACK.map(back => (
+        {nights.map(night => (
           <NightDot
-            key={back}
-            night={addDays(tonight, -back)}
-            isTonight={back === 0}
+            key={night}
+            night={night}
+            isCurrent={night === currentNight}
+            onPress={() => openNight(night)}
           />
         ))}
       </View>
+      {entryChooser}
     </Card>
   );
 };
 
-const useStyles = themedStyles(colors => ({
+const styles = StyleSheet.create({
   week: {
     flexDirection: 'row',
     justifyContent: 'space-between',
-    paddingHorizontal: SPACE.md,
-    paddingBottom: 12,
+    paddingHorizontal: SPACE.sm,
+    paddingBottom: SPACE.sm,
   },
-  night: { alignItems: 'center', gap: SPACE.xs },
-  dot: {
-    width: 32,
-    height: 32,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.round,
-    backgroundColor: colors.inset,
-  },
-  tonight: { borderWidth: 2, borderColor: colors.brand },
-  kept: { backgroundColor: colors.brand },
-}));
+});

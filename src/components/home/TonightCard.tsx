@@ -1,100 +1,63 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { LocalDate } from '@muhasabah/core';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
-import { useAppearance } from '../../context/AppearanceContext';
-import { useHijri } from '../../hooks/useHijri';
-import { useProfile } from '../../hooks/useProfile';
+import { useNight } from '../../hooks/useNight';
 import { useAppSelector } from '../../hooks/useStore';
-import { useTonight } from '../../hooks/useTonight';
-import { Button, ConfirmDialog, SkyCard, Star, Text } from '../common';
+import { selectIsExcused } from '../../store/observance';
+import { SkyCard, Star } from '../common';
+import { NightActions } from './NightActions';
+import { NightTitle } from './NightTitle';
 import { PointsRing } from './PointsRing';
 import { PointsSheet } from './PointsSheet';
 
-const START = { icon: 'chat-processing', label: 'home.start' } as const;
+interface TonightCardProps {
+  night: LocalDate;
+  isEid: boolean;
+  /** Shown beside the ring. */
+  nightSwitch?: ReactNode;
+}
 
-const BUTTONS = {
-  start: START,
-  offline: START,
-  limitReached: START,
-  resume: { icon: 'chat-processing', label: 'home.resume' },
-  view: { icon: 'book-open-page-variant', label: 'home.view' },
-  completed: null,
-} as const;
-
-export const TonightCard = () => {
-  const { t } = useTranslation();
-  const { format } = useAppearance();
-  const hijri = useHijri();
-  const today = useAppSelector(state => state.device.today);
-  const { profile, changeProfile } = useProfile();
-  const { step, takeStep, points, sessionsLeft } = useTonight();
-  const [panel, setPanel] = useState<'points' | 'notice' | null>(null);
-
-  const button = BUTTONS[step];
-  const needsNotice = step === 'start' && !profile.hasSeenChatNotice;
-  const notes = [
-    (step === 'offline' || step === 'completed') && t(`home.${step}`),
-    sessionsLeft !== null && t('home.sessionsLeft', { count: sessionsLeft }),
-  ].filter(note => typeof note === 'string');
-
-  const handleNoticeRead = () => {
-    changeProfile({ hasSeenChatNotice: true });
-    takeStep();
-  };
+export const TonightCard = ({
+  night,
+  isEid,
+  nightSwitch,
+}: TonightCardProps) => {
+  const { quietMode, dailyGoal } = useAppSelector(state => state.profile);
+  const isExcused = useAppSelector(state => selectIsExcused(state, night));
+  const { totalPoints } = useNight(night);
+  const [showsPoints, setShowsPoints] = useState(false);
 
   return (
-    <SkyCard>
-      <View>
-        <Text size="large" weight="bold" tone="skyGold" centered>
-          {hijri.full(today)}
-        </Text>
-        <Text size="detail" tone="onSky" centered>
-          {format.fullDate(today)}
-        </Text>
-      </View>
-      <View style={styles.centrepiece}>
-        {profile.quietMode ? (
-          <Star size={120} tone="skyGold" />
+    <SkyCard variant={isEid ? 'eid' : 'night'} style={styles.card}>
+      <NightTitle night={night} />
+      <View style={styles.ringRow}>
+        {quietMode ? (
+          <Star size={96} tone="skyGold" />
         ) : (
           <PointsRing
-            points={points}
-            goal={profile.dailyGoal}
-            onPress={() => setPanel('points')}
+            points={totalPoints}
+            goal={isExcused ? null : dailyGoal}
+            onPress={() => setShowsPoints(true)}
           />
         )}
+        {nightSwitch}
       </View>
-      {button && (
-        <Button
-          variant="onSky"
-          icon={button.icon}
-          label={t(button.label)}
-          disabled={step === 'offline'}
-          onPress={needsNotice ? () => setPanel('notice') : takeStep}
-          style={styles.button}
-        />
-      )}
-      {notes.map(note => (
-        <Text key={note} size="detail" tone="onSkySoft" centered>
-          {note}
-        </Text>
-      ))}
-      {panel === 'points' && <PointsSheet onClose={() => setPanel(null)} />}
-      {panel === 'notice' && (
-        <ConfirmDialog
-          variant="primary"
-          title={t('chat.noticeTitle')}
-          consequence={t('chat.notice')}
-          confirmLabel={t('profile.begin')}
-          onConfirm={handleNoticeRead}
-          onClose={() => setPanel(null)}
-        />
-      )}
+      <NightActions night={night} />
+      {showsPoints && <PointsSheet onClose={() => setShowsPoints(false)} />}
     </SkyCard>
   );
 };
 
 const styles = StyleSheet.create({
-  centrepiece: { marginVertical: SPACE.sm },
-  button: { alignSelf: 'stretch' },
+  card: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.md },
+  ringRow: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 12,
+    marginVertical: SPACE.xs,
+  },
 });

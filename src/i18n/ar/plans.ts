@@ -22,8 +22,10 @@ export const plans: Translation<typeof english, 'ar'> = {
   failed: 'لم تكتمل العملية ولم يتغير شيء. يُرجى إعادة المحاولة.',
   nothingToRestore: 'لم نجد مشتريات سارية.',
   loadFailed: 'تعذّر تحميل الأسعار.',
-  unavailable: 'الخطط غير متاحة بعد',
   freeReturns: 'تتجدد جلساتك المجانية في {{date}}.',
   subscription: 'الاشتراك',
   until: '{{plan}}، حتى {{date}}',
+  freeTitle: 'الجلسات المجانية',
+  byHand: 'الكتابة بنفسك بلا حدود',
+  byHandText: 'أعمالك وكلماتك مع آية، في أي ليلة، ولو دون اتصال.',
 };

@@ -33,7 +33,6 @@ export const entry = {
   discardText: "What you haven't saved will be lost.",
   unsaved: 'Unsaved writing',
   deleteTitle: 'Delete this entry?',
-  deleteText: 'Its text, deeds and verse are erased for good.',
   deleteTonight:
     "Tonight's reflection stays complete, so the next one starts tomorrow.",
   deleted: 'Entry deleted',
@@ -49,18 +48,36 @@ export const entry = {
     imported: 'Imported',
   },
   join: 'Join into one entry',
-  bodyHint: 'What would you like to remember about the day? One line is enough.',
+  bodyHint:
+    'What would you like to remember about the day? One line is enough.',
   severalEntries: 'This night has more than one entry.',
   alreadyWritten: 'This night already has an entry.',
   mood: 'How was the day?',
-  moods: { grateful: 'Grateful', ordinary: 'Ordinary', worried: 'Worried', heavy: 'Heavy' },
+  moods: {
+    grateful: 'Grateful',
+    ordinary: 'Ordinary',
+    worried: 'Worried',
+    heavy: 'Heavy',
+  },
   prayers: 'Prayers',
   allFive: 'All five',
   goodDeeds: 'Good deeds',
   otherDeeds: 'Other good deeds',
   showList: 'Details',
   suggestions: 'Or choose one',
-  practices: { fajr: 'Fajr', dhuhr: 'Dhuhr', asr: 'Asr', maghrib: 'Maghrib', isha: 'Isha', tarawih: 'Tarawih', witr: 'Witr', tahajjud: 'Tahajjud', duha: 'Duha', fast: 'Fasting', makeUpFast: 'Make-up fast' },
+  practices: {
+    fajr: 'Fajr',
+    dhuhr: 'Dhuhr',
+    asr: 'Asr',
+    maghrib: 'Maghrib',
+    isha: 'Isha',
+    tarawih: 'Tarawih',
+    witr: 'Witr',
+    tahajjud: 'Tahajjud',
+    duha: 'Duha',
+    fast: 'Fasting',
+    makeUpFast: 'Make-up fast',
+  },
   quote: '“{{text}}”',
   useReplies: 'Use my own words',
   useAiText: "Use the AI's version",
@@ -69,12 +86,16 @@ export const entry = {
   removeSentence: 'Remove',
   recalledIntention: 'Your intention for this day',
   changeNight: 'Choose the night',
-  changeNightNote: 'These are the empty nights of the past week. Earlier ones open from the Calendar.',
+  changeNightNote:
+    'These are the empty nights of the past week. Earlier ones open from the Calendar.',
   keptUnsaved: 'Not saved yet. Your draft is on Home.',
   problems: {
     blank: 'Write a line or add a deed to save.',
-    bodyTooLong: 'Shorten the entry to {{bodyLength, number}} characters to save.',
-    intentionTooLong: 'Shorten the intention to {{intentionLength, number}} characters to save.',
-    tooManyDeeds: 'An entry holds up to {{deeds, number}} deeds. Remove some to save.',
+    bodyTooLong:
+      'Shorten the entry to {{bodyLength, number}} characters to save.',
+    intentionTooLong:
+      'Shorten the intention to {{intentionLength, number}} characters to save.',
+    tooManyDeeds:
+      'An entry holds up to {{deeds, number}} deeds. Remove some to save.',
   },
 };

@@ -19,8 +19,11 @@ export const plans = {
   failed: "That didn't go through, and nothing has changed. Try again.",
   nothingToRestore: 'No active purchase was found.',
   loadFailed: "Couldn't load the prices.",
-  unavailable: "Plans aren't available yet",
   freeReturns: 'Your free sessions renew on {{date}}.',
   subscription: 'Subscription',
   until: '{{plan}}, until {{date}}',
+  freeTitle: 'Free sessions',
+  byHand: 'Writing by hand has no limit',
+  byHandText:
+    'Your deeds, a verse and your own words, on any night. It works offline too.',
 };

@@ -36,7 +36,6 @@ export const entry: Translation<typeof english, 'id'> = {
   discardText: 'Yang belum disimpan akan hilang.',
   unsaved: 'Tulisan belum disimpan',
   deleteTitle: 'Hapus catatan ini?',
-  deleteText: 'Teks, amal, dan ayatnya akan dihapus selamanya.',
   deleteTonight:
     'Muhasabah malam ini tetap terhitung selesai, jadi yang berikutnya dimulai besok.',
   deleted: 'Catatan dihapus',
@@ -56,14 +55,31 @@ export const entry: Translation<typeof english, 'id'> = {
   severalEntries: 'Ada lebih dari satu catatan untuk tanggal ini.',
   alreadyWritten: 'Sudah ada catatan untuk tanggal ini.',
   mood: 'Bagaimana harimu?',
-  moods: { grateful: 'Bersyukur', ordinary: 'Biasa', worried: 'Cemas', heavy: 'Berat' },
+  moods: {
+    grateful: 'Bersyukur',
+    ordinary: 'Biasa',
+    worried: 'Cemas',
+    heavy: 'Berat',
+  },
   prayers: 'Salat wajib',
   allFive: 'Lima waktu',
   goodDeeds: 'Amal baik',
   otherDeeds: 'Amalan lain',
   showList: 'Rincian',
   suggestions: 'Atau pilih salah satu',
-  practices: { fajr: 'Subuh', dhuhr: 'Zuhur', asr: 'Asar', maghrib: 'Magrib', isha: 'Isya', tarawih: 'Tarawih', witr: 'Witir', tahajjud: 'Tahajud', duha: 'Duha', fast: 'Puasa', makeUpFast: 'Puasa qada' },
+  practices: {
+    fajr: 'Subuh',
+    dhuhr: 'Zuhur',
+    asr: 'Asar',
+    maghrib: 'Magrib',
+    isha: 'Isya',
+    tarawih: 'Tarawih',
+    witr: 'Witir',
+    tahajjud: 'Tahajud',
+    duha: 'Duha',
+    fast: 'Puasa',
+    makeUpFast: 'Puasa qada',
+  },
   quote: '“{{text}}”',
   useReplies: 'Pakai kata-kataku',
   useAiText: 'Pakai versi AI',
@@ -72,12 +88,16 @@ export const entry: Translation<typeof english, 'id'> = {
   removeSentence: 'Hapus',
   recalledIntention: 'Niatmu di malam sebelumnya',
   changeNight: 'Pilih tanggal',
-  changeNightNote: 'Ini tanggal yang masih kosong dalam sepekan terakhir. Tanggal sebelumnya bisa dibuka dari Kalender.',
+  changeNightNote:
+    'Ini tanggal yang masih kosong dalam sepekan terakhir. Tanggal sebelumnya bisa dibuka dari Kalender.',
   keptUnsaved: 'Belum disimpan. Drafmu ada di Beranda.',
   problems: {
     blank: 'Tulis satu baris atau tambah amal untuk menyimpan.',
-    bodyTooLong: 'Persingkat catatan menjadi {{bodyLength, number}} karakter untuk menyimpan.',
-    intentionTooLong: 'Persingkat niat menjadi {{intentionLength, number}} karakter untuk menyimpan.',
-    tooManyDeeds: 'Satu catatan memuat paling banyak {{deeds, number}} amal. Hapus sebagian untuk menyimpan.',
+    bodyTooLong:
+      'Persingkat catatan menjadi {{bodyLength, number}} karakter untuk menyimpan.',
+    intentionTooLong:
+      'Persingkat niat menjadi {{intentionLength, number}} karakter untuk menyimpan.',
+    tooManyDeeds:
+      'Satu catatan memuat paling banyak {{deeds, number}} amal. Hapus sebagian untuk menyimpan.',
   },
 };

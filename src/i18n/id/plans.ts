@@ -22,8 +22,11 @@ export const plans: Translation<typeof english, 'id'> = {
   failed: 'Belum berhasil, dan tidak ada yang berubah. Coba lagi.',
   nothingToRestore: 'Tidak ditemukan pembelian aktif.',
   loadFailed: 'Harga gagal dimuat.',
-  unavailable: 'Paket belum tersedia',
   freeReturns: 'Sesi gratismu diperbarui pada {{date}}.',
   subscription: 'Langganan',
   until: '{{plan}}, sampai {{date}}',
+  freeTitle: 'Sesi gratis',
+  byHand: 'Menulis sendiri tanpa batas',
+  byHandText:
+    'Amalan, satu ayat, dan kata-katamu sendiri, kapan saja. Bisa juga tanpa internet.',
 };

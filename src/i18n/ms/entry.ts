@@ -35,7 +35,6 @@ export const entry: Translation<typeof english, 'ms'> = {
   discardText: 'Apa yang belum disimpan akan hilang.',
   unsaved: 'Tulisan belum disimpan',
   deleteTitle: 'Padam catatan ini?',
-  deleteText: 'Teks, amal dan ayatnya akan dipadam selama-lamanya.',
   deleteTonight:
     'Muhasabah malam ini tetap dikira selesai, jadi yang seterusnya bermula esok.',
   deleted: 'Catatan dipadam',
@@ -55,14 +54,31 @@ export const entry: Translation<typeof english, 'ms'> = {
   severalEntries: 'Ada lebih daripada satu catatan untuk tarikh ini.',
   alreadyWritten: 'Sudah ada catatan untuk tarikh ini.',
   mood: 'Bagaimana hari anda?',
-  moods: { grateful: 'Bersyukur', ordinary: 'Biasa', worried: 'Risau', heavy: 'Berat' },
+  moods: {
+    grateful: 'Bersyukur',
+    ordinary: 'Biasa',
+    worried: 'Risau',
+    heavy: 'Berat',
+  },
   prayers: 'Solat fardu',
   allFive: 'Lima waktu',
   goodDeeds: 'Amal baik',
   otherDeeds: 'Amalan lain',
   showList: 'Butiran',
   suggestions: 'Atau pilih satu',
-  practices: { fajr: 'Subuh', dhuhr: 'Zohor', asr: 'Asar', maghrib: 'Maghrib', isha: 'Isyak', tarawih: 'Tarawih', witr: 'Witir', tahajjud: 'Tahajud', duha: 'Duha', fast: 'Puasa', makeUpFast: 'Puasa ganti' },
+  practices: {
+    fajr: 'Subuh',
+    dhuhr: 'Zohor',
+    asr: 'Asar',
+    maghrib: 'Maghrib',
+    isha: 'Isyak',
+    tarawih: 'Tarawih',
+    witr: 'Witir',
+    tahajjud: 'Tahajud',
+    duha: 'Duha',
+    fast: 'Puasa',
+    makeUpFast: 'Puasa ganti',
+  },
   quote: '“{{text}}”',
   useReplies: 'Guna kata-kata saya',
   useAiText: 'Guna versi AI',
@@ -71,12 +87,16 @@ export const entry: Translation<typeof english, 'ms'> = {
   removeSentence: 'Buang',
   recalledIntention: 'Niat anda pada malam sebelumnya',
   changeNight: 'Pilih tarikh',
-  changeNightNote: 'Ini tarikh yang masih kosong dalam seminggu lepas. Tarikh lebih awal boleh dibuka dari Kalendar.',
+  changeNightNote:
+    'Ini tarikh yang masih kosong dalam seminggu lepas. Tarikh lebih awal boleh dibuka dari Kalendar.',
   keptUnsaved: 'Belum disimpan. Draf anda ada di Utama.',
   problems: {
     blank: 'Tulis sebaris atau tambah amal untuk menyimpan.',
-    bodyTooLong: 'Pendekkan catatan kepada {{bodyLength, number}} aksara untuk menyimpan.',
-    intentionTooLong: 'Pendekkan niat kepada {{intentionLength, number}} aksara untuk menyimpan.',
-    tooManyDeeds: 'Satu catatan memuatkan sehingga {{deeds, number}} amal. Buang sebahagiannya untuk menyimpan.',
+    bodyTooLong:
+      'Pendekkan catatan kepada {{bodyLength, number}} aksara untuk menyimpan.',
+    intentionTooLong:
+      'Pendekkan niat kepada {{intentionLength, number}} aksara untuk menyimpan.',
+    tooManyDeeds:
+      'Satu catatan memuatkan sehingga {{deeds, number}} amal. Buang sebahagiannya untuk menyimpan.',
   },
 };

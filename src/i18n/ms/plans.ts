@@ -22,8 +22,11 @@ export const plans: Translation<typeof english, 'ms'> = {
   failed: 'Tidak berjaya, dan tiada apa-apa yang berubah. Cuba lagi.',
   nothingToRestore: 'Tiada pembelian aktif ditemui.',
   loadFailed: 'Harga tidak dapat dimuatkan.',
-  unavailable: 'Pelan belum tersedia',
   freeReturns: 'Sesi percuma anda diperbaharui pada {{date}}.',
   subscription: 'Langganan',
   until: '{{plan}}, hingga {{date}}',
+  freeTitle: 'Sesi percuma',
+  byHand: 'Tulis sendiri tanpa had',
+  byHandText:
+    'Amalan, sepotong ayat dan kata-kata anda, pada bila-bila malam. Boleh juga tanpa internet.',
 };

@@ -22,8 +22,11 @@ export const plans: Translation<typeof english, 'tr'> = {
   failed: 'İşlem tamamlanmadı, hiçbir şey değişmedi. Tekrar dene.',
   nothingToRestore: 'Etkin bir satın alım bulunamadı.',
   loadFailed: 'Fiyatlar yüklenemedi.',
-  unavailable: 'Planlar henüz satışta değil',
   freeReturns: 'Ücretsiz sohbet hakların {{date}} tarihinde yenilenir.',
   subscription: 'Abonelik',
   until: '{{plan}}, {{date}} tarihine kadar',
+  freeTitle: 'Ücretsiz sohbetler',
+  byHand: 'Kendin yazarsan sınır yok',
+  byHandText:
+    'İyiliklerin, bir ayet ve kendi sözlerin; dilediğin gece, internet olmasa da.',
 };

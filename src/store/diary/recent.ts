@@ -1,10 +1,15 @@
 import {
-  addDays, type FoundDeed,
+  addDays,
+  type FoundDeed,
   getNightState,
   type LocalDate,
   MAX_RECENT_VERSES,
 } from '@muhasabah/core';
-import { findStandardName, getDeedKey, getDistinctDeeds } from '../../utils/standardDeeds';
+import {
+  findStandardName,
+  getDeedKey,
+  getDistinctDeeds,
+} from '../../utils/standardDeeds';
 import type { AsyncThunk } from '../types';
 import { getReadableEntries } from './entryRows';
 import { isLive, type StoredEntry } from './storedEntry';

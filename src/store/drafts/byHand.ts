@@ -1,7 +1,4 @@
-import {
-  type LocalDate,
-  suggestVerse,
-} from '@muhasabah/core';
+import { type LocalDate, suggestVerse } from '@muhasabah/core';
 import { v4 as createId } from 'uuid';
 import type { AsyncThunk } from '../types';
 import { isNewByHand, joinTexts } from './rules';

@@ -21,6 +21,11 @@ export const selectHasUnsavedChanges = (
         draft.intention.trim() !== '';
 };
 
+export const selectUnsavedDrafts = (state: RootState) =>
+  Object.values(state.drafts).filter(({ id }) =>
+    selectHasUnsavedChanges(state, id),
+  );
+
 /** Drops the draft unless it has unsaved changes. */
 export const closeDraft =
   (id: string): Thunk<'kept' | 'dropped'> =>
