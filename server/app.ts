@@ -2,6 +2,8 @@ import type { Writable } from 'node:stream';
 import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyInstance } from 'fastify';
 import * as v from 'valibot';
+import { type AppleApi, connectApple } from './auth/appleApi';
+import { warnAboutMissingAppleKey } from './auth/appleTokens';
 import { type IdentityTrust, trustProviders } from './auth/identityTokens';
 import { addAuthRoutes } from './auth/routes';
 import { closeRoutesByDefault, OPEN_TO_GUESTS } from './auth/signIns';
@@ -10,9 +12,10 @@ import { upgradeDatabase } from './db/upgrade';
 import { createKeyring, type Keyring } from './encryption/keyring';
 import { addEncryptionRoutes } from './encryption/routes';
 import { addEntryRoutes } from './entries/routes';
-import { answerErrorsByCode } from './http/errors';
+import { setErrorHandlers } from './http/errors';
 import { setCommonHeaders } from './http/headers';
 import { describeApi } from './http/openapi';
+import { warnAboutUntrustedProxies } from './http/proxyWarning';
 import { RequestLogController } from './http/requestLog';
 import { validateWithValibot } from './http/validation';
 import { createLimiter } from './limits/limiter';
@@ -27,6 +30,7 @@ export interface ServerParts {
   settings: ServerSettings;
   companion: Companion;
   identityTrust?: IdentityTrust;
+  appleApi?: AppleApi | null;
   keyring?: Keyring;
   log?: { level?: string; stream?: Writable };
 }
@@ -34,16 +38,26 @@ export interface ServerParts {
 // The longest chat, with every character an escaped emoji, is about 300 kB.
 const BODY_LIMIT_BYTES = 512 * 1024;
 
+// Ends a connection whose client has stopped reading. Exceeds two model calls of the longest MODEL_TIMEOUT_MS.
+const SOCKET_TIMEOUT_MS = 300_000;
+
 export const buildServer = async ({
   settings,
   companion,
   identityTrust = trustProviders(settings),
+  appleApi = connectApple(settings),
   keyring = createKeyring(settings.DIARY_KEY),
   log,
 }: ServerParts): Promise<FastifyInstance> => {
   const app = Fastify({
     bodyLimit: BODY_LIMIT_BYTES,
-    requestTimeout: 60_000,
+    requestTimeout: settings.REQUEST_TIMEOUT_MS,
+    http: {
+      headersTimeout: settings.REQUEST_TIMEOUT_MS,
+      // By default, Node checks these two timeouts every 30 seconds.
+      connectionsCheckingInterval: 1000,
+    },
+    connectionTimeout: SOCKET_TIMEOUT_MS,
     trustProxy: settings.TRUSTED_PROXIES,
     logController: new RequestLogController(),
     logger: {
@@ -54,7 +68,10 @@ export const buildServer = async ({
     },
   });
   await upgradeDatabase(settings.DATABASE_URL, keyring);
-  const { db, close } = openDatabase(settings.DATABASE_URL);
+  const { db, close } = openDatabase(
+    settings.DATABASE_URL,
+    settings.DATABASE_TIMEOUT_MS,
+  );
   const limiter = createLimiter(db, settings.AUTH_SECRET);
 
   const context = {
@@ -63,13 +80,17 @@ export const buildServer = async ({
     keyring,
     limiter,
     sendMail: connectMailer(settings),
+    appleApi,
+    log: app.log,
   };
+  app.addHook('onListen', async () => warnAboutMissingAppleKey(context));
   app.addHook('onClose', close);
   sweepExpiredRows(app, context);
 
-  answerErrorsByCode(app);
+  setErrorHandlers(app);
   const api = validateWithValibot(app);
-  setCommonHeaders(app);
+  await setCommonHeaders(app);
+  warnAboutUntrustedProxies(app);
   closeRoutesByDefault(app, db);
   await describeApi(app);
 

@@ -1,3 +1,5 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { AppleApi } from './auth/appleApi';
 import type { Database } from './db/database';
 import type { Keyring } from './encryption/keyring';
 import type { Limiter } from './limits/limiter';
@@ -11,4 +13,7 @@ export interface Context {
   keyring: Keyring;
   limiter: Limiter;
   sendMail: SendMail;
+  /** Null if the settings have no Apple key. */
+  appleApi: AppleApi | null;
+  log: FastifyBaseLogger;
 }

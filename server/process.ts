@@ -1,5 +1,13 @@
+import closeWithGrace from 'close-with-grace';
 import type { FastifyInstance } from 'fastify';
-import { loadEnvFile, type ServerSettings, StartError } from './settings';
+import { getErrorTrace } from './http/errors';
+import {
+  loadEnvFile,
+  processSettingsSchema,
+  readSettings,
+  type ServerSettings,
+  StartError,
+} from './settings';
 
 export const listen = (
   app: FastifyInstance,
@@ -18,18 +26,29 @@ export const exitWithError = (error: unknown): never => {
   process.exit(1);
 };
 
-/** Runs `start`, which resolves to the way to stop, and stops on the first signal. */
+/** Omits `error.message`, which can quote a user's text. */
+const logUncaughtError = (error: unknown) => {
+  const frames = String(Object(error).stack).match(/^ +at .+/gm);
+  console.error('Uncaught error:', getErrorTrace(error), frames);
+};
+
+/** `start` resolves to a stop function, which runs on a signal or an uncaught error. */
 export const runUntilSignal = async (
   start: () => Promise<() => PromiseLike<unknown>>,
 ): Promise<void> => {
   try {
     loadEnvFile();
+    const settings = readSettings(processSettingsSchema, process.env);
     const stop = await start();
-    await new Promise(resolve => {
-      process.once('SIGINT', resolve).once('SIGTERM', resolve);
-    });
-    await stop();
-    process.exit(0);
+    closeWithGrace(
+      { delay: settings.SHUTDOWN_TIMEOUT_MS, onSecondError: logUncaughtError },
+      async ({ err }) => {
+        if (err) {
+          logUncaughtError(err);
+        }
+        await stop();
+      },
+    );
   } catch (error) {
     exitWithError(error);
   }

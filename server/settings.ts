@@ -1,3 +1,4 @@
+import { createPrivateKey } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import ipaddr from 'ipaddr.js';
 import * as v from 'valibot';
@@ -25,10 +26,11 @@ export const wholeNumber = (fallback: number, min: number, max: number) => {
   );
 };
 
-const list = v.pipe(
-  v.optional(v.string(), ''),
-  v.transform(text => text.split(/[\s,]+/).filter(Boolean)),
-);
+const createListSchema = (fallback = '') =>
+  v.pipe(
+    v.optional(v.string(), fallback),
+    v.transform(text => text.split(/[\s,]+/).filter(Boolean)),
+  );
 
 const mailbox = v.pipe(
   v.string(),
@@ -49,6 +51,42 @@ export const diaryKeySchema = v.pipe(
   v.check(key => key.length === 32, DIARY_KEY_MESSAGE),
 );
 
+const appleIdSchema = v.pipe(
+  v.string(),
+  v.toUpperCase(),
+  v.regex(/^[A-Z\d]{10}$/, 'must be 10 letters and digits'),
+);
+
+const parsePrivateKey = (pem: string) => {
+  try {
+    // Many hosts cannot store a line break in a variable.
+    return createPrivateKey(pem.replaceAll('\\n', '\n'));
+  } catch {
+    return null;
+  }
+};
+
+const applePrivateKeySchema = v.pipe(
+  v.string(),
+  v.transform(parsePrivateKey),
+  v.check(
+    key => key?.asymmetricKeyDetails?.namedCurve === 'prime256v1',
+    'must be the contents of a Sign in with Apple .p8 file',
+  ),
+);
+
+// A range of /0 would let any client choose its own address.
+const isProxyAddress = (text: string) =>
+  ipaddr.isValid(text) || (ipaddr.isValidCIDR(text) && !text.endsWith('/0'));
+
+const trustedProxiesSchema = v.pipe(
+  createListSchema('127.0.0.0/8,::1'),
+  v.everyItem(
+    isProxyAddress,
+    'must list addresses or ranges other than /0, such as 127.0.0.1,10.0.0.0/8',
+  ),
+);
+
 export const serverSettingsSchema = v.object({
   DATABASE_URL: databaseUrlSchema,
   DIARY_KEY: diaryKeySchema,
@@ -61,24 +99,24 @@ export const serverSettingsSchema = v.object({
   SMTP_URL: address('smtp', 'smtps'),
   MAIL_FROM: mailbox,
   REPORT_EMAIL: v.optional(mailbox),
-  APPLE_CLIENT_IDS: list,
-  GOOGLE_CLIENT_IDS: list,
-  TRUSTED_PROXIES: v.pipe(
-    list,
-    v.check(
-      proxies =>
-        proxies.every(
-          proxy => ipaddr.isValid(proxy) || ipaddr.isValidCIDR(proxy),
-        ),
-      'must list addresses or ranges, such as 127.0.0.1,10.0.0.0/8',
-    ),
-  ),
+  APPLE_CLIENT_IDS: createListSchema(),
+  APPLE_TEAM_ID: v.optional(appleIdSchema),
+  APPLE_KEY_ID: v.optional(appleIdSchema),
+  APPLE_PRIVATE_KEY: v.optional(applePrivateKeySchema),
+  GOOGLE_CLIENT_IDS: createListSchema(),
+  TRUSTED_PROXIES: trustedProxiesSchema,
+  DATABASE_TIMEOUT_MS: wholeNumber(10_000, 100, 300_000),
+  REQUEST_TIMEOUT_MS: wholeNumber(60_000, 100, 300_000),
   CALLS_PER_ADDRESS_MINUTE: wholeNumber(300, 1, 1e9),
   GUEST_DAILY_CALLS: wholeNumber(50_000, 0, 1e9),
   MODEL_CONCURRENCY: modelConcurrencySchema,
   MODEL_QUEUE: wholeNumber(64, 0, 10_000),
 });
 export type ServerSettings = v.InferOutput<typeof serverSettingsSchema>;
+
+export const processSettingsSchema = v.object({
+  SHUTDOWN_TIMEOUT_MS: wholeNumber(25_000, 100, 300_000),
+});
 
 export const modelSettingsSchema = v.object({
   MODEL_URL: address('http', 'https'),

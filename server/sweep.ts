@@ -1,21 +1,24 @@
 import type { FastifyInstance } from 'fastify';
-import { createEmailCodes } from './auth/emailCodes';
+import { deleteExpiredEmailCodes } from './auth/emailCodes';
+import { deleteExpiredSignIns } from './auth/signIns';
 import type { Context } from './context';
 import { deleteExpiredCheckpoints } from './entries/checkpoints';
-import { traceOf } from './http/errors';
+import { getErrorTrace } from './http/errors';
 import { HOUR } from './limits/limiter';
 
 export const sweepExpiredRows = (
   app: FastifyInstance,
-  { db, limiter, settings }: Context,
+  { db, limiter }: Context,
 ): void => {
-  const codes = createEmailCodes(db, settings.AUTH_SECRET);
   const timer = setInterval(() => {
     Promise.all([
       limiter.forgetExpired(),
-      codes.forgetExpired(),
+      deleteExpiredEmailCodes(db),
+      deleteExpiredSignIns(db),
       deleteExpiredCheckpoints(db),
-    ]).catch(error => app.log.error({ failure: traceOf(error) }, 'sweep'));
+    ]).catch(error =>
+      app.log.error({ failure: getErrorTrace(error) }, 'sweep'),
+    );
   }, HOUR * 1000);
   app.addHook('onClose', async () => clearInterval(timer));
 };

@@ -4,7 +4,8 @@ import { trustProviders } from '../../server/auth/identityTokens';
 import { OPEN_TO_GUESTS } from '../../server/auth/signIns';
 import { listen } from '../../server/process';
 import { readSettings, serverSettingsSchema } from '../../server/settings';
-import { createLocalIssuer } from './localIssuer';
+import { startLocalApple } from './localApple';
+import { createLocalIssuer, TEST_SUBJECT } from './localIssuer';
 import { startMailbox } from './mailbox';
 
 interface DevServerParts extends Pick<ServerParts, 'companion' | 'log'> {
@@ -18,7 +19,7 @@ export const DEV_DIARY_KEY = Buffer.from(
 
 const DEV_ROUTE = { config: OPEN_TO_GUESTS, schema: { hide: true } };
 
-/** The real server, with stand-ins for whatever the settings leave out. */
+/** The real server, with stand-ins for Apple's token API and for whatever the settings leave out. */
 export const startDevServer = async ({
   env,
   companion,
@@ -27,6 +28,7 @@ export const startDevServer = async ({
 }: DevServerParts) => {
   const mailbox = await startMailbox();
   const issuer = await createLocalIssuer();
+  const apple = await startLocalApple(issuer);
   const settings = readSettings(serverSettingsSchema, {
     AUTH_SECRET: 'a secret for development only, never for real diaries',
     DIARY_KEY: DEV_DIARY_KEY,
@@ -43,7 +45,13 @@ export const startDevServer = async ({
     google: trustFor('google'),
   };
 
-  const app = await buildServer({ settings, companion, identityTrust, log });
+  const app = await buildServer({
+    settings,
+    companion,
+    identityTrust,
+    appleApi: apple.api,
+    log,
+  });
   app.get('/dev/status', DEV_ROUTE, () => ({
     companionName,
     mail: mailbox.mail.slice(0, 3),
@@ -51,6 +59,8 @@ export const startDevServer = async ({
   for (const provider of PROVIDERS) {
     app.get(`/dev/identity/${provider}`, DEV_ROUTE, async () => ({
       identityToken: await issuer.issue(provider),
+      authorizationCode:
+        provider === 'apple' ? apple.issueCode(TEST_SUBJECT) : undefined,
     }));
   }
 
@@ -59,7 +69,8 @@ export const startDevServer = async ({
     settings,
     mailbox,
     issuer,
-    stop: () => Promise.all([app.close(), mailbox.stop()]),
+    apple,
+    stop: () => Promise.all([app.close(), mailbox.stop(), apple.stop()]),
   };
 };
 

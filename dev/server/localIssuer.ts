@@ -4,6 +4,8 @@ import { ISSUERS } from '../../server/auth/identityTokens';
 
 const AUDIENCE = 'dev.muhasabah.diary';
 
+export const TEST_SUBJECT = 'test-login';
+
 /** Signs tokens shaped like Apple's and Google's, so that the real verification runs in dev. */
 export const createLocalIssuer = async () => {
   const { publicKey, privateKey } = await generateKeyPair('RS256');
@@ -13,7 +15,7 @@ export const createLocalIssuer = async () => {
       new SignJWT({
         iss: ISSUERS[provider][0],
         aud: AUDIENCE,
-        sub: 'test-login',
+        sub: TEST_SUBJECT,
         exp: Math.floor(Date.now() / 1000) + 600,
         ...claims,
       })
@@ -21,3 +23,5 @@ export const createLocalIssuer = async () => {
         .sign(privateKey),
   };
 };
+
+export type LocalIssuer = Awaited<ReturnType<typeof createLocalIssuer>>;

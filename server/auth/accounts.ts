@@ -2,13 +2,24 @@ import { and, eq } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { withAdvisoryLock } from '../db/expressions';
 import { identities, users } from '../db/schema';
-import { createLimiter } from '../limits/limiter';
-import { accountBudget } from '../limits/modelBudget';
-import { createEmailCodes } from './emailCodes';
 import type { Identity } from './identityTokens';
 
-/** Finds or makes the account. With no address, it is always a new one. */
-export const userOfEmail = async (
+export const matchIdentity = ({ provider, subject }: Identity) =>
+  and(eq(identities.provider, provider), eq(identities.subject, subject));
+
+export const findUserIdByEmail = async (
+  db: Database,
+  email: string,
+): Promise<string | undefined> => {
+  const [user] = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.email, email));
+  return user?.id;
+};
+
+/** Finds or creates the user, and resolves to its id. A null `email` always creates one. */
+export const ensureUserByEmail = async (
   db: Database,
   email: string | null,
 ): Promise<string> => {
@@ -20,38 +31,21 @@ export const userOfEmail = async (
   return user!.id;
 };
 
-export const userOfIdentity = (
+export const ensureUserByIdentity = (
   db: Database,
-  { provider, subject, email }: Identity,
-): Promise<string> =>
-  withAdvisoryLock(db, `${provider}:${subject}`, async tx => {
-    const [known] = await tx
+  identity: Identity,
+): Promise<string> => {
+  const { provider, subject, email } = identity;
+  return withAdvisoryLock(db, `${provider}:${subject}`, async tx => {
+    const [stored] = await tx
       .select()
       .from(identities)
-      .where(
-        and(eq(identities.provider, provider), eq(identities.subject, subject)),
-      );
-    if (known) {
-      return known.userId;
+      .where(matchIdentity(identity));
+    if (stored) {
+      return stored.userId;
     }
-    const userId = await userOfEmail(tx, email);
+    const userId = await ensureUserByEmail(tx, email);
     await tx.insert(identities).values({ provider, subject, userId });
     return userId;
   });
-
-/** Entries, identities and sign-ins go with the user's row. */
-export const deleteUser = (
-  db: Database,
-  secret: string,
-  userId: string,
-): Promise<void> =>
-  db.transaction(async tx => {
-    const [user] = await tx
-      .delete(users)
-      .where(eq(users.id, userId))
-      .returning();
-    await createLimiter(tx, secret).forget([accountBudget(userId)]);
-    if (user?.email) {
-      await createEmailCodes(tx, secret).forget(user.email);
-    }
-  });
+};

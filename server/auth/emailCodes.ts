@@ -8,106 +8,123 @@ import {
   RESEND_SECONDS,
 } from '@muhasabah/core';
 import { and, eq, gt, lt, not, sql } from 'drizzle-orm';
+import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { secondsFromNow, withAdvisoryLock } from '../db/expressions';
 import { emailCodes } from '../db/schema';
 import { keyedHash } from '../hashes';
 import { HttpError } from '../http/errors';
-import { createLimiter, DAY, HOUR, MINUTE } from '../limits/limiter';
-import type { SendMail } from '../mail/mailer';
-import { codeMail } from './codeMail';
+import { createLimiter, MINUTE } from '../limits/limiter';
+import { type CodePurpose, createCodeMail } from './codeMail';
+import {
+  getEmailFailureLimit,
+  getEmailSendLimit,
+  getNetworkAttemptLimit,
+  getNetworkSendLimit,
+} from './limits';
 
-const sendsTo = (email: string) => ({
-  subject: `code-sends:${email}`,
-  max: 5,
-  seconds: HOUR,
-});
-const failuresOf = (email: string) => ({
-  subject: `code-failures:${email}`,
-  max: 20,
-  seconds: DAY,
-});
-
-const sentWithin = (seconds: number) =>
+const matchSentWithin = (seconds: number) =>
   gt(emailCodes.sentAt, secondsFromNow(-seconds));
-const isUnexpired = sentWithin(CODE_MINUTES * MINUTE);
+const isUnexpired = matchSentWithin(CODE_MINUTES * MINUTE);
 
-export const createEmailCodes = (db: Database, secret: string) => {
-  const hashOf = (...parts: string[]) => keyedHash(secret, parts.join(' '));
-  const rowOf = (email: string) => eq(emailCodes.addressHash, hashOf(email));
+const matchAddress = (addressHash: string) =>
+  eq(emailCodes.addressHash, addressHash);
 
-  const store = (email: string, code: string) =>
-    withAdvisoryLock(db, hashOf(email), async tx => {
-      if (
-        await tx.$count(
-          emailCodes,
-          and(rowOf(email), sentWithin(RESEND_SECONDS)),
-        )
-      ) {
-        throw new HttpError('rate_limited');
-      }
-      await createLimiter(tx, secret).spend(sendsTo(email));
-      await tx.delete(emailCodes).where(rowOf(email));
-      await tx
-        .insert(emailCodes)
-        .values({ addressHash: hashOf(email), codeHash: hashOf(email, code) });
-    });
+/** Covers `purpose`, so that a code does only what its mail said. */
+const hashCode = (
+  secret: string,
+  purpose: CodePurpose,
+  { email, code }: CodeAttempt,
+) => keyedHash(secret, `${purpose} ${email} ${code}`);
 
-  return {
-    send: async (
-      { email, language }: CodeRequest,
-      sendMail: SendMail,
-    ): Promise<void> => {
-      const code = String(randomInt(10 ** CODE_LENGTH)).padStart(
-        CODE_LENGTH,
-        '0',
-      );
-      await store(email, code);
-      try {
-        await sendMail(codeMail(email, code, language));
-      } catch (error) {
-        // A mail that never left must not make the user wait.
-        await db.delete(emailCodes).where(rowOf(email));
-        await createLimiter(db, secret).giveBack(sendsTo(email));
-        throw error;
-      }
-    },
+const generateCode = () =>
+  String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
 
-    /** True for the right code, which is then used up. */
-    redeem: ({ email, code }: CodeAttempt): Promise<boolean> =>
-      withAdvisoryLock(db, hashOf(email), async tx => {
-        const limiter = createLimiter(tx, secret);
-        if (await limiter.isSpent(failuresOf(email))) {
-          throw new HttpError('rate_limited');
-        }
-        const [live] = await tx
-          .update(emailCodes)
-          .set({ tries: sql`${emailCodes.tries} + 1` })
-          .where(
-            and(rowOf(email), isUnexpired, lt(emailCodes.tries, CODE_ATTEMPTS)),
-          )
-          .returning();
-        if (!live) {
-          return false;
-        }
-        if (live.codeHash !== hashOf(email, code)) {
-          await limiter.spend(failuresOf(email));
-          return false;
-        }
-        await tx.delete(emailCodes).where(rowOf(email));
-        return true;
-      }),
+/** Replaces any earlier code of `email`. */
+export const sendEmailCode = async (
+  { db, limiter, sendMail, settings: { AUTH_SECRET: secret } }: Context,
+  purpose: CodePurpose,
+  { email, language }: CodeRequest,
+  ip: string,
+): Promise<void> => {
+  await limiter.spend(getNetworkSendLimit(ip));
+  const code = generateCode();
+  const addressHash = keyedHash(secret, email);
+  await withAdvisoryLock(db, addressHash, async tx => {
+    const recentCount = await tx.$count(
+      emailCodes,
+      and(matchAddress(addressHash), matchSentWithin(RESEND_SECONDS)),
+    );
+    if (recentCount > 0) {
+      throw new HttpError('rate_limited');
+    }
+    await createLimiter(tx, secret).spend(getEmailSendLimit(email));
+    await tx.delete(emailCodes).where(matchAddress(addressHash));
+    const codeHash = hashCode(secret, purpose, { email, code });
+    await tx.insert(emailCodes).values({ addressHash, codeHash });
+  });
 
-    forget: async (email: string): Promise<void> => {
-      await db.delete(emailCodes).where(rowOf(email));
-      await createLimiter(db, secret).forget([
-        sendsTo(email),
-        failuresOf(email),
-      ]);
-    },
+  try {
+    await sendMail(createCodeMail(purpose, { email, language }, code));
+  } catch (error) {
+    // A mail that was not sent must not make the user wait.
+    await db.delete(emailCodes).where(matchAddress(addressHash));
+    await limiter.giveBack(getEmailSendLimit(email));
+    throw error;
+  }
+};
 
-    forgetExpired: async (): Promise<void> => {
-      await db.delete(emailCodes).where(not(isUnexpired));
-    },
-  };
+/** Resolves to true for the right code, and deletes that code. */
+export const redeemEmailCode = async (
+  { db, limiter, settings: { AUTH_SECRET: secret } }: Context,
+  purpose: CodePurpose,
+  attempt: CodeAttempt,
+  ip: string,
+): Promise<boolean> => {
+  await limiter.spend(getNetworkAttemptLimit(ip));
+  const addressHash = keyedHash(secret, attempt.email);
+  const failureLimit = getEmailFailureLimit(attempt.email);
+  return withAdvisoryLock(db, addressHash, async tx => {
+    const txLimiter = createLimiter(tx, secret);
+    if (await txLimiter.isSpent(failureLimit)) {
+      throw new HttpError('rate_limited');
+    }
+    const [stored] = await tx
+      .update(emailCodes)
+      .set({ tries: sql`${emailCodes.tries} + 1` })
+      .where(
+        and(
+          matchAddress(addressHash),
+          isUnexpired,
+          lt(emailCodes.tries, CODE_ATTEMPTS),
+        ),
+      )
+      .returning();
+    if (!stored) {
+      return false;
+    }
+    if (stored.codeHash !== hashCode(secret, purpose, attempt)) {
+      await txLimiter.spend(failureLimit);
+      return false;
+    }
+    await tx.delete(emailCodes).where(matchAddress(addressHash));
+    return true;
+  });
+};
+
+/** Deletes the code and the rate limit counters of `email`. */
+export const deleteEmailCodes = async (
+  db: Database,
+  secret: string,
+  email: string,
+): Promise<void> => {
+  await db.delete(emailCodes).where(matchAddress(keyedHash(secret, email)));
+  await createLimiter(db, secret).forget([
+    getEmailSendLimit(email),
+    getEmailFailureLimit(email),
+  ]);
+};
+
+export const deleteExpiredEmailCodes = async (db: Database): Promise<void> => {
+  await db.delete(emailCodes).where(not(isUnexpired));
 };

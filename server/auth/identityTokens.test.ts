@@ -26,7 +26,6 @@ describe.each(['apple', 'google'])('%s refuses a token that is', provider => {
     ['for another audience', () => issue({ aud: 'another.app' })],
     ['from another issuer', () => issue({ iss: 'https://example.com' })],
     ['without a subject', () => issue({ sub: undefined })],
-    ['sent without its nonce', () => issue({ nonce: sha256('secret') })],
     ['not a token', () => 'hello'],
   ])('%s', async (_, makeToken) => {
     expect(await signIn(provider, await makeToken())).toEqual({
@@ -36,10 +35,23 @@ describe.each(['apple', 'google'])('%s refuses a token that is', provider => {
   });
 });
 
-test("Apple's nonce cannot be copied out of the token", async () => {
+test.each([
+  ['its nonce', 200, 'secret'],
+  ['no nonce', 401, undefined],
+  ['an empty nonce', 401, ''],
+  ['the hash copied from its claims', 401, sha256('secret')],
+])('an Apple token sent with %s gets %i', async (_, status, nonce) => {
   const token = await server.issuer.issue('apple', { nonce: sha256('secret') });
-  expect((await signIn('apple', token, sha256('secret'))).status).toBe(401);
-  expect((await signIn('apple', token, 'secret')).status).toBe(200);
+  expect((await signIn('apple', token, nonce)).status).toBe(status);
+});
+
+test.each([
+  ['no nonce, as from iOS,', 200, undefined],
+  ['its nonce', 200, 'from-the-sdk'],
+  ['another nonce', 401, 'other'],
+])('a Google token sent with %s gets %i', async (_, status, nonce) => {
+  const token = await server.issuer.issue('google', { nonce: 'from-the-sdk' });
+  expect((await signIn('google', token, nonce)).status).toBe(status);
 });
 
 test('a provider with no audience is off', async () => {

@@ -14,10 +14,13 @@ import * as v from 'valibot';
 import { sha256 } from '../hashes';
 import { HttpError } from '../http/errors';
 import type { ServerSettings } from '../settings';
+import { APPLE_ORIGIN } from './appleApi';
 
 export interface Identity {
   provider: Provider;
   subject: string;
+  /** The token's audience. */
+  clientId: string;
   /** Present only when the provider vouches for it. */
   email: string | null;
 }
@@ -28,14 +31,14 @@ export type IdentityTrust = Record<
 >;
 
 export const ISSUERS: Record<Provider, string[]> = {
-  apple: ['https://appleid.apple.com'],
+  apple: [APPLE_ORIGIN],
   google: ['https://accounts.google.com', 'accounts.google.com'],
 };
 
 export const trustProviders = (settings: ServerSettings): IdentityTrust => ({
   apple: {
     audiences: settings.APPLE_CLIENT_IDS,
-    keys: createRemoteJWKSet(new URL('https://appleid.apple.com/auth/keys')),
+    keys: createRemoteJWKSet(new URL('/auth/keys', APPLE_ORIGIN)),
   },
   google: {
     audiences: settings.GOOGLE_CLIENT_IDS,
@@ -45,7 +48,7 @@ export const trustProviders = (settings: ServerSettings): IdentityTrust => ({
   },
 });
 
-const vouchedEmail = (
+const getVerifiedEmail = (
   provider: Provider,
   claims: JWTPayload,
 ): string | null => {
@@ -68,10 +71,22 @@ const KEY_FAILURES = [
 const isBadToken = (error: unknown) =>
   error instanceof errors.JOSEError && !KEY_FAILURES.includes(error.code);
 
+const hasValidNonce = (
+  { provider, nonce }: SocialAttempt,
+  claims: JWTPayload,
+) => {
+  if (provider === 'apple') {
+    return claims.nonce === (nonce && sha256(nonce));
+  }
+  // Google's iOS SDK puts a random nonce in the token and does not tell the app its value.
+  return nonce === undefined || claims.nonce === nonce;
+};
+
 export const verifyIdentity = async (
   trust: IdentityTrust,
-  { provider, identityToken, nonce }: SocialAttempt,
+  attempt: SocialAttempt,
 ): Promise<Identity> => {
+  const { provider, identityToken } = attempt;
   const { audiences, keys } = trust[provider];
   if (audiences.length === 0) {
     throw new HttpError('unauthorized');
@@ -85,13 +100,13 @@ export const verifyIdentity = async (
     throw isBadToken(error) ? new HttpError('unauthorized') : error;
   });
 
-  const expectedNonce = provider === 'apple' && nonce ? sha256(nonce) : nonce;
-  if (!payload.sub || payload.nonce !== expectedNonce) {
+  if (!payload.sub || !hasValidNonce(attempt, payload)) {
     throw new HttpError('unauthorized');
   }
   return {
     provider,
     subject: payload.sub,
-    email: vouchedEmail(provider, payload),
+    clientId: String(payload.aud),
+    email: getVerifiedEmail(provider, payload),
   };
 };

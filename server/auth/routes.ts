@@ -7,30 +7,20 @@ import {
 import type { Context } from '../context';
 import { HttpError } from '../http/errors';
 import { type Api, NO_CONTENT } from '../http/validation';
-import { HOUR } from '../limits/limiter';
-import { networkOf } from '../limits/network';
-import { deleteUser, userOfEmail, userOfIdentity } from './accounts';
-import { createEmailCodes } from './emailCodes';
+import { ensureUserByEmail, ensureUserByIdentity } from './accounts';
+import { storeAppleToken } from './appleTokens';
+import { deleteAccount } from './deletion';
+import { redeemEmailCode, sendEmailCode } from './emailCodes';
 import { type IdentityTrust, verifyIdentity } from './identityTokens';
+import { getNetworkAttemptLimit } from './limits';
 import { endSignIn, OPEN_TO_GUESTS, startSignIn } from './signIns';
-
-const sendsFrom = (ip: string) => ({
-  subject: `code-sends:${networkOf(ip)}`,
-  max: 200,
-  seconds: HOUR,
-});
-const attemptsFrom = (ip: string) => ({
-  subject: `sign-ins:${networkOf(ip)}`,
-  max: 1000,
-  seconds: HOUR,
-});
 
 export const addAuthRoutes = (
   api: Api,
-  { db, limiter, sendMail, settings }: Context,
+  context: Context,
   trust: IdentityTrust,
 ): void => {
-  const codes = createEmailCodes(db, settings.AUTH_SECRET);
+  const { db, limiter } = context;
 
   api.post(
     '/auth/email/request',
@@ -43,8 +33,7 @@ export const addAuthRoutes = (
       },
     },
     async ({ body, ip }, reply) => {
-      await limiter.spend(sendsFrom(ip));
-      await codes.send(body, sendMail);
+      await sendEmailCode(context, 'signIn', body, ip);
       return reply.code(204).send();
     },
   );
@@ -60,11 +49,10 @@ export const addAuthRoutes = (
       },
     },
     async ({ body, ip }) => {
-      await limiter.spend(attemptsFrom(ip));
-      if (!(await codes.redeem(body))) {
+      if (!(await redeemEmailCode(context, 'signIn', body, ip))) {
         throw new HttpError('unauthorized');
       }
-      return startSignIn(db, await userOfEmail(db, body.email));
+      return startSignIn(db, await ensureUserByEmail(db, body.email));
     },
   );
 
@@ -79,9 +67,18 @@ export const addAuthRoutes = (
       },
     },
     async ({ body, ip }) => {
-      await limiter.spend(attemptsFrom(ip));
+      await limiter.spend(getNetworkAttemptLimit(ip));
       const identity = await verifyIdentity(trust, body);
-      return startSignIn(db, await userOfIdentity(db, identity));
+      const userId = await ensureUserByIdentity(db, identity);
+      if (body.provider === 'apple' && body.authorizationCode) {
+        await storeAppleToken(
+          context,
+          userId,
+          identity,
+          body.authorizationCode,
+        );
+      }
+      return startSignIn(db, userId);
     },
   );
 
@@ -103,7 +100,7 @@ export const addAuthRoutes = (
       },
     },
     async ({ caller }, reply) => {
-      await deleteUser(db, settings.AUTH_SECRET, caller!.userId);
+      await deleteAccount(context, caller!.userId);
       return reply.code(204).send();
     },
   );

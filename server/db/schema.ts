@@ -38,6 +38,8 @@ export const users = pgTable('users', {
   preferencesStamp: timestamp({ withTimezone: true, precision: 3 }),
   entryCount: integer().notNull().default(0),
   entryBytes: bigint({ mode: 'number' }).notNull().default(0),
+  /** When the newest sign-in started. */
+  signedInAt: instant().defaultNow(),
 });
 export type User = typeof users.$inferSelect;
 
@@ -62,6 +64,8 @@ export const identities = pgTable(
     provider: text().$type<Provider>().notNull(),
     subject: text().notNull(),
     userId: owner(),
+    /** The refresh token to revoke at the account's deletion, encrypted with the account's key. */
+    appleToken: bytea(),
   },
   table => [
     primaryKey({ columns: [table.provider, table.subject] }),
@@ -75,8 +79,10 @@ export const signIns = pgTable(
     id: uuid().notNull().defaultRandom(),
     tokenHash: text().primaryKey(),
     userId: owner(),
+    /** At most a day before the token's last use. */
+    usedAt: instant().defaultNow(),
   },
-  table => [index().on(table.userId)],
+  table => [index().on(table.userId), index().on(table.usedAt)],
 );
 
 export const emailCodes = pgTable('email_codes', {

@@ -3,7 +3,7 @@ import {
   type ErrorCode,
   type ErrorReason,
 } from '@muhasabah/core';
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyBaseLogger, FastifyError, FastifyInstance } from 'fastify';
 
 /** An error whose `code` and `reason` the API sends to its caller. */
 export class HttpError extends Error {
@@ -26,17 +26,19 @@ interface ErrorTrace {
 }
 
 /** Leaves out every message: the database's and the model's errors quote the user's text. */
-export const traceOf = (error: unknown): ErrorTrace => {
+export const getErrorTrace = (error: unknown): ErrorTrace => {
   const { constructor, code, status, cause } = Object(error);
   return {
     type: constructor?.name,
     code,
     status,
-    cause: cause && traceOf(cause),
+    cause: cause && getErrorTrace(cause),
   };
 };
 
-const codeOf = (error: FastifyError): ErrorCode => {
+export const traceOf = getErrorTrace;
+
+const getErrorCode = (error: FastifyError): ErrorCode => {
   if (error instanceof HttpError) {
     return error.code;
   }
@@ -46,15 +48,24 @@ const codeOf = (error: FastifyError): ErrorCode => {
   return (error.statusCode ?? 500) < 500 ? 'invalid_request' : 'internal';
 };
 
-export const answerErrorsByCode = (app: FastifyInstance): void => {
+/** Logs `error` if it is the server's fault, and returns the code to send for it. */
+export const reportError = (
+  log: FastifyBaseLogger,
+  error: FastifyError,
+): ErrorCode => {
+  const code = getErrorCode(error);
+  if (ERROR_STATUS[code] >= 500) {
+    log.error({ failure: getErrorTrace(error) }, code);
+  }
+  return code;
+};
+
+export const setErrorHandlers = (app: FastifyInstance): void => {
   app.setNotFoundHandler(() => {
     throw new HttpError('not_found');
   });
   app.setErrorHandler<FastifyError>((error, request, reply) => {
-    const code = codeOf(error);
-    if (ERROR_STATUS[code] >= 500) {
-      request.log.error({ failure: traceOf(error) }, code);
-    }
+    const code = reportError(request.log, error);
     const reason = error instanceof HttpError ? error.reason : undefined;
     return reply.code(ERROR_STATUS[code]).send({ error: code, reason });
   });

@@ -1,15 +1,17 @@
+import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
-import helmet from 'helmet';
 
-export const setCommonHeaders = (app: FastifyInstance): void => {
-  // @fastify/helmet would rebuild this middleware on every request.
-  const setSecurityHeaders = helmet();
-  app.addHook('onRequest', (request, reply, done) => {
-    setSecurityHeaders(request.raw, reply.raw, () => done());
+export const setCommonHeaders = async (app: FastifyInstance): Promise<void> => {
+  await app.register(helmet, {
+    // JSON loads nothing. The web pages set a policy of their own.
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+    },
   });
   app.addHook('onSend', async (_, reply) => {
     reply.header('cache-control', 'no-store');
-    // A connection kept alive after its last answer would hold up the shutdown for over a minute.
+    // A connection kept alive after its last response would delay the shutdown until its deadline.
     if (!app.server.listening) {
       reply.header('connection', 'close');
     }

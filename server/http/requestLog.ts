@@ -1,5 +1,5 @@
 import { type FastifyReply, type FastifyRequest, LogController } from 'fastify';
-import { traceOf } from './errors';
+import { getErrorTrace } from './errors';
 
 /** Writes one log line per request instead of Fastify's two, and omits `error.message`. */
 export class RequestLogController extends LogController {
@@ -17,7 +17,7 @@ export class RequestLogController extends LogController {
     };
     if (error) {
       reply.log.error(
-        { ...fields, failure: traceOf(error) },
+        { ...fields, failure: getErrorTrace(error) },
         'request errored',
       );
     } else {

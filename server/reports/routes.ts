@@ -3,7 +3,7 @@ import { OPEN_TO_GUESTS } from '../auth/signIns';
 import type { Context } from '../context';
 import { type Api, NO_CONTENT } from '../http/validation';
 import { DAY, HOUR } from '../limits/limiter';
-import { networkOf } from '../limits/network';
+import { getNetwork } from '../limits/network';
 
 export const addReportRoutes = (
   api: Api,
@@ -21,7 +21,7 @@ export const addReportRoutes = (
     },
     async ({ body, ip }, reply) => {
       await limiter.spend(
-        { subject: `reports:${networkOf(ip)}`, max: 10, seconds: HOUR },
+        { subject: `reports:${getNetwork(ip)}`, max: 10, seconds: HOUR },
         { subject: 'reports', max: 1000, seconds: DAY },
       );
       await sendMail({

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { setTimeout as pause } from 'node:timers/promises';
 import { sampleEntries } from '../../dev/samples/diary';
 import { startMailbox } from '../../dev/server/mailbox';
@@ -46,6 +48,8 @@ test.each([
   ['SMTP_URL', () => 'mail.example.com'],
   ['MODEL_NAME', () => ' '],
   ['TRUSTED_PROXIES', () => 'yes'],
+  ['TRUSTED_PROXIES', () => '0.0.0.0/0'],
+  ['APPLE_TEAM_ID', () => 'ONLYATEAM1'],
 ])(
   'a wrong %s stops the start with one line that names it',
   async (name, value) => {
@@ -137,3 +141,15 @@ test('shutdown finishes the requests in flight', async () => {
   expect((await one.call('POST', '/reflect/turn', CHAT)).status).toBe(200);
   expect(await exitCode).toBe(0);
 });
+
+test('a half-sent request delays the shutdown only until its deadline', async () => {
+  const server = await startBuiltServer({ ...env, SHUTDOWN_TIMEOUT_MS: '300' });
+  instances = [server];
+  const socket = connect(new URL(server.url).port, '127.0.0.1');
+  socket.on('error', () => {});
+  socket.write(
+    'POST /auth/social HTTP/1.1\r\nHost: diary\r\nContent-Type: application/json\r\nContent-Length: 99\r\nExpect: 100-continue\r\n\r\n',
+  );
+  await once(socket, 'data');
+  expect(await server.stop()).toBe(1);
+}, 20_000);
