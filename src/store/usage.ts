@@ -1,6 +1,6 @@
 import { countSession, type MonthKey, type Usage } from '@muhasabah/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { entrySaved } from './events';
+import { accountLeft, entrySaved } from './events';
 
 const initialState: Usage = {};
 
@@ -18,9 +18,13 @@ export const usageSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(entrySaved, (usage, { payload }) =>
-      payload.completesSession ? countSession(usage, payload.monthKey) : usage,
-    ),
+    builder
+      .addCase(accountLeft, () => initialState)
+      .addCase(entrySaved, (usage, { payload }) =>
+        payload.completesSession
+          ? countSession(usage, payload.monthKey)
+          : usage,
+      ),
 });
 
 export const { accountSessionsCounted } = usageSlice.actions;

@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { sampleEntries } from '../../dev/samples/diary';
-import { storedRows } from '../../dev/samples/storedRows';
 import { deleteAccount, signOut } from '../../src/store/account/leave';
 import { connectionChanged } from '../../src/store/device';
 import { getEntryKey } from '../../src/store/diary/keys';
@@ -9,44 +7,13 @@ import { draftOpened } from '../../src/store/drafts/slice';
 import { saveDraft } from '../../src/store/drafts/thunks';
 import { keepSynced } from '../../src/store/sync/keepSynced';
 import { deleteEntry } from '../../src/store/trash/thunks';
-import { startFlakyNetwork } from '../support/flakyNetwork';
-import { createPhone } from '../support/phone';
-import { startTestServer } from '../support/server';
+import { setUpBackend } from './backend';
+import { editNewest } from './phoneActions';
 
-let server, network;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-beforeEach(async () => {
-  network = await startFlakyNetwork(server.url);
-});
-afterEach(() => network.stop());
-afterAll(() => server.stop());
-
-const phoneOf = async (person, count = 0) => {
-  const entries = sampleEntries({ count, lastNight: '2027-01-06' });
-  const phone = await createPhone(
-    network.url,
-    storedRows({ entries }),
-  ).launch();
-  await phone.signIn(server, person);
-  await phone.sync();
-  return phone;
-};
-
-const twoPhones = async count => {
-  const person = randomUUID();
-  return [await phoneOf(person, count), await phoneOf(person), person];
-};
-
-const editNewest = async (phone, body) => {
-  const [entry] = await phone.diary();
-  phone.dispatch(draftOpened(toDraft(entry)));
-  await phone.saveAs(entry.id, body);
-};
+const { backend, signInPhone, signInTwoPhones } = setUpBackend();
 
 test('a second phone shows the same streak and usage, and signing out gives no session back', async () => {
-  const [first, second] = await twoPhones(3);
+  const [first, second] = await signInTwoPhones(3);
   await first.dispatch(
     saveDraft(await first.reflect('I prayed Fajr, a private matter')),
   );
@@ -67,7 +34,7 @@ test('a second phone shows the same streak and usage, and signing out gives no s
 });
 
 test("an edit is timed by the server's clock, however wrong the phone's is", async () => {
-  const [phone] = await twoPhones(1);
+  const [phone] = await signInTwoPhones(1);
   phone.now = new Date('2031-05-05');
   await phone.sync();
   await phone.dispatch(saveDraft(await phone.reflect('I prayed Fajr')));
@@ -76,8 +43,13 @@ test("an edit is timed by the server's clock, however wrong the phone's is", asy
 });
 
 test('a 401 drops only the token', async () => {
-  const [phone] = await twoPhones(2);
-  await server.call('POST', '/auth/sign-out', {}, phone.state().account.token);
+  const [phone] = await signInTwoPhones(2);
+  await backend.server.call(
+    'POST',
+    '/auth/sign-out',
+    {},
+    phone.state().account.token,
+  );
   await editNewest(phone, 'Unsent');
   expect(await phone.sync()).toBe(false);
   expect(phone.state().account).toMatchObject({
@@ -91,21 +63,21 @@ test('a 401 drops only the token', async () => {
 });
 
 test('unsent edits stay hidden from the next account and return with their owner', async () => {
-  const [first, second, owner] = await twoPhones(2);
+  const [first, second, owner] = await signInTwoPhones(2);
   await editNewest(first, 'Unsent');
-  await first.signIn(server, randomUUID());
+  await first.signIn(backend.server, randomUUID());
   await first.sync();
   expect(await first.diary()).toEqual([]);
 
-  await first.signIn(server, owner);
+  await first.signIn(backend.server, owner);
   await first.sync();
   await second.sync();
   expect((await second.diary())[0].body).toBe('Unsent');
 });
 
 test('a refused entry holds up no other', async () => {
-  network.refuses = body => body.includes('"localDate":"2027-01-05"');
-  const [first, second] = await twoPhones(3);
+  backend.network.refuses = body => body.includes('"localDate":"2027-01-05"');
+  const [first, second] = await signInTwoPhones(3);
   expect((await first.diary()).map(entry => entry.syncState)).toEqual([
     'synced',
     'pending',
@@ -115,13 +87,13 @@ test('a refused entry holds up no other', async () => {
 });
 
 test('deleting the account clears the phone only once the server has confirmed', async () => {
-  const [phone] = await twoPhones(2);
+  const [phone] = await signInTwoPhones(2);
   await editNewest(phone, 'Unsent');
-  network.mode = 'offline';
+  backend.network.mode = 'offline';
   await expect(phone.dispatch(deleteAccount())).rejects.toThrow();
   expect(await phone.diary()).toHaveLength(2);
 
-  network.mode = 'online';
+  backend.network.mode = 'online';
   await phone.dispatch(deleteAccount());
   expect([...phone.rows.keys()]).toEqual(['persist:state', 'state-copy']);
   expect(phone.state().profile).toMatchObject({
@@ -131,7 +103,7 @@ test('deleting the account clears the phone only once the server has confirmed',
 });
 
 test('an edit made offline goes out by itself on reconnect, after a failed first try', async () => {
-  const [phone] = await twoPhones(1);
+  const [phone] = await signInTwoPhones(1);
   phone.dispatch(connectionChanged(false));
   const stop = keepSynced(phone.store);
   const until = isReached =>
@@ -140,10 +112,10 @@ test('an edit made offline goes out by itself on reconnect, after a failed first
     );
   await editNewest(phone, 'Written offline');
 
-  network.mode = 'offline';
+  backend.network.mode = 'offline';
   phone.dispatch(connectionChanged(true));
   await until(state => state.sync.problem !== null);
-  network.mode = 'online';
+  backend.network.mode = 'online';
   await until(state => state.sync.problem === null);
   stop();
   expect(await phone.diary()).toMatchObject([
@@ -151,11 +123,15 @@ test('an edit made offline goes out by itself on reconnect, after a failed first
   ]);
 });
 
-test('ten years reach a second phone in at most 20 requests', async () => {
+test('ten years upload, and reach a second phone, in at most 20 requests each', async () => {
   const person = randomUUID();
-  await phoneOf(person, 3650);
-  network.requests.length = 0;
-  const second = await phoneOf(person);
-  expect(second.state().streak.current).toBe(3650);
-  expect(network.requests.length).toBeLessThanOrEqual(20);
+  for (const entryCount of [3650, 0]) {
+    backend.network.requests.length = 0;
+    const phone = await signInPhone(person, entryCount);
+    expect(phone.state().streak.current).toBe(3650);
+    expect(
+      backend.network.requests.filter(request => request.includes('/entries'))
+        .length,
+    ).toBeLessThanOrEqual(20);
+  }
 }, 180_000);

@@ -62,6 +62,9 @@ const migrateEntryRows = async (
     await rows.copyDamagedRows(damagedKeys);
     await rows.remove([...leaving.map(getEntryKey), ...damagedKeys]);
   }
+  if (!account.userId) {
+    await rows.unmark(pendingKeys);
+  }
 };
 
 const migrateTrash = async (

@@ -1,31 +1,57 @@
-import { addDays, LIMITS, type SyncedEntry } from '@muhasabah/core';
+import { addDays, LIMITS } from '@muhasabah/core';
 import { v5 as createNameId } from 'uuid';
-import type { EntryKey } from '../diary/keys';
-import { openDiary } from '../diary/thunks';
+import { type EntryKey, getEntryKey } from '../diary/keys';
+import type { StoredEntry } from '../diary/storedEntry';
+import { getEditTime, openDiary, updateEntries } from '../diary/thunks';
 import type { AsyncThunk } from '../types';
 import type { Run } from './run';
 
 // Well above the error of `clockOffset`.
 const TOLERANCE_MS = 60_000;
 
-/** Replaces each time that a fast clock put after `serverTime` with `serverTime`. */
-export const correctFutureTimes = (
-  entry: SyncedEntry,
-  serverTime: string,
-): SyncedEntry => {
+/** Returns `entry` itself if none of its times is after `serverTime`. */
+const clampTimes = (entry: StoredEntry, serverTime: string): StoredEntry => {
   const limit = new Date(Date.parse(serverTime) + TOLERANCE_MS).toISOString();
-  const correctTime = (time: string) => (time > limit ? serverTime : time);
+  const times = [
+    entry.favouriteUpdatedAt ?? '',
+    entry.updatedAt,
+    ...entry.otherVersions.map(version => version.updatedAt),
+  ];
+  if (times.every(time => time <= limit)) {
+    return entry;
+  }
+  const clampTime = (time: string) => (time > limit ? serverTime : time);
   return {
     ...entry,
-    updatedAt: correctTime(entry.updatedAt),
+    updatedAt: clampTime(entry.updatedAt),
     favouriteUpdatedAt:
-      entry.favouriteUpdatedAt && correctTime(entry.favouriteUpdatedAt),
+      entry.favouriteUpdatedAt && clampTime(entry.favouriteUpdatedAt),
     otherVersions: entry.otherVersions.map(version => ({
       ...version,
-      updatedAt: correctTime(version.updatedAt),
+      updatedAt: clampTime(version.updatedAt),
     })),
   };
 };
+
+/** Sets each time that a fast clock wrote to the server's time, on disk and in the result. */
+export const correctFutureTimes =
+  (entries: StoredEntry[]): AsyncThunk<StoredEntry[]> =>
+  async dispatch => {
+    const serverTime = dispatch(getEditTime());
+    const corrected = entries.map(entry => clampTimes(entry, serverTime));
+    const changedKeys = corrected
+      .filter((entry, index) => entry !== entries[index])
+      .map(getEntryKey);
+    if (changedKeys.length > 0) {
+      await dispatch(
+        updateEntries(
+          changedKeys,
+          stored => stored && clampTimes(stored, serverTime),
+        ),
+      );
+    }
+    return corrected;
+  };
 
 /** Moves an entry whose date the server refused to tonight, once the phone's clock is right again. */
 export const moveFutureEntry =

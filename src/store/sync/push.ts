@@ -14,7 +14,6 @@ import { cursorAdvanced, preferencesSynced } from '../account/slice';
 import { getReadableEntries } from '../diary/entryRows';
 import { type EntryKey, getEntryKey } from '../diary/keys';
 import { damagedRowsFound } from '../diary/slice';
-import { getEditTime } from '../diary/thunks';
 import type { AsyncThunk } from '../types';
 import { correctFutureTimes, moveFutureEntry } from './clockRepair';
 import { encodePreferences, encodeWrite } from './codec';
@@ -118,14 +117,12 @@ const readWrites =
       const result = await rows.read(batch);
       run.ensureCurrent();
       const entries = getReadableEntries(result);
-      const serverTime = dispatch(getEditTime());
-      for (const entry of entries.filter(
-        ({ ownerId }) => ownerId === run.userId,
-      )) {
-        writes.push(
-          encodeWrite(correctFutureTimes(entry, serverTime), run.key),
-        );
-      }
+      const ownEntries = await dispatch(
+        correctFutureTimes(
+          entries.filter(({ ownerId }) => ownerId === run.userId),
+        ),
+      );
+      writes.push(...ownEntries.map(entry => encodeWrite(entry, run.key)));
       if (entries.length < batch.length) {
         dispatch(damagedRowsFound(result.damagedKeys));
         await dispatch(unmarkUnreadable(run, batch));
