@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from './src/components/common/DoubleTapGuard';
 import { ErrorBoundary } from './src/components/common/ErrorBoundary';
 import { Toasts } from './src/components/common/Toasts';
 import { LockGate } from './src/components/launch/LockGate';
@@ -20,16 +21,18 @@ export const App = ({ services }: AppProps) => (
     <SafeAreaProvider>
       <KeyboardProvider>
         <ServicesContext value={services}>
-          <StoreGate>
-            <ProfileAppearance>
-              <LockGate>
-                <ErrorBoundary>
-                  <RootNavigator />
-                </ErrorBoundary>
-                <Toasts />
-              </LockGate>
-            </ProfileAppearance>
-          </StoreGate>
+          <DoubleTapGuard>
+            <StoreGate>
+              <ProfileAppearance>
+                <LockGate>
+                  <ErrorBoundary>
+                    <RootNavigator />
+                  </ErrorBoundary>
+                  <Toasts />
+                </LockGate>
+              </ProfileAppearance>
+            </StoreGate>
+          </DoubleTapGuard>
         </ServicesContext>
       </KeyboardProvider>
     </SafeAreaProvider>

@@ -1,4 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
+import { Appearance } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import type { Services } from '../src/services';
 import type { BuildSettings } from './buildSettings';
@@ -8,6 +9,7 @@ import { createLock } from './lock';
 import { portableServices } from './portableServices';
 import { createReminders } from './reminders';
 import { keychainSecrets } from './secrets';
+import { createSharing } from './sharing';
 import { TimePicker } from './TimePicker';
 
 export const phoneServices = (settings: BuildSettings): Services => {
@@ -19,8 +21,11 @@ export const phoneServices = (settings: BuildSettings): Services => {
     copyText: text => Clipboard.setString(text),
     reminders: createReminders(portable.now),
     files: createFiles(),
+    sharing: createSharing(),
     lock: createLock(),
     identityProviders: createIdentityProviders(settings),
+    applyAppearance: ({ theme }) =>
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     hideSplash: () => BootSplash.hide({ fade: true }),
   };
 };

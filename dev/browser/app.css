@@ -30,6 +30,11 @@ body {
   overflow: hidden;
 }
 
+/* On a phone, a Text's `left` is the start of the layout's direction. */
+[style*='text-align: left']:not(input, textarea) {
+  text-align: start !important;
+}
+
 /* A multi-line input grows with its text, as on a phone. */
 textarea {
   field-sizing: content;

@@ -1,4 +1,6 @@
+import type { Direction } from '@muhasabah/core';
 import { createRoot } from 'react-dom/client';
+import { StyleSheet, View } from 'react-native';
 import { App } from '../../App';
 import { surahLoaders } from '../../assets/quran';
 import { portableServices } from '../../device/portableServices';
@@ -10,6 +12,7 @@ import { devNow } from './clock';
 import { browserFiles } from './files';
 import { browserReminders, deliverReminders } from './reminders';
 import { browserSecrets } from './secrets';
+import { browserSharing } from './sharing';
 import { TimePicker } from './TimePicker';
 
 const API_URL = '/api';
@@ -20,10 +23,12 @@ const services: Services = {
   TimePicker,
   secrets: browserSecrets,
   copyText: text => navigator.clipboard.writeText(text),
+  applyAppearance: ({ direction }) => renderApp(direction),
   hideSplash: () => {},
   reminders: browserReminders,
   identityProviders: testLogins(API_URL),
   files: browserFiles,
+  sharing: browserSharing,
   billing:
     choiceOf('Store billing') === 'local'
       ? localBilling(devNow, () => choiceOf('A purchase'))
@@ -43,5 +48,16 @@ if (choiceOf('The Quran files') === 'are fetched ahead') {
   });
 }
 
+const root = createRoot(document.getElementById('app')!);
+const app = <App services={services} />;
+
+// react-native-web resolves `start` and `end` styles by an ancestor's `dir`, not by `direction`.
+const renderApp = (dir: Direction) =>
+  root.render(
+    <View {...{ dir }} style={StyleSheet.absoluteFill}>
+      {app}
+    </View>,
+  );
+
 deliverReminders();
-createRoot(document.getElementById('app')!).render(<App services={services} />);
+renderApp('ltr');

@@ -1,14 +1,13 @@
 import type { Language, ThemeChoice } from '@muhasabah/core';
-import { type PropsWithChildren, useEffect, useMemo, useState } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import {
-  Appearance,
-  Platform,
-  StatusBar,
-  StyleSheet,
-  useColorScheme,
-  View,
-} from 'react-native';
+  type PropsWithChildren,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+} from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { PALETTES, type Scheme } from '../constants/theme';
 import { translatorFor } from '../i18n';
@@ -22,6 +21,7 @@ import { useServices } from './ServicesContext';
 interface AppearanceProviderProps extends PropsWithChildren {
   language: Language;
   theme: ThemeChoice;
+  uses24HourClock?: boolean;
 }
 
 /** The phone's clock setting, read again whenever the app's state changes. */
@@ -40,11 +40,11 @@ const useClockSetting = () => {
 export const AppearanceProvider = ({
   language,
   theme,
+  uses24HourClock,
   children,
 }: AppearanceProviderProps) => {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme: Scheme = theme === 'system' ? systemScheme : theme;
-  const uses24HourClock = useClockSetting();
   const appearance = useMemo(
     () => ({
       scheme,
@@ -78,15 +78,19 @@ export const AppearanceProvider = ({
 export const ProfileAppearance = ({ children }: PropsWithChildren) => {
   const language = useSelector((state: RootState) => state.profile.language);
   const theme = useSelector((state: RootState) => state.profile.theme);
+  const uses24HourClock = useClockSetting();
 
-  // The system's own dialogs and bars follow the chosen theme too.
-  useEffect(() => {
-    if (Platform.OS !== 'web') {
-      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
-    }
-  }, [theme]);
+  const { applyAppearance } = useServices();
+  useLayoutEffect(() => {
+    applyAppearance({ theme, direction: directionOfLanguage(language) });
+  }, [applyAppearance, theme, language]);
+
   return (
-    <AppearanceProvider language={language} theme={theme}>
+    <AppearanceProvider
+      language={language}
+      theme={theme}
+      uses24HourClock={uses24HourClock}
+    >
       {children}
     </AppearanceProvider>
   );

@@ -60,6 +60,7 @@ const createFormats = (language: Language, uses24HourClock: boolean) => {
       year: 'numeric',
     }),
     date: dateFormat({ day: 'numeric', month: 'long', year: 'numeric' }),
+    shortDate: dateFormat({ day: 'numeric', month: 'short', year: 'numeric' }),
     weekdayAndDate: dateFormat({
       weekday: 'long',
       day: 'numeric',

@@ -1,3 +1,4 @@
+import type { Direction, ThemeChoice } from '@muhasabah/core';
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { ComponentType } from 'react';
 import type { AppStateStatus } from 'react-native';
@@ -7,6 +8,7 @@ import type { IdentityProviders } from './identity';
 import type { Lock } from './lock';
 import type { Reminders } from './reminders';
 import type { Secrets } from './secrets';
+import type { Sharing } from './sharing';
 
 type Watch<Value> = (listener: (value: Value) => void) => () => void;
 
@@ -35,10 +37,16 @@ export interface Services {
   watchAppState: Watch<AppStateStatus>;
   haptics: { saved(): void; streakGained(): void };
   copyText(text: string): void;
+  /** Tells the host the user's choices, so that its own dialogs and bars follow them. */
+  applyAppearance(appearance: {
+    theme: ThemeChoice;
+    direction: Direction;
+  }): void;
   hideSplash(): void;
   reminders: Reminders;
   identityProviders: IdentityProviders;
   files: Files;
+  sharing: Sharing;
   lock: Lock;
   /** Absent where plans are not on sale. */
   billing?: Billing;

@@ -11,6 +11,7 @@ export const PASSIVE_SERVICES = {
   watchConnection: () => () => {},
   watchAppState: () => () => {},
   TimePicker: () => null,
+  applyAppearance: ignoreCall,
   hideSplash: ignoreCall,
   reminders: {
     hasPermission: grantPermission,

@@ -1,10 +1,11 @@
+import { useRef } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { RADIUS, tint } from '../../constants/theme';
 import { themedStyles } from '../../context/AppearanceContext';
 import { Icon } from './Icon';
 import { Row } from './Row';
-import { Sheet } from './Sheet';
+import { Sheet, type SheetHandle } from './Sheet';
 import { Text } from './Text';
 
 interface ChoiceRowProps {
@@ -45,28 +46,31 @@ export const ChoiceSheet = <Value,>({
   chosen,
   onChoose,
   onClose,
-}: ChoiceSheetProps<Value>) => (
-  <Sheet title={title} onClose={onClose}>
-    {note && (
-      <Text size="detail" tone="secondary">
-        {note}
-      </Text>
-    )}
-    <View role="radiogroup" aria-label={title}>
-      {choices.map(({ value, ...choice }) => (
-        <ChoiceRow
-          key={choice.title}
-          {...choice}
-          checked={value === chosen}
-          onPress={() => {
-            onChoose(value);
-            onClose();
-          }}
-        />
-      ))}
-    </View>
-  </Sheet>
-);
+}: ChoiceSheetProps<Value>) => {
+  const sheet = useRef<SheetHandle>(null);
+  return (
+    <Sheet ref={sheet} title={title} onClose={onClose}>
+      {note && (
+        <Text size="detail" tone="secondary">
+          {note}
+        </Text>
+      )}
+      <View role="radiogroup" aria-label={title}>
+        {choices.map(({ value, ...choice }) => (
+          <ChoiceRow
+            key={choice.title}
+            {...choice}
+            checked={value === chosen}
+            onPress={() => {
+              onChoose(value);
+              sheet.current?.close();
+            }}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+};
 
 const useStyles = themedStyles(colors => ({
   checked: { backgroundColor: tint(colors.brand), borderRadius: RADIUS.lg },

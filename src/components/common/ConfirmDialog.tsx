@@ -1,5 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../context/AppearanceContext';
 import { useTask } from '../../hooks/useTask';
@@ -34,6 +38,10 @@ export const ConfirmDialog = ({
   const { t } = useTranslation();
   const styles = useStyles();
   const { run, isBusy, progress, hasFailed } = useTask();
+  const openingProgress = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: openingProgress.get(),
+  }));
 
   const handleConfirm = () =>
     run(async onProgress => {
@@ -44,10 +52,11 @@ export const ConfirmDialog = ({
   return (
     <Overlay
       label={title}
+      progress={openingProgress}
       onClose={() => !isBusy && onClose()}
       style={styles.overlay}
     >
-      <View style={styles.dialog}>
+      <Animated.View style={[styles.dialog, fadeStyle]}>
         <ScrollView contentContainerStyle={styles.content}>
           <Text role="heading" size="heading" weight="bold">
             {title}
@@ -76,7 +85,7 @@ export const ConfirmDialog = ({
             />
           </View>
         </ScrollView>
-      </View>
+      </Animated.View>
     </Overlay>
   );
 };

@@ -11,6 +11,7 @@ interface IconButtonProps extends Action {
   tone?: Tone;
   size?: 'small' | 'large';
   disabled?: boolean;
+  repeatable?: boolean;
   /** Makes the button a checkbox. */
   checked?: boolean;
 }
@@ -23,6 +24,7 @@ export const IconButton = ({
   tone,
   size = 'large',
   disabled,
+  repeatable,
   checked,
 }: IconButtonProps) => {
   const styles = useStyles();
@@ -32,6 +34,7 @@ export const IconButton = ({
       aria-checked={checked}
       aria-label={label}
       disabled={disabled}
+      repeatable={repeatable}
       onPress={() => onPress()}
       style={[styles.button, variant !== 'plain' && styles[variant]]}
     >

@@ -4,7 +4,6 @@ import {
 } from 'react-native';
 import { FONTS, type Tone, TYPE } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
-import { ALIGN_START } from '../../i18n/direction';
 
 export interface TextProps extends NativeTextProps {
   size?: keyof typeof TYPE;
@@ -26,7 +25,8 @@ export const Text = ({
     ...TYPE[size],
     fontFamily: FONTS[weight],
     color: colors[tone],
-    textAlign: centered ? 'center' : ALIGN_START,
+    // In React Native, `left` is the start of the layout's direction.
+    textAlign: centered ? 'center' : 'left',
     writingDirection: direction,
   } as const;
   return <NativeText {...props} style={[look, style]} />;

@@ -1,11 +1,20 @@
-import { matchesSearch } from '@muhasabah/core';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useProfile } from '../../hooks/useProfile';
-import { COUNTRY_CODES, countryName, countryNames } from '../../i18n/countries';
-import { ChoiceRow, EmptyState, Sheet, TextBox } from '../common';
+import {
+  COUNTRY_CODES,
+  countryName,
+  searchCountries,
+} from '../../i18n/countries';
+import {
+  ChoiceRow,
+  EmptyState,
+  Sheet,
+  type SheetHandle,
+  TextBox,
+} from '../common';
 import type { PanelProps } from './SettingsGroup';
 
 export const CountrySheet = ({ onClose }: PanelProps) => {
@@ -13,6 +22,7 @@ export const CountrySheet = ({ onClose }: PanelProps) => {
   const { profile, changeProfile } = useProfile();
   const { language, countryCode: chosen } = profile;
   const [query, setQuery] = useState('');
+  const sheet = useRef<SheetHandle>(null);
 
   const codes = useMemo(() => {
     const collator = new Intl.Collator(language);
@@ -22,20 +32,16 @@ export const CountrySheet = ({ onClose }: PanelProps) => {
     return [chosen, ...others];
   }, [chosen, language]);
 
-  const matches = codes.filter(code =>
-    matchesSearch(
-      query,
-      [...countryNames(code, language), ...countryNames(code, 'en')].join(' '),
-    ),
-  );
-
-  const handleChoose = (countryCode: string) => {
-    changeProfile({ countryCode });
-    onClose();
-  };
+  const handleChoose = (countryCode: string) =>
+    sheet.current?.close(() => changeProfile({ countryCode }));
 
   return (
-    <Sheet title={t('profile.country')} variant="list" onClose={onClose}>
+    <Sheet
+      ref={sheet}
+      title={t('profile.country')}
+      variant="list"
+      onClose={onClose}
+    >
       <TextBox
         label={t('profile.countrySearch')}
         placeholder={t('profile.countrySearch')}
@@ -45,7 +51,7 @@ export const CountrySheet = ({ onClose }: PanelProps) => {
         style={styles.search}
       />
       <FlatList
-        data={matches}
+        data={searchCountries(codes, query)}
         keyExtractor={code => code}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}

@@ -2,7 +2,7 @@ import { type ComponentType, type PropsWithChildren, useState } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../context/AppearanceContext';
-import { Row, type RowProps, Text } from '../common';
+import { Icon, Row, type RowProps, Text } from '../common';
 
 export interface PanelProps {
   onClose: () => void;
@@ -27,7 +27,9 @@ const SettingRow = ({ Panel, isOn, ...row }: Setting) => {
     // The whole row is the control; a native Switch inside it would be a second one.
     end: (
       <View style={[styles.track, isOn && styles.trackOn]}>
-        <View style={styles.thumb} />
+        <View style={isOn ? styles.thumbOn : styles.thumbOff}>
+          {isOn && <Icon name="check" tone="brand" size={16} />}
+        </View>
       </View>
     ),
   };
@@ -87,17 +89,35 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.line,
   },
   row: { borderBottomWidth: 1, borderColor: colors.line },
+  // As in Material 3, off is outlined and on is filled, so the two differ by more than hue.
   track: {
-    width: 48,
-    padding: 3,
+    width: 52,
+    height: 32,
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    borderWidth: 2,
+    borderColor: colors.secondary,
+    backgroundColor: colors.inset,
+  },
+  trackOn: {
+    alignItems: 'flex-end',
+    borderColor: colors.brand,
+    backgroundColor: colors.brand,
+  },
+  thumbOff: {
+    width: 16,
+    height: 16,
+    marginHorizontal: 6,
     borderRadius: RADIUS.round,
     backgroundColor: colors.secondary,
   },
-  trackOn: { alignItems: 'flex-end', backgroundColor: colors.brand },
-  thumb: {
-    width: 22,
-    height: 22,
+  thumbOn: {
+    width: 24,
+    height: 24,
+    marginHorizontal: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: RADIUS.round,
-    backgroundColor: colors.card,
+    backgroundColor: colors.onBrand,
   },
 }));

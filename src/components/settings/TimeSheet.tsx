@@ -1,6 +1,6 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Sheet } from '../common';
+import { Button, Sheet, type SheetHandle } from '../common';
 
 interface TimeSheetProps extends PropsWithChildren {
   onDone: () => void;
@@ -10,10 +10,14 @@ interface TimeSheetProps extends PropsWithChildren {
 /** The frame around a host's own time control. */
 export const TimeSheet = ({ onDone, onClose, children }: TimeSheetProps) => {
   const { t } = useTranslation();
+  const sheet = useRef<SheetHandle>(null);
   return (
-    <Sheet title={t('profile.reminderTime')} onClose={onClose}>
+    <Sheet ref={sheet} title={t('profile.reminderTime')} onClose={onClose}>
       {children}
-      <Button label={t('common.done')} onPress={onDone} />
+      <Button
+        label={t('common.done')}
+        onPress={() => sheet.current?.close(onDone)}
+      />
     </Sheet>
   );
 };

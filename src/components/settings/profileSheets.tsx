@@ -6,13 +6,13 @@ import {
   textProblem,
   THEMES,
 } from '@muhasabah/core';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { THEME_ICONS } from '../../constants/icons';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useProfile } from '../../hooks/useProfile';
 import { LANGUAGE_NAMES } from '../../i18n/languages';
-import { Button, ChoiceSheet, Field, Sheet } from '../common';
+import { Button, ChoiceSheet, Field, Sheet, type SheetHandle } from '../common';
 import { NameField } from './NameField';
 import type { PanelProps } from './SettingsGroup';
 
@@ -55,16 +55,17 @@ export const NameSheet = ({ onClose }: PanelProps) => {
   const { t } = useTranslation();
   const { profile, changeProfile } = useProfile();
   const [name, setName] = useState(profile.displayName);
+  const sheet = useRef<SheetHandle>(null);
 
   const handleSave = () => {
     if (!textProblem(name, LIMITS.nameLength)) {
       changeProfile({ displayName: cleanText(name) });
-      onClose();
+      sheet.current?.close();
     }
   };
 
   return (
-    <Sheet title={t('profile.name')} onClose={onClose}>
+    <Sheet ref={sheet} title={t('profile.name')} onClose={onClose}>
       <NameField
         isSubmitted
         autoFocus
@@ -82,18 +83,19 @@ export const GoalSheet = ({ onClose }: PanelProps) => {
   const { format } = useAppearance();
   const { profile, changeProfile } = useProfile();
   const [typed, setTyped] = useState(format.digits(profile.dailyGoal));
+  const sheet = useRef<SheetHandle>(null);
   const { minDailyGoal: min, maxDailyGoal: max } = LIMITS;
   const dailyGoal = parseWholeNumber(typed, min, max);
 
   const handleSave = () => {
     if (dailyGoal) {
       changeProfile({ dailyGoal });
-      onClose();
+      sheet.current?.close();
     }
   };
 
   return (
-    <Sheet title={t('profile.dailyGoal')} onClose={onClose}>
+    <Sheet ref={sheet} title={t('profile.dailyGoal')} onClose={onClose}>
       <Field
         label={t('entry.deedPoints')}
         inputMode="numeric"
