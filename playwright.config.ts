@@ -12,6 +12,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     ...PHONE,
+    contextOptions: { reducedMotion: 'reduce' },
     launchOptions: CHROMIUM,
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',

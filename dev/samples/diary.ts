@@ -9,7 +9,7 @@ import {
 } from '@muhasabah/core';
 import { v4 } from 'uuid';
 import surah94 from '../../assets/quran/94.json';
-import { SENTENCES } from './sentences';
+import { findPractice, SENTENCES } from './sentences';
 
 interface SampleOptions {
   count: number;
@@ -47,12 +47,12 @@ export const sampleEntries = ({
         ),
       ),
     ];
-    const deeds = sentences.flatMap(([, category, description]) =>
+    const deeds = sentences.flatMap(([text, category, description]) =>
       category && description
         ? {
             id: newId(),
             category,
-            practice: null,
+            practice: findPractice(language, text),
             description,
             points: BASE_POINTS[category],
           }

@@ -1,4 +1,4 @@
-import type { DeedCategory, Language } from '@muhasabah/core';
+import type { DeedCategory, Language, Practice } from '@muhasabah/core';
 
 type Sentence = [text: string, category?: DeedCategory, deed?: string];
 
@@ -115,3 +115,18 @@ export const SENTENCES: Record<Language, Sentence[]> = {
     ['İş yoğundu, belli ettiğimden daha yorgundum.'],
   ],
 };
+
+// By index, because every language lists its sentences in the same order.
+const SENTENCE_PRACTICES: Record<number, Practice> = {
+  0: 'fajr',
+  1: 'maghrib',
+  6: 'fast',
+};
+
+export const findPractice = (
+  language: Language,
+  text: string,
+): Practice | null =>
+  SENTENCE_PRACTICES[
+    SENTENCES[language].findIndex(([sentence]) => sentence === text)
+  ] ?? null;

@@ -75,7 +75,7 @@ export const createHttp = (baseURL: string, hooks: HttpHooks): Http => {
       }
       throw new ApiError(data.error, data.reason);
     }
-    const response = v.safeParse(responseSchema, data);
+    const response = v.safeParse(responseSchema, data, { abortEarly: true });
     if (!response.success) {
       throw new ApiError('bad_reply');
     }

@@ -12,6 +12,7 @@ import { AboutScreen } from '../screens/AboutScreen';
 import { ChatScreen } from '../screens/ChatScreen';
 import { EncryptionScreen } from '../screens/EncryptionScreen';
 import { EntryScreen } from '../screens/EntryScreen';
+import { ExistingDiaryScreen } from '../screens/ExistingDiaryScreen';
 import { ExportScreen } from '../screens/ExportScreen';
 import { LookBackScreen } from '../screens/LookBackScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
@@ -49,7 +50,6 @@ export const RootNavigator = () => {
     <NavigationContainer
       direction={direction}
       initialState={awaitsCode ? getCodeFormState(isOnboarded) : undefined}
-      documentTitle={{ enabled: false }}
       theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
     >
       <Stack.Navigator
@@ -73,7 +73,13 @@ export const RootNavigator = () => {
             <Stack.Screen name="About" component={AboutScreen} />
           </>
         ) : (
-          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          <>
+            <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+            <Stack.Screen
+              name="ExistingDiary"
+              component={ExistingDiaryScreen}
+            />
+          </>
         )}
         <Stack.Screen name="SignIn" component={SignInScreen} />
       </Stack.Navigator>

@@ -11,6 +11,7 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Onboarding: undefined;
+  ExistingDiary: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Chat: undefined;
   Summary: undefined;

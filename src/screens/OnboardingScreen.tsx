@@ -6,6 +6,7 @@ import {
   Button,
   ChoiceCard,
   ChoiceGroup,
+  Notice,
   Screen,
   SkyBanner,
 } from '../components/common';
@@ -14,16 +15,21 @@ import { SettingsGroup } from '../components/settings/SettingsGroup';
 import { useProfileSettings } from '../components/settings/useProfileSettings';
 import { THEME_ICONS } from '../constants/icons';
 import { useProfile } from '../hooks/useProfile';
-import { useAppDispatch } from '../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../hooks/useStore';
+import type { ScreenProps } from '../navigation/routes';
 import { askForNotifications } from '../store/reminders';
 
-export const OnboardingScreen = () => {
+export const OnboardingScreen = ({ navigation }: ScreenProps<'Onboarding'>) => {
   const { t } = useTranslation();
   const { profile, changeProfile } = useProfile();
   const { language, country, reminderTime } = useProfileSettings();
   const dispatch = useAppDispatch();
   const nameInput = useRef<TextInput>(null);
-  const [name, setName] = useState('');
+  const hasDiary = useAppSelector(
+    ({ account, diary }) => account.token !== null || diary.keys.length > 0,
+  );
+  const [typedName, setTypedName] = useState<string | null>(null);
+  const name = typedName ?? profile.displayName;
   const [isSubmitted, setSubmitted] = useState(false);
 
   const handleBegin = () => {
@@ -41,11 +47,24 @@ export const OnboardingScreen = () => {
       footer={<Button label={t('profile.begin')} onPress={handleBegin} />}
     >
       <SkyBanner title={t('common.appName')} text={t('profile.tagline')} />
+      {hasDiary ? (
+        <Notice
+          icon="check-circle-outline"
+          text={t('account.existing.ready')}
+        />
+      ) : (
+        <Button
+          variant="text"
+          size="small"
+          label={t('account.existing.title')}
+          onPress={() => navigation.navigate('ExistingDiary')}
+        />
+      )}
       <NameField
         ref={nameInput}
         value={name}
         isSubmitted={isSubmitted}
-        onChangeText={setName}
+        onChangeText={setTypedName}
       />
       <SettingsGroup settings={[language, country, reminderTime]} />
       <ChoiceGroup label={t('profile.theme')}>

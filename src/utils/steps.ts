@@ -26,3 +26,6 @@ export const mapBatches = async <Item, Result>(
   }
   return results;
 };
+
+export const yieldToEventLoop = (): Promise<void> =>
+  new Promise(resolve => setTimeout(resolve, 0));

@@ -49,7 +49,9 @@ export const test = base.extend({
         problems.push(`A request left for ${request.url()}`);
       }
     });
-    await provide(browserPhone(page, backend.siteUrl));
+    await provide(
+      Object.assign(browserPhone(page, backend.siteUrl), { backend }),
+    );
     expect(problems).toEqual([]);
   },
 

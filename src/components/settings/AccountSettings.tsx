@@ -2,6 +2,7 @@ import { localDateOf } from '@muhasabah/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAppearance } from '../../context/AppearanceContext';
+import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectEncryptionState } from '../../store/account/selectors';
 import { selectEntitlement } from '../../store/entitlement';
@@ -62,11 +63,12 @@ export const AccountSettings = () => {
   const { format } = useAppearance();
   const navigation = useNavigation();
   const { plan, expiresAt } = useAppSelector(selectEntitlement);
+  const { billing } = useServices();
   const planName = t(`plans.names.${plan}`);
   const subscription: Setting = {
     icon: 'star-four-points',
     tone: 'gold',
-    title: t('plans.subscription'),
+    title: t(billing ? 'plans.subscription' : 'plans.freeTitle'),
     detail: expiresAt
       ? t('plans.until', {
           plan: planName,

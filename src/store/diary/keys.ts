@@ -13,8 +13,13 @@ export const getKeyDate = (key: EntryKey): LocalDate => key.slice(0, 10);
 export const getKeyId = (key: EntryKey): string => key.slice(11);
 
 /** The order that the functions below expect. */
-export const sortNewestFirst = (keys: readonly EntryKey[]): EntryKey[] =>
-  [...keys].sort((a, b) => (a < b ? 1 : -1));
+export const sortNewestFirst = (keys: readonly EntryKey[]): EntryKey[] => {
+  // SQLite usually lists keys in index order, and Hermes's sort is no faster on sorted input.
+  const isAscending = keys.every(
+    (key, index) => index === 0 || keys[index - 1]! < key,
+  );
+  return (isAscending ? [...keys] : [...keys].sort()).reverse();
+};
 
 const countAfter = (keys: readonly EntryKey[], bound: string): number => {
   let [low, high] = [0, keys.length];
@@ -51,4 +56,23 @@ export const addKeys = (keys: EntryKey[], newKeys: EntryKey[]): EntryKey[] => {
     start = end;
   }
   return ([] as EntryKey[]).concat(...segments, keys.slice(start));
+};
+
+/** Returns `keys` itself if it has none of `removedKeys`. */
+export const removeKeys = (
+  keys: EntryKey[],
+  removedKeys: EntryKey[],
+): EntryKey[] => {
+  const removed = sortNewestFirst(removedKeys.filter(key => hasKey(keys, key)));
+  if (removed.length === 0) {
+    return keys;
+  }
+  // A batch has neighbouring keys, so only the range that they span is filtered.
+  const start = countAfter(keys, removed[0]!);
+  const end = countAfter(keys, removed.at(-1)!) + 1;
+  const removedSet = new Set(removed);
+  return keys.slice(0, start).concat(
+    keys.slice(start, end).filter(key => !removedSet.has(key)),
+    keys.slice(end),
+  );
 };

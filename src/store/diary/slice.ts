@@ -6,7 +6,7 @@ import {
 } from '@reduxjs/toolkit';
 import { accountLeft } from '../events';
 import { type Diary, type ReadResult, RECENT_ENTRIES } from './entryRows';
-import { addKeys, type EntryKey, getEntryKey } from './keys';
+import { addKeys, type EntryKey, getEntryKey, removeKeys } from './keys';
 import { isPending, type StoredEntry } from './storedEntry';
 
 interface DiaryState extends Diary {
@@ -42,7 +42,7 @@ const applyWrites = (diary: DiaryState, entries: StoredEntry[]): DiaryState => {
     keys: freeze(keys),
     pendingKeys: freeze(pendingKeys),
     loaded,
-    damagedKeys: diary.damagedKeys.filter(key => !writtenKeys.includes(key)),
+    damagedKeys: removeKeys(diary.damagedKeys, writtenKeys),
     revision: diary.revision + 1,
   };
 };
@@ -74,9 +74,8 @@ export const diarySlice = createSlice({
     entriesWritten: (diary, { payload }: PayloadAction<StoredEntry[]>) =>
       applyWrites(original(diary)!, payload),
     entriesUnmarked: (diary, { payload }: PayloadAction<EntryKey[]>) => {
-      const sent = new Set(payload);
       diary.pendingKeys = freeze(
-        original(diary.pendingKeys)!.filter(key => !sent.has(key)),
+        removeKeys(original(diary.pendingKeys)!, payload),
       );
     },
   },

@@ -6,6 +6,7 @@ import {
 } from '@muhasabah/core';
 import { dequal } from 'dequal';
 import { v4 as createId } from 'uuid';
+import { toBatches } from '../../utils/steps';
 import { getEntryKey, hasKey } from '../diary/keys';
 import { entriesUnmarked, entriesWritten } from '../diary/slice';
 import {
@@ -19,7 +20,6 @@ import { differsFrom } from '../drafts/rules';
 import type { Draft } from '../drafts/slice';
 import { entryDeleted } from '../events';
 import { editsTrashed } from '../notices';
-import type { TrashItem } from '../trash/trashRows';
 import type { AsyncThunk } from '../types';
 import type { Run } from './run';
 
@@ -70,56 +70,79 @@ const hasUnseenText = (
   getVersionIds(local).some(id => !deletion.replacedVersions.includes(id)) ||
   (!!draft && differsFrom(draft, local));
 
-/** Merges the server's entries into the diary. Text that a deletion overrules goes to Recently deleted. */
-export const mergeRemoteEntries =
-  (run: Run, remoteEntries: RemoteEntry[]): AsyncThunk =>
-  (dispatch, getState, { rows, trash }) =>
-    rows.runExclusive(async () => {
-      const { entries, damagedKeys } = await rows.read(
-        remoteEntries.map(({ entry }) => getEntryKey(entry)),
-      );
-      run.ensureCurrent();
+interface MergeResult {
+  local?: StoredEntry;
+  remote: SyncedEntry;
+  merged: StoredEntry;
+}
 
-      const mergedEntries: StoredEntry[] = [];
-      const deletedIds: string[] = [];
-      const trashItems: TrashItem[] = [];
-      for (const remote of remoteEntries) {
-        const local = entries[getEntryKey(remote.entry)];
-        const merged = mergeRemoteEntry(remote, local, run.userId);
-        mergedEntries.push(merged);
-        if (merged.deleted && local && !local.deleted) {
-          deletedIds.push(local.id);
-          const draft = getState().drafts[local.id];
-          if (hasUnseenText(local, draft, remote.entry)) {
-            trashItems.push({
-              id: merged.versionId,
-              deletedAt: dispatch(getEditTime()),
-              entry: local,
-              draft,
-            });
-          }
-        }
+/** Moves the text that a deletion overrules to Recently deleted, and closes the entry's draft. */
+const rescueDeletedTexts =
+  (results: MergeResult[]): AsyncThunk =>
+  async (dispatch, getState, { trash }) => {
+    for (const { local, remote, merged } of results) {
+      if (!merged.deleted || !local || local.deleted) {
+        continue;
       }
-
-      if (trashItems.length > 0) {
-        await trash.write(trashItems);
-      }
-      await rows.copyDamagedRows(damagedKeys);
-      await rows.write(mergedEntries);
-      run.ensureCurrent();
-      dispatch(entriesWritten(mergedEntries));
-      deletedIds.forEach(id => dispatch(entryDeleted(id)));
-      if (trashItems.length > 0) {
+      const draft = getState().drafts[local.id];
+      if (hasUnseenText(local, draft, remote)) {
+        await trash.write([
+          {
+            id: createId(),
+            deletedAt: dispatch(getEditTime()),
+            entry: local,
+            draft,
+          },
+        ]);
         dispatch(editsTrashed());
       }
+      dispatch(entryDeleted(local.id));
+    }
+  };
 
-      const { pendingKeys } = getState().diary;
-      const confirmedKeys = mergedEntries
-        .filter(entry => !isPending(entry))
-        .map(getEntryKey)
-        .filter(key => hasKey(pendingKeys, key));
-      if (confirmedKeys.length > 0) {
-        await rows.unmark(confirmedKeys);
-        dispatch(entriesUnmarked(confirmedKeys));
+const unmarkConfirmed =
+  (entries: StoredEntry[]): AsyncThunk =>
+  async (dispatch, getState, { rows }) => {
+    const { pendingKeys } = getState().diary;
+    const confirmedKeys = entries
+      .filter(entry => !isPending(entry))
+      .map(getEntryKey)
+      .filter(key => hasKey(pendingKeys, key));
+    if (confirmedKeys.length > 0) {
+      await rows.unmark(confirmedKeys);
+      dispatch(entriesUnmarked(confirmedKeys));
+    }
+  };
+
+/** Merges one response's entries into the diary, with one write. */
+export const mergeRemoteEntries =
+  (run: Run, remoteEntries: RemoteEntry[]): AsyncThunk =>
+  (dispatch, getState, { rows }) =>
+    rows.runExclusive(async () => {
+      const results: MergeResult[] = [];
+      for (const batch of toBatches(remoteEntries)) {
+        const { entries, damagedKeys } = await rows.read(
+          batch.map(({ entry }) => getEntryKey(entry)),
+        );
+        await rows.copyDamagedRows(damagedKeys);
+        for (const remote of batch) {
+          const local = entries[getEntryKey(remote.entry)];
+          results.push({
+            local,
+            remote: remote.entry,
+            merged: mergeRemoteEntry(remote, local, run.userId),
+          });
+        }
       }
+      run.ensureCurrent();
+      await dispatch(rescueDeletedTexts(results));
+
+      const mergedEntries = results.map(({ merged }) => merged);
+      await rows.write(mergedEntries);
+      // A new token or key ends the run, but the state must still follow the disk.
+      if (run.userId === getState().account.userId) {
+        dispatch(entriesWritten(mergedEntries));
+      }
+      run.ensureCurrent();
+      await dispatch(unmarkConfirmed(mergedEntries));
     });

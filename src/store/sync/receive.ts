@@ -1,5 +1,5 @@
 import type { WireEntry } from '@muhasabah/core';
-import { toChunks } from '../../utils/steps';
+import { toChunks, yieldToEventLoop } from '../../utils/steps';
 import { decryptionFailed, decryptionSucceeded } from '../account/slice';
 import { type EntryKey, getEntryKey, hasKey } from '../diary/keys';
 import type { AsyncThunk } from '../types';
@@ -30,9 +30,12 @@ export const recordUndecryptable =
 export const receiveEntries =
   (run: Run, wireEntries: WireEntry[]): AsyncThunk =>
   async (dispatch, getState) => {
+    const remoteEntries: RemoteEntry[] = [];
+    const failedKeys: EntryKey[] = [];
     for (const batch of toChunks(wireEntries, CIPHER_BATCH_SIZE)) {
-      const remoteEntries: RemoteEntry[] = [];
-      const failedKeys: EntryKey[] = [];
+      if (run.key) {
+        await yieldToEventLoop();
+      }
       for (const wireEntry of batch) {
         const needsEncryption = !!run.key && hasPlainText(wireEntry);
         // Outside a rescan, every entry of an encrypted account has been encrypted already.
@@ -46,12 +49,14 @@ export const receiveEntries =
           failedKeys.push(getEntryKey(wireEntry));
         }
       }
+    }
+    if (remoteEntries.length > 0) {
       await dispatch(mergeRemoteEntries(run, remoteEntries));
       dispatch(
         decryptionSucceeded(
           remoteEntries.map(({ entry }) => getEntryKey(entry)),
         ),
       );
-      await dispatch(recordUndecryptable(run, failedKeys));
     }
+    await dispatch(recordUndecryptable(run, failedKeys));
   };

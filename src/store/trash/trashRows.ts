@@ -8,7 +8,6 @@ import { draftSchema } from '../drafts/slice';
 const TRASH_PREFIX = 'trash:';
 
 const trashItemSchema = v.object({
-  /** The id of the deletion's version, so a step that is repeated after a kill adds no second item. */
   id: idSchema,
   deletedAt: instantSchema,
   /** The entry as it was before the deletion. Its `ownerId` decides who sees the item. */

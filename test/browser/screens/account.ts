@@ -8,6 +8,11 @@ export const visitAccountScreens = async ({
   await visit('onboarding', () =>
     phone.open({ profile: { ...profile, profileComplete: false } }),
   );
+  await visit(
+    'existing-diary',
+    () => phone.press('account.existing.title'),
+    'common.back',
+  );
   await visit('countries', () => pressRow('profile.country'));
   await openHome();
   await visit('settings', () => phone.openTab('settings'));

@@ -6,6 +6,7 @@ import { visitChatScreens } from './chat';
 import { visitDiaryScreens } from './diary';
 import { visitFilesScreens } from './files';
 import { visitNightScreens } from './night';
+import { visitRecoveryScreens } from './recovery';
 
 export const SCREEN_GROUPS = {
   account: visitAccountScreens,
@@ -14,6 +15,7 @@ export const SCREEN_GROUPS = {
   diary: visitDiaryScreens,
   files: visitFilesScreens,
   night: visitNightScreens,
+  recovery: visitRecoveryScreens,
 };
 
 /** Opens every screen and sheet of `groupName`, and calls `inspectScreen` on each. */
@@ -21,6 +23,7 @@ export const visitScreens = (groupName, phone, profile, inspectScreen) =>
   SCREEN_GROUPS[groupName]({
     phone,
     page: phone.page,
+    backend: phone.backend,
     profile,
     sentences: [0, 5, 4].map(index => SENTENCES[profile.language][index][0]),
     pressRow: key => phone.row(phone.t(key)).first().click(),
