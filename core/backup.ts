@@ -1,50 +1,43 @@
 import * as v from 'valibot';
 import { type SyncedEntry, syncedEntrySchema } from './entry';
 import { FORMAT_VERSION, migrateEntry } from './entryFormat';
+import { FileError } from './import/problems';
+import { type Observance, observanceSchema } from './observance';
+import { type Preferences, preferencesSchema } from './profile';
 
-const FORMAT = 'muhasabah-diary-backup';
+export const BACKUP_FORMAT = 'muhasabah-diary-backup';
 
-export const MAX_BACKUP_BYTES = 100_000_000;
+const headerSchema = v.object({
+  version: v.pipe(v.number(), v.integer(), v.minValue(1)),
+  // Version 1 has neither.
+  preferences: v.optional(preferencesSchema),
+  observance: v.optional(observanceSchema),
+});
+export type BackupHeader = v.InferOutput<typeof headerSchema>;
 
-export type BackupProblem = 'tooLarge' | 'foreign' | 'damaged' | 'newer';
+/** A backup is this text, then its entries as JSON with commas between them, then `BACKUP_END`. */
+export const formatBackupStart = (
+  preferences: Preferences,
+  observance: Observance,
+): string =>
+  `{"format":"${BACKUP_FORMAT}","version":${FORMAT_VERSION},` +
+  `"preferences":${JSON.stringify(preferences)},` +
+  `"observance":${JSON.stringify(observance)},"entries":[`;
 
-export class BackupError extends Error {
-  constructor(readonly problem: BackupProblem) {
-    super(problem);
+export const BACKUP_END = '\n]}\n';
+
+/** Validates the top-level `fields` of a backup. `readBackupEntry` validates each entry. */
+export const readBackupHeader = (
+  fields: Record<string, unknown>,
+): BackupHeader => {
+  if (typeof fields.version === 'number' && fields.version > FORMAT_VERSION) {
+    throw new FileError('newer');
   }
-}
-
-/** The file's text in pieces, from batches of entries that are already JSON. One entry a line. */
-export const backupParts = (batches: string[][]): string[] => [
-  `{"format":"${FORMAT}","version":${FORMAT_VERSION},"entries":[\n`,
-  ...batches
-    .filter(batch => batch.length > 0)
-    .map((batch, index) => (index ? ',\n' : '') + batch.join(',\n')),
-  '\n]}\n',
-];
-
-const oursSchema = v.pipe(
-  v.string(),
-  // Trimming also drops a byte order mark.
-  v.trim(),
-  v.parseJson(),
-  v.looseObject({ format: v.literal(FORMAT), version: v.number() }),
-);
-
-/** Checks the file as a whole. Its entries are then checked in batches, by `readBackupEntry`. */
-export const openBackup = (text: string) => {
-  const file = v.safeParse(oursSchema, text);
-  if (!file.success) {
-    throw new BackupError(text.includes(FORMAT) ? 'damaged' : 'foreign');
+  const header = v.safeParse(headerSchema, fields);
+  if (!header.success) {
+    throw new FileError('damaged');
   }
-  const { version, entries } = file.output;
-  if (version > FORMAT_VERSION) {
-    throw new BackupError('newer');
-  }
-  if (version < 1 || !Array.isArray(entries)) {
-    throw new BackupError('damaged');
-  }
-  return { version, items: entries as unknown[] };
+  return header.output;
 };
 
 export const readBackupEntry = (
@@ -52,8 +45,10 @@ export const readBackupEntry = (
   version: number,
 ): SyncedEntry => {
   try {
-    return v.parse(syncedEntrySchema, migrateEntry(item, version));
+    return v.parse(syncedEntrySchema, migrateEntry(item, version), {
+      abortEarly: true,
+    });
   } catch {
-    throw new BackupError('damaged');
+    throw new FileError('damaged');
   }
 };

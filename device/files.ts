@@ -6,6 +6,8 @@ import {
   stat,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import type { Files } from '../src/services/files';
 import {
   clearCachedFiles,
@@ -14,58 +16,39 @@ import {
   shareFiles,
 } from './cachedFiles';
 
-const PIECE_BYTES = 2 ** 20;
-
-/** Moves a position past the rest of any UTF-8 character that it falls inside. */
-const characterStart = async (path: string, position: number) =>
-  position + (await read(path, 3, position, 'ascii')).search(/[^\x80-\xBF]|$/);
-
-/** In pieces, because a large file read whole exhausts Android's heap. */
-const readText = async (path: string) => {
-  const { size } = await stat(path);
-  const pieces: string[] = [];
-  for (let start = 0; start < size;) {
-    const cut = start + PIECE_BYTES;
-    const end = cut < size ? await characterStart(path, cut) : size;
-    pieces.push(await read(path, end - start, start, 'utf8'));
-    start = end;
-  }
-  return pieces.join('');
-};
-
 export const createFiles = (): Files => {
   clearCachedFiles();
-
-  // Copying is all that the library can do with a picked file on both platforms.
-  const withCopy = async <Result>(
-    uri: string,
-    inspect: (path: string) => Promise<Result>,
-  ) => {
-    const folder = await createCacheDirectory();
-    try {
-      await copyFile(uri, `${folder}/picked`);
-      return await inspect(`${folder}/picked`);
-    } finally {
-      await removeDirectory(folder);
-    }
-  };
 
   return {
     share: ({ name, mimeType, parts }) =>
       shareFiles(mimeType, async directory => {
-        await writeFile(`${directory}/${name}`, '');
-        for (const part of parts) {
-          await appendFile(`${directory}/${name}`, part);
+        const path = `${directory}/${name}`;
+        await writeFile(path, '');
+        for await (const part of parts) {
+          // The library's own UTF-8 encoder is a JavaScript loop.
+          await appendFile(path, toBase64(utf8fromStringLoose(part)), 'base64');
         }
         return [name];
       }),
-    pick: async () => {
+
+    pick: async readFile => {
       const [uri] = await pickFile();
       if (!uri) {
         return null;
       }
-      const { size } = await withCopy(uri, stat);
-      return { bytes: size, read: () => withCopy(uri, readText) };
+      const directory = await createCacheDirectory();
+      const path = `${directory}/picked`;
+      try {
+        // On Android the library cannot measure a content URI, and its stream may not seek.
+        await copyFile(uri, path);
+        return await readFile({
+          byteCount: (await stat(path)).size,
+          readBytes: async (position, length) =>
+            fromBase64(await read(path, length, position, 'base64')),
+        });
+      } finally {
+        await removeDirectory(directory);
+      }
     },
   };
 };

@@ -3,9 +3,8 @@ import type { Files } from '../../src/services/files';
 export const browserFiles: Files = {
   share: async ({ name, mimeType, parts }) => {
     const written: Blob[] = [];
-    for (const part of parts) {
+    for await (const part of parts) {
       written.push(new Blob([part]));
-      await new Promise(resolve => setTimeout(resolve));
     }
     const href = URL.createObjectURL(new Blob(written, { type: mimeType }));
     Object.assign(document.createElement('a'), {
@@ -15,7 +14,7 @@ export const browserFiles: Files = {
     URL.revokeObjectURL(href);
   },
 
-  pick: async () => {
+  pick: async readFile => {
     const input = Object.assign(document.createElement('input'), {
       type: 'file',
     });
@@ -26,13 +25,13 @@ export const browserFiles: Files = {
     });
     const file = input.files?.[0];
     return file
-      ? {
-          bytes: file.size,
-          read: async () =>
-            new TextDecoder('utf-8', { fatal: true }).decode(
-              await file.arrayBuffer(),
+      ? readFile({
+          byteCount: file.size,
+          readBytes: async (position, length) =>
+            new Uint8Array(
+              await file.slice(position, position + length).arrayBuffer(),
             ),
-        }
+        })
       : null;
   },
 };

@@ -1,17 +1,22 @@
+import { FileError } from '@muhasabah/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
+  Card,
   ChoiceCard,
   ChoiceGroup,
   Header,
   Notice,
   ProgressBar,
+  Row,
   Screen,
+  Text,
 } from '../components/common';
 import { RestoreCard } from '../components/settings/RestoreCard';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { useTask } from '../hooks/useTask';
+import type { ScreenProps } from '../navigation/routes';
 import { exportDiary, type ExportKind } from '../store/files/export';
 
 const KINDS = [
@@ -28,21 +33,30 @@ const ExportButton = ({
 }) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { run, isBusy, progress, hasFailed } = useTask();
-  const [leftOut, setLeftOut] = useState(0);
+  const { run, isBusy, progress, hasFailed, error } = useTask();
+  const [unreadableCount, setUnreadableCount] = useState(0);
 
   const handleExport = () =>
     run(async onProgress =>
-      setLeftOut(await dispatch(exportDiary(kind, onProgress))),
+      setUnreadableCount(await dispatch(exportDiary(kind, onProgress))),
     );
 
   return (
     <>
-      {hasFailed && <Notice variant="error" text={t('common.failed')} />}
-      {leftOut > 0 && (
+      {hasFailed && (
         <Notice
           variant="error"
-          text={t('diary.unreadable', { count: leftOut })}
+          text={t(
+            error instanceof FileError
+              ? 'backup.tooLargeToExport'
+              : 'common.failed',
+          )}
+        />
+      )}
+      {unreadableCount > 0 && (
+        <Notice
+          variant="error"
+          text={t('diary.unreadable', { count: unreadableCount })}
         />
       )}
       {isBusy && <ProgressBar progress={progress} />}
@@ -57,7 +71,7 @@ const ExportButton = ({
   );
 };
 
-export const ExportScreen = () => {
+export const ExportScreen = ({ navigation }: ScreenProps<'Export'>) => {
   const { t } = useTranslation();
   const isEmpty = useAppSelector(state => state.diary.keys.length === 0);
   const [chosen, setChosen] = useState<ExportKind>('text');
@@ -66,6 +80,16 @@ export const ExportScreen = () => {
       header={<Header title={t('backup.title')} />}
       footer={<ExportButton kind={chosen} disabled={isEmpty} />}
     >
+      <RestoreCard />
+      <Text
+        role="heading"
+        aria-level={2}
+        size="caption"
+        weight="bold"
+        tone="secondary"
+      >
+        {t('backup.export')}
+      </Text>
       <ChoiceGroup label={t('backup.export')}>
         {KINDS.map(([kind, icon]) => (
           <ChoiceCard
@@ -78,8 +102,16 @@ export const ExportScreen = () => {
           />
         ))}
       </ChoiceGroup>
+      <Card variant="rows">
+        <Row
+          icon="book-open-page-variant-outline"
+          tone="gold"
+          title={t('book.title')}
+          detail={t('book.detail')}
+          onPress={() => navigation.navigate('Book')}
+        />
+      </Card>
       <Notice text={t(isEmpty ? 'backup.empty' : 'backup.plain')} />
-      <RestoreCard />
     </Screen>
   );
 };

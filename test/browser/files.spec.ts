@@ -1,56 +1,83 @@
-import { readFile } from 'node:fs/promises';
+import { createDayOneJson, createZip } from '../support/diaryFiles';
+import { downloadExport, pickFile } from '../support/filePicker';
 import { expect, pastNights, test } from './fixtures';
-import { describeLanguages, findControl } from './languages';
+import { findControl } from './languages';
 
-describeLanguages(({ language, openApp }) => {
-  test('a backup restores on another phone, and a text export is told apart from it', async ({
-    phone,
-    secondPhone,
-    page,
-  }) => {
-    const openExport = async (device, contents) => {
-      await openApp(device, contents);
-      await device.openTab('settings');
-      await findControl(device, 'button', 'backup.title').click();
-    };
-    const download = async kind => {
-      await findControl(phone, 'radio', `backup.${kind}.title`).click();
-      const [file] = await Promise.all([
-        page.waitForEvent('download'),
-        phone.press('backup.export'),
-      ]);
-      return file.path();
-    };
-    const pick = async path => {
-      const chooser = secondPhone.page.waitForEvent('filechooser');
-      await findControl(secondPhone, 'button', 'backup.restore').click();
-      await (await chooser).setFiles(path);
-    };
+const openExportScreen = async phone => {
+  await phone.openTab('settings');
+  await findControl(phone, 'button', 'backup.title').click();
+};
 
-    const entries = pastNights(3, language);
-    await openExport(phone, { entries });
-    const [text, backup] = [await download('text'), await download('backup')];
-    expect(await readFile(text, 'utf8')).toContain(entries[2].body);
-
-    await openExport(secondPhone, {});
-    await pick(text);
-    await expect(
-      secondPhone.text(phone.t('backup.problems.foreign')),
-    ).toBeVisible();
-    await pick(backup);
-    await expect(
-      secondPhone.text(
-        phone
-          .t('backup.preview', { added: 3, updated: 0, kept: 0 })
-          .split('\n')[0],
-      ),
-    ).toBeVisible();
-    await secondPhone.press('backup.confirm');
-    await pick(backup);
-    await expect(secondPhone.text(phone.t('backup.nothingNew'))).toBeVisible();
-    await secondPhone.relaunch();
-    await expect(
-      secondPhone.text(phone.t('home.streak', { count: 3 })),
-    ).toBeVisible();
+test('a backup brings the streak to another phone, and its name when asked', async ({
+  phone,
+  secondPhone,
+}) => {
+  await phone.open({
+    entries: pastNights(3),
+    profile: { displayName: 'Maryam' },
   });
+  await openExportScreen(phone);
+  const backup = await downloadExport(phone, 'backup');
+
+  await secondPhone.open({});
+  await openExportScreen(secondPhone);
+  await pickFile(secondPhone, backup);
+  const settings = findControl(
+    secondPhone,
+    'switch',
+    'backup.choices.preferences',
+  );
+  await expect(settings).not.toBeChecked();
+  await settings.click();
+  await secondPhone.press('backup.confirm');
+  await expect(secondPhone.text(phone.t('backup.restored'))).toBeVisible();
+
+  await secondPhone.relaunch();
+  await expect(secondPhone.text('Maryam')).toBeVisible();
+  await expect(
+    secondPhone.text(phone.t('home.streak', { count: 3 })),
+  ).toBeVisible();
+});
+
+test('a text export is readable, and is told apart from a backup', async ({
+  phone,
+}) => {
+  const entries = pastNights(3);
+  await phone.open({ entries });
+  await openExportScreen(phone);
+  const text = await downloadExport(phone, 'text');
+  expect(text).toContain(entries[2].body);
+  await pickFile(phone, text);
+  await expect(phone.page.getByRole('alert')).toContainText(
+    phone.t('backup.problems.foreign'),
+  );
+});
+
+test('a Day One zip is previewed, imported once and shown in the diary', async ({
+  phone,
+}) => {
+  const zip = createZip({
+    'Journal.json': createDayOneJson([
+      {
+        creationDate: '2024-04-17T23:00:00Z',
+        text: 'A **late** walk\\.',
+        photos: [{}],
+      },
+    ]),
+  });
+  await phone.open({});
+  await openExportScreen(phone);
+  await pickFile(phone, zip);
+  await expect(phone.text('18 April 2024')).toBeVisible();
+  await expect(
+    phone.text(phone.t('backup.import.omissions.media')),
+  ).toBeVisible();
+  await phone.press('backup.import.confirm');
+  await expect(phone.text(phone.t('backup.import.done'))).toBeVisible();
+
+  await pickFile(phone, zip);
+  await expect(phone.text(phone.t('backup.import.nothingNew'))).toBeVisible();
+  await phone.relaunch();
+  await phone.openTab('diary');
+  await expect(phone.text('A late walk.')).toBeVisible();
 });

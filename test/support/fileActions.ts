@@ -1,22 +1,49 @@
 import { exportDiary } from '../../src/store/files/export';
-import { planRestore, restore } from '../../src/store/files/restore';
+import { planFile } from '../../src/store/files/filePlan';
+import { importEntries } from '../../src/store/files/import';
+import { restoreBackup } from '../../src/store/files/restore';
 
-const ignore = () => {};
+const ignoreProgress = () => {};
+
+/** `contents` is text or bytes. */
+export const toPickedFile = contents => {
+  const bytes = new Uint8Array(Buffer.from(contents));
+  return {
+    byteCount: bytes.length,
+    readBytes: async (position, length) =>
+      bytes.subarray(position, position + length),
+  };
+};
 
 /** The `files` service of a test phone, and the actions that use it. */
 export const createFileActions = phone => {
   let sharedText;
+  const previewFile = file => phone.dispatch(planFile(file, ignoreProgress));
+  const applyPlan = (plan, choices = {}) =>
+    phone.dispatch(
+      plan.kind === 'backup'
+        ? restoreBackup(plan, choices, ignoreProgress)
+        : importEntries(plan, ignoreProgress),
+    );
   return {
-    files: { share: async ({ parts }) => (sharedText = parts.join('')) },
+    files: {
+      share: async ({ parts }) => {
+        sharedText = '';
+        for await (const part of parts) {
+          sharedText += part;
+        }
+      },
+    },
     export: async kind => {
-      await phone.dispatch(exportDiary(kind, ignore));
+      await phone.dispatch(exportDiary(kind, ignoreProgress));
       return sharedText;
     },
-    restore: async (text, bytes = text.length) => {
-      const plan = await phone.dispatch(
-        planRestore({ bytes, read: async () => text }, ignore),
-      );
-      await phone.dispatch(restore(plan, ignore));
+    previewFile,
+    applyPlan,
+    /** Restores a backup or imports an export, and resolves to the plan. */
+    restore: async (contents, choices) => {
+      const plan = await previewFile(toPickedFile(contents));
+      await applyPlan(plan, choices);
       return plan;
     },
   };

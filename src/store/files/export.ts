@@ -1,48 +1,106 @@
-import { backupParts } from '@muhasabah/core';
-import { translatorFor } from '../../i18n';
-import { entryAsText } from '../../utils/entryAsText';
-import type { Progress } from '../../utils/steps';
-import { scanEntries } from '../diary/scan';
+import { utf8fromString } from '@exodus/bytes/utf8.js';
 import {
-  isLive,
-  omitPhoneFields,
-  type StoredEntry,
-} from '../diary/storedEntry';
-import type { AsyncThunk } from '../types';
+  BACKUP_END,
+  FILE_LIMITS,
+  FileError,
+  formatBackupStart,
+  getPreferences,
+} from '@muhasabah/core';
+import { translatorFor } from '../../i18n';
+import { formatEntryAsText } from '../../utils/entryAsText';
+import { createProgressReporter } from '../../utils/files/progress';
+import { type Progress, toChunks } from '../../utils/steps';
+import { getReadableEntries } from '../diary/entryRows';
+import { damagedRowsFound } from '../diary/slice';
+import { omitPhoneFields, type StoredEntry } from '../diary/storedEntry';
+import type { AsyncThunk, RootState } from '../types';
 
 export type ExportKind = 'text' | 'backup';
 
-// Deleted entries go in too. They hold no text, and their nights bring the streak back.
-const asJson = (entry: StoredEntry) => JSON.stringify(omitPhoneFields(entry));
+// Small enough for entries of the maximum length.
+const BATCH_SIZE = 20;
 
-/** Hands the diary, oldest first, to the share sheet. Resolves to the number of entries left out as unreadable. */
+type EntryBatches = AsyncIterable<StoredEntry[]>;
+
+async function* formatText(batches: EntryBatches, { profile }: RootState) {
+  const { t } = translatorFor(profile.language);
+  yield `${t('common.appName')}\n${profile.displayName}`.trimEnd() + '\n\n';
+  for await (const batch of batches) {
+    const texts = await Promise.all(
+      batch
+        .filter(entry => !entry.deleted)
+        .map(entry => formatEntryAsText(entry, profile)),
+    );
+    yield texts.join('');
+  }
+}
+
+// Deleted entries go in too. They hold no text, and their nights bring the streak back.
+async function* formatBackup(batches: EntryBatches, state: RootState) {
+  yield formatBackupStart(getPreferences(state.profile), state.observance);
+  let separator = '\n';
+  for await (const batch of batches) {
+    let part = '';
+    for (const entry of batch) {
+      const json = JSON.stringify(omitPhoneFields(entry));
+      if (json.length > FILE_LIMITS.itemLength) {
+        throw new FileError('entryTooLarge');
+      }
+      part += separator + json;
+      separator = ',\n';
+    }
+    yield part;
+  }
+  yield BACKUP_END;
+}
+
+async function* limitByteCount(parts: AsyncIterable<string>) {
+  let byteCount = 0;
+  for await (const part of parts) {
+    byteCount += utf8fromString(part).length;
+    if (byteCount > FILE_LIMITS.textBytes) {
+      throw new FileError('tooLarge');
+    }
+    yield part;
+  }
+}
+
+/**
+ * Hands the diary, oldest first, to the share sheet, and resolves to the number of unreadable
+ * entries. Rejects with a `FileError`, and shares nothing, if a restore would refuse the backup.
+ */
 export const exportDiary =
   (kind: ExportKind, onProgress: Progress): AsyncThunk<number> =>
-  async (dispatch, getState, { services }) => {
-    const { diary, device, profile } = getState();
-    const isText = kind === 'text';
-    const write = (entries: StoredEntry[]) =>
-      isText
-        ? Promise.all(
-            entries.filter(isLive).map(entry => entryAsText(entry, profile)),
-          )
-        : entries.map(asJson);
-    const { batches, unreadableCount } = await dispatch(
-      scanEntries([...diary.keys].reverse(), write, onProgress),
-    );
+  async (dispatch, getState, { rows, services }) => {
+    const state = getState();
+    const reportProgress = createProgressReporter(onProgress);
+    let unreadableCount = 0;
 
-    const title = `${translatorFor(profile.language).t('common.appName')}\n${profile.displayName}\n\n`;
+    async function* readBatches() {
+      const keyBatches = toChunks([...state.diary.keys].reverse(), BATCH_SIZE);
+      for (const [index, keys] of keyBatches.entries()) {
+        const result = await rows.readEach(keys);
+        if (result.damagedKeys.length > 0) {
+          unreadableCount += result.damagedKeys.length;
+          dispatch(damagedRowsFound(result.damagedKeys));
+        }
+        yield getReadableEntries(result);
+        await reportProgress((index + 1) / keyBatches.length);
+      }
+    }
+
+    const { today } = state.device;
     await services.files.share(
-      isText
+      kind === 'text'
         ? {
-            name: `muhasabah-diary-${device.today}.txt`,
+            name: `muhasabah-diary-${today}.txt`,
             mimeType: 'text/plain',
-            parts: [title, ...batches.map(batch => batch.join(''))],
+            parts: formatText(readBatches(), state),
           }
         : {
-            name: `muhasabah-backup-${device.today}.json`,
+            name: `muhasabah-backup-${today}.json`,
             mimeType: 'application/json',
-            parts: backupParts(batches),
+            parts: limitByteCount(formatBackup(readBatches(), state)),
           },
     );
     return unreadableCount;

@@ -1,83 +1,112 @@
 import {
-  BackupError,
-  MAX_BACKUP_BYTES,
+  isLaterArrival,
   mergeEntries,
-  openBackup,
-  readBackupEntry,
   type SyncedEntry,
 } from '@muhasabah/core';
-import type { PickedFile } from '../../services/files';
-import { mapBatches, type Progress } from '../../utils/steps';
-import { type EntryKey, getEntryKey, getKeyId } from '../diary/keys';
+import type { Progress } from '../../utils/steps';
+import { getReadableEntries } from '../diary/entryRows';
+import { getEntryKey, getKeysBetween } from '../diary/keys';
 import { type StoredEntry, toUnsentEntry } from '../diary/storedEntry';
-import { refreshStreak, updateEntries } from '../diary/thunks';
-import type { AsyncThunk } from '../types';
+import { updateEntries } from '../diary/thunks';
+import { observanceRestored } from '../observance';
+import { profileChanged } from '../profile';
+import { reviveEntry } from '../trash/thunks';
+import type { AsyncThunk, Thunk } from '../types';
+import type { RestorePlan, RestoreStep } from './restorePlan';
+import { mergeBackupEntry } from './restoreRules';
+import { writeBatches } from './writeBatches';
 
-export interface RestorePlan {
-  entries: SyncedEntry[];
-  counts: { added: number; updated: number; kept: number };
+/** What a restore does only if the user agrees. */
+export interface RestoreChoices {
+  deleted: boolean;
+  damaged: boolean;
+  preferences: boolean;
 }
 
-/** A restore never replaces a newer edit, and never deletes. */
-const shouldRestore = (entry: SyncedEntry, stored?: StoredEntry) =>
-  !stored || (!entry.deleted && entry.updatedAt > stored.updatedAt);
-
-/** Checks the whole file and changes nothing. Rejects with a `BackupError` that names the cause. */
-export const planRestore =
-  (file: PickedFile, onProgress: Progress): AsyncThunk<RestorePlan> =>
+/** Labels each of `entries` "(device)" whose night already has an entry without the label. */
+const labelLaterArrivals =
+  (entries: SyncedEntry[]): AsyncThunk<SyncedEntry[]> =>
   async (_, getState, { rows }) => {
-    if (file.bytes > MAX_BACKUP_BYTES) {
-      throw new BackupError('tooLarge');
-    }
-    const { items, version } = openBackup(await file.read());
-    const keysById = new Map<string, EntryKey>(
-      getState().diary.keys.map(key => [getKeyId(key), key]),
+    const { keys } = getState().diary;
+    const nights = new Set(
+      entries.filter(entry => !entry.imported).map(entry => entry.localDate),
     );
-    const seen = new Set<string>();
-    const plan: RestorePlan = {
-      entries: [],
-      counts: { added: 0, updated: 0, kept: 0 },
-    };
-
-    await mapBatches(items, onProgress, async batch => {
-      const entries = batch.map(item => readBackupEntry(item, version));
-      const present = await rows.read(entries.map(getEntryKey));
-      for (const entry of entries) {
-        const key = getEntryKey(entry);
-        // The app never repeats an id, or moves an entry to another night.
-        if (seen.has(entry.id) || (keysById.get(entry.id) ?? key) !== key) {
-          throw new BackupError('damaged');
-        }
-        seen.add(entry.id);
-        const stored = present.entries[key];
-        const isRestored = shouldRestore(entry, stored);
-        if (isRestored) {
-          plan.entries.push(entry);
-        }
-        if (!entry.deleted) {
-          const outcome = stored && !stored.deleted ? 'updated' : 'added';
-          plan.counts[isRestored ? outcome : 'kept'] += 1;
-        }
-      }
-    });
-    return plan;
-  };
-
-export const restore =
-  ({ entries }: RestorePlan, onProgress: Progress): AsyncThunk =>
-  async (dispatch, getState) => {
-    await mapBatches(entries, onProgress, batch =>
-      dispatch(
-        updateEntries(batch.map(getEntryKey), (stored, index) => {
-          const entry = batch[index]!;
-          return shouldRestore(entry, stored)
-            ? toUnsentEntry(
-                stored ? mergeEntries(stored, entry) : entry,
-                getState().account.userId,
-              )
-            : undefined;
-        }),
+    const stored = getReadableEntries(
+      await rows.readEach(
+        [...nights].flatMap(night => getKeysBetween(keys, night, night)),
       ),
     );
-    dispatch(refreshStreak());
+    return entries.map(entry => {
+      const unlabelled = stored.filter(
+        other => other.localDate === entry.localDate && !other.deviceCopy,
+      );
+      return isLaterArrival(entry, unlabelled)
+        ? { ...entry, deviceCopy: true }
+        : entry;
+    });
+  };
+
+/** Decides again from `stored`, which a sync may have changed since the preview. */
+const restoreEntry =
+  (
+    { entry, outcome }: RestoreStep,
+    stored: StoredEntry | undefined,
+  ): Thunk<SyncedEntry | undefined> =>
+  dispatch => {
+    if (!stored) {
+      return entry;
+    }
+    if (entry.deleted || (stored.deleted && outcome !== 'deleted')) {
+      return undefined;
+    }
+    if (!stored.deleted) {
+      return mergeBackupEntry(stored, entry);
+    }
+    const { favourite, favouriteUpdatedAt } = mergeEntries(stored, entry);
+    return {
+      ...dispatch(reviveEntry(stored, entry)),
+      favourite,
+      favouriteUpdatedAt,
+      deviceCopy: entry.deviceCopy,
+    };
+  };
+
+const restoreBatch =
+  (steps: RestoreStep[]): AsyncThunk =>
+  async (dispatch, getState) => {
+    const entries = await dispatch(
+      labelLaterArrivals(steps.map(step => step.entry)),
+    );
+    await dispatch(
+      updateEntries(entries.map(getEntryKey), (stored, index) => {
+        const step = { ...steps[index]!, entry: entries[index]! };
+        const restored = dispatch(restoreEntry(step, stored));
+        return restored && toUnsentEntry(restored, getState().account.userId);
+      }),
+    );
+  };
+
+export const restoreBackup =
+  (
+    plan: RestorePlan,
+    choices: RestoreChoices,
+    onProgress: Progress,
+  ): AsyncThunk =>
+  async (dispatch, _, { writeState }) => {
+    if (plan.preferences && choices.preferences) {
+      dispatch(profileChanged(plan.preferences));
+    }
+    if (plan.observance) {
+      dispatch(observanceRestored(plan.observance));
+    }
+    const isChosen = ({ outcome }: RestoreStep) =>
+      (outcome !== 'deleted' && outcome !== 'damaged') || choices[outcome];
+    await dispatch(
+      writeBatches(
+        plan.steps,
+        steps => restoreBatch(steps.filter(isChosen)),
+        onProgress,
+      ),
+    );
+    await writeState();
   };
