@@ -39,10 +39,10 @@ beforeEach(() => jest.useFakeTimers({ now: at('2027-03-01T20:00') }));
 describe.each(['android', 'ios'])('on %s', os => {
   test('a night saved at 20:00 is silent, and the next 60 are booked', async () => {
     const { reminders, booked } = openOn(os);
-    await reminders.schedule('21:30', 'en', []);
+    await reminders.schedule('21:30', 'en', createOptions([]));
     expect(booked.get('2027-03-01').timestamp).toBe(at('2027-03-01T21:30'));
 
-    await reminders.schedule('21:30', 'en', ['2027-03-01']);
+    await reminders.schedule('21:30', 'en', createOptions(['2027-03-01']));
     expect(booked.size).toBe(60);
     expect([...booked.values()][0]).toMatchObject({
       title: 'Time for muhasabah',
@@ -53,15 +53,15 @@ describe.each(['android', 'ios'])('on %s', os => {
   test('overlapping calls end in the state of the last', async () => {
     const { reminders, booked } = openOn(os);
     await Promise.all([
-      reminders.schedule('21:30', 'en', []),
+      reminders.schedule('21:30', 'en', createOptions([])),
       reminders.cancel(),
     ]);
     expect(booked.size).toBe(0);
 
     await Promise.all([
-      reminders.schedule('21:30', 'en', []),
+      reminders.schedule('21:30', 'en', createOptions([])),
       reminders.cancel(),
-      reminders.schedule('22:15', 'en', ['2027-03-01']),
+      reminders.schedule('22:15', 'en', createOptions(['2027-03-01'])),
     ]);
     expect(
       [...booked.values()].map(({ timestamp }) =>
@@ -73,8 +73,10 @@ describe.each(['android', 'ios'])('on %s', os => {
   test('a failed plan is reported, and the next one still runs', async () => {
     const { reminders, booked, native } = openOn(os);
     native.createTriggerNotification.mockRejectedValueOnce(new Error('full'));
-    await expect(reminders.schedule('21:30', 'en', [])).rejects.toThrow('full');
-    await reminders.schedule('21:30', 'en', []);
+    await expect(
+      reminders.schedule('21:30', 'en', createOptions([])),
+    ).rejects.toThrow('full');
+    await reminders.schedule('21:30', 'en', createOptions([]));
     expect(booked.size).toBe(60);
   });
 
@@ -82,7 +84,7 @@ describe.each(['android', 'ios'])('on %s', os => {
     const { reminders, booked } = openOn(os);
     jest.setSystemTime(at('2027-03-01T21:30') - 1);
     jest.spyOn(Date, 'now').mockReturnValue(at('2027-03-01T21:30') + 5);
-    await reminders.schedule('21:30', 'en', []);
+    await reminders.schedule('21:30', 'en', createOptions([]));
     expect(booked.size).toBe(60);
   });
 
@@ -103,7 +105,7 @@ describe.each(['android', 'ios'])('on %s', os => {
 test('on Android a reminder wakes the phone, opens the app and names its channel in the language', async () => {
   const { reminders, booked, native } = openOn('android');
   const { AlarmType } = require('react-native-notify-kit');
-  await reminders.schedule('21:30', 'ar', []);
+  await reminders.schedule('21:30', 'ar', createOptions([]));
 
   const [[channel]] = native.createChannel.mock.calls;
   expect(channel.name).toMatch(/^[\u0600-\u06FF ]+$/);

@@ -15,10 +15,10 @@ import { planReminders, type Reminder } from '../src/utils/reminderPlan';
 
 const CHANNEL = 'nightly-reminder';
 
-// The library refuses a time that has passed by the moment it is handed over.
-const HANDOVER_MS = 1000;
+// The library refuses a time that has passed by the time it receives the trigger.
+const MIN_LEAD_TIME_MS = 1000;
 
-const book = ({ night, at, title, body }: Reminder) =>
+const scheduleNotification = ({ night, at, title, body }: Reminder) =>
   notifications.createTriggerNotification(
     {
       id: night,
@@ -73,7 +73,7 @@ export const createReminders = (now: () => Date): Reminders => {
       Platform.OS === 'android'
         ? notifications.openNotificationSettings()
         : Linking.openSettings(),
-    schedule: (time, language, savedNights) =>
+    schedule: (time, language, options) =>
       runExclusive(async () => {
         await notifications.createChannel({
           id: CHANNEL,
@@ -82,11 +82,11 @@ export const createReminders = (now: () => Date): Reminders => {
           sound: 'default',
         });
         await notifications.cancelAllNotifications();
-        const from = new Date(now().getTime() + HANDOVER_MS);
-        const plan = planReminders(time, language, savedNights, from);
+        const from = new Date(now().getTime() + MIN_LEAD_TIME_MS);
+        const plan = planReminders(time, language, options, from);
         // Nearest first, so that an app closed midway still has the coming nights.
         for (const reminder of plan) {
-          await book(reminder);
+          await scheduleNotification(reminder);
         }
       }),
     cancel: () => runExclusive(() => notifications.cancelAllNotifications()),

@@ -1,11 +1,12 @@
 import { execFileSync } from 'node:child_process';
 import fc from 'fast-check';
 import { OFFICIAL_STARTS } from '../../scripts/calendar/officialStarts';
+import { createCalendarSettings } from '../../test/support/calendarSettings';
 import { dateOfDayNumber, dayNumberOf, daysBetween } from '../dates';
 import { gregorianToHijri, hijriToGregorian, subtractHijriYear } from './hijri';
 import { toHijriMonth } from './months';
 
-const COUNTRIES = ['MY', 'ID', 'SG', 'BN', 'TR', 'PK', 'SA'];
+const COUNTRIES = ['MY', 'ID', 'SG', 'BN', 'TR', 'PK', 'BD', 'IN', 'MA', 'SA'];
 const SEEDED = { seed: 1448, numRuns: 2000 };
 
 const countries = fc.constantFrom(...COUNTRIES, 'ZZ', '', '__proto__');
@@ -28,6 +29,15 @@ test('every official month start is reproduced', () => {
     })),
   ).toEqual(OFFICIAL_STARTS);
 });
+
+test.each(['BD', 'IN', 'MA'])(
+  'Ramadan 1447 began a day later in %s than by Umm al-Qura',
+  country => {
+    const firstFast = { year: 1447, month: 9, day: 1 };
+    expect(hijriToGregorian('SA', firstFast)).toBe('2026-02-18');
+    expect(hijriToGregorian(country, firstFast)).toBe('2026-02-19');
+  },
+);
 
 test('neighbours can be on different dates', () => {
   expect(gregorianToHijri('MY', '2027-01-07')).toEqual({
@@ -116,5 +126,8 @@ test.each([
   ["1 Sha'ban, by a correction", '2027-01-09', 1, '2026-01-19'],
   ['30 Rajab, by a correction', '2027-01-10', -1, '2026-01-20'],
 ])('a Hijri year before %s', (_, date, correction, lastYear) => {
-  expect(subtractHijriYear('SG', date, correction)).toBe(lastYear);
+  const settings = createCalendarSettings('SG', {
+    hijriCorrections: correction,
+  });
+  expect(subtractHijriYear(settings, date)).toBe(lastYear);
 });

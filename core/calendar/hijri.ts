@@ -1,5 +1,6 @@
 import { dateOfDayNumber, dayNumberOf, type LocalDate } from '../dates';
 import { type Corrections, findMonthNumber, getMonthStart } from './correction';
+import type { DateRange } from './dateRange';
 import {
   type HijriMonth,
   MAX_MONTH_DAYS,
@@ -16,12 +17,6 @@ export interface CalendarSettings {
   countryCode: string;
   hijriCorrections: Corrections;
   showsAllSacredDates: boolean;
-}
-
-/** Both dates are included. */
-export interface DateRange {
-  from: LocalDate;
-  to: LocalDate;
 }
 
 /** The date on which the daytime of `date` falls. */

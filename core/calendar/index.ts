@@ -4,6 +4,7 @@ export {
   getCorrectionDays,
   type HijriCorrection,
 } from './correction';
+export * from './dateRange';
 export * from './gregorianMonths';
 export * from './hijri';
 export { RAMADAN, SHAWWAL, toMonthNumber } from './months';
@@ -13,4 +14,4 @@ export * from './ramadan';
 export type { SacredDateKey } from './sacredDateRules';
 export * from './sacredDates';
 export * from './sacredNights';
-export { findWeekdayOnOrAfter, getFirstWeekday } from './week';
+export { findWeekdayOnOrAfter, getFirstWeekday, getWeekRange } from './week';

@@ -1,9 +1,9 @@
 import { addDays, daysBetween, type LocalDate } from '../dates';
 import type { Practice } from '../deeds';
 import type { Entry } from '../entry';
+import type { DateRange } from './dateRange';
 import {
   type CalendarSettings,
-  type DateRange,
   getHijriDate,
   getHijriMonthRange,
 } from './hijri';

@@ -5,9 +5,9 @@ import {
   type MonthKey,
   monthOf,
 } from '../dates';
+import type { DateRange } from './dateRange';
 import {
   type CalendarSettings,
-  type DateRange,
   getHijriDate,
   getHijriMonthRange,
 } from './hijri';

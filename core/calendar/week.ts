@@ -1,4 +1,5 @@
 import { addDays, type LocalDate } from '../dates';
+import type { DateRange } from './dateRange';
 
 const SUNDAY = 0;
 const MONDAY = 1;
@@ -29,3 +30,15 @@ export const getFirstWeekday = (countryCode: string): number =>
   WEEK_STARTS.find(({ countries }) =>
     countries.split(' ').includes(countryCode),
   )?.weekday ?? MONDAY;
+
+/** The week that contains `date`. */
+export const getWeekRange = (
+  countryCode: string,
+  date: LocalDate,
+): DateRange => {
+  const from = findWeekdayOnOrAfter(
+    addDays(date, -6),
+    getFirstWeekday(countryCode),
+  );
+  return { from, to: addDays(from, 6) };
+};

@@ -25,8 +25,8 @@ export const browserReminders: Reminders = {
     choose('Notification permission', 'granted');
     document.dispatchEvent(new Event('visibilitychange'));
   },
-  schedule: async (time, language, savedNights) =>
-    storePlan(planReminders(time, language, savedNights, devNow())),
+  schedule: async (time, language, options) =>
+    storePlan(planReminders(time, language, options, devNow())),
   cancel: async () => storePlan([]),
 };
 

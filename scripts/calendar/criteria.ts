@@ -3,9 +3,13 @@ import { conjunctionNear, crescentAt, dawnAfter, type Place } from './crescent';
 import {
   AFRICA_AND_EUROPE,
   BANDAR_SERI_BEGAWAN,
+  DELHI,
+  DHAKA,
   INDONESIA,
+  KARACHI,
   KUALA_LUMPUR,
   MAINLAND_AMERICAS,
+  RABAT,
   SINGAPORE,
   WELLINGTON,
 } from './places';
@@ -46,6 +50,18 @@ const diyanet: Criterion = (day, conjunction) => {
   );
 };
 
+/** Estimates a sighting with the naked eye. The limits were fitted to the announced dates. */
+const createSightingCriterion =
+  (place: Place): Criterion =>
+  (day, conjunction) => {
+    const { sunset, topocentric } = crescentAt(place, day);
+    return (
+      conjunction < sunset &&
+      topocentric.altitude >= 7 &&
+      topocentric.elongation >= 10
+    );
+  };
+
 const TOPOCENTRIC = {
   altitude: 'topocentric',
   elongation: 'topocentric',
@@ -60,8 +76,10 @@ export const CRITERIA = {
     elongation: 'geocentric',
   }),
   TR: diyanet,
-  // Pakistan goes by sighting. Malaysia's settings come closest to its announcements.
-  PK: mabims([KUALA_LUMPUR], TOPOCENTRIC),
+  PK: createSightingCriterion(KARACHI),
+  BD: createSightingCriterion(DHAKA),
+  IN: createSightingCriterion(DELHI),
+  MA: createSightingCriterion(RABAT),
 };
 
 /** The day after the first evening that meets the criterion. */

@@ -5,6 +5,10 @@ const places = (byName: Record<string, Place>) => Object.values(byName);
 export const KUALA_LUMPUR: Place = [3.14, 101.69];
 export const SINGAPORE: Place = [1.35, 103.82];
 export const BANDAR_SERI_BEGAWAN: Place = [4.9, 114.94];
+export const KARACHI: Place = [24.86, 67];
+export const DHAKA: Place = [23.81, 90.41];
+export const DELHI: Place = [28.61, 77.21];
+export const RABAT: Place = [34.02, -6.84];
 export const WELLINGTON: Place = [-41.29, 174.78];
 
 export const INDONESIA = places({

@@ -8,11 +8,11 @@ test.each([
   ['tr', 'TR', -1, '28 Recep 1448'],
 ])(
   '7 January 2027 in %s, in %s, corrected by %i',
-  (language, countryCode, hijriCorrection, text) => {
+  (language, countryCode, hijriCorrections, text) => {
     const { full } = hijriFormatsFor({
       language,
       countryCode,
-      hijriCorrection,
+      hijriCorrections,
     });
     expect(full('2027-01-07')).toBe(text);
   },

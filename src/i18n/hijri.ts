@@ -46,5 +46,6 @@ export const hijriFormatsFor = (
     dayAndMonth: dateFormat('day', 'month'),
     monthAndYear: dateFormat('month', 'year'),
     day: dateFormat('day'),
+    year: dateFormat('year'),
   };
 };

@@ -3,17 +3,21 @@ import {
   findEid,
   FIRST_OF_LAST_TEN_NIGHTS,
   getNightInfo,
+  type Language,
   type LocalDate,
   type NightInfo,
   type SacredNightKey,
 } from '@muhasabah/core';
 import type { TFunction } from 'i18next';
+import { formatsFor } from './formats';
 
 export interface NightName extends NightInfo {
   /** Only for a sacred night or the day of Eid: "Laylatul Qadr". */
   name: string | null;
   /** Also numbers the nights of Ramadan: "Night 27 of Ramadan · Laylatul Qadr". */
   title: string | null;
+  /** The parts of `title`, for a layout that sets them on separate lines. */
+  titleParts: string[];
   /** "Eid Mubarak", if the date's daytime is Eid. */
   eidGreeting: string | null;
 }
@@ -28,7 +32,7 @@ export const translateNightKey = (t: TFunction, key: SacredNightKey): string =>
 /** Names the evening of `night`. */
 export const getNightName = (
   t: TFunction,
-  settings: CalendarSettings,
+  settings: CalendarSettings & { language: Language },
   night: LocalDate,
 ): NightName => {
   const { key, ramadanNight } = getNightInfo(settings, night);
@@ -37,23 +41,19 @@ export const getNightName = (
     ? translateNightKey(t, key)
     : eid && t(`calendar.names.${eid}`);
 
-  const getTitle = (): string | null => {
-    if (ramadanNight === null || key === 'firstNightOfRamadan') {
-      return name;
-    }
-    const first = t('calendar.ramadanNight', { night: ramadanNight });
-    if (!name && ramadanNight < FIRST_OF_LAST_TEN_NIGHTS) {
-      return first;
-    }
-    const second = name ?? t('calendar.names.lastTenNights');
-    return t('calendar.pair', { first, second });
-  };
+  const isNumbered = ramadanNight !== null && key !== 'firstNightOfRamadan';
+  const isInLastTen = isNumbered && ramadanNight >= FIRST_OF_LAST_TEN_NIGHTS;
+  const titleParts = [
+    isNumbered && t('calendar.ramadanNight', { night: ramadanNight }),
+    name ?? (isInLastTen && t('calendar.names.lastTenNights')),
+  ].filter(part => typeof part === 'string');
 
   return {
     key,
     ramadanNight,
     name,
-    title: getTitle(),
+    title: formatsFor(settings.language).joinParts(titleParts) || null,
+    titleParts,
     eidGreeting: eid && t(`calendar.eidGreetings.${eid}`),
   };
 };

@@ -6,6 +6,7 @@ import { MonthView } from '../components/calendar/MonthView';
 import { SacredDateSheet } from '../components/calendar/SacredDateSheet';
 import { UpcomingDates } from '../components/calendar/UpcomingDates';
 import { IconButton, Screen, TabHeader } from '../components/common';
+import { CurrentRamadanCard } from '../components/ramadan/CurrentRamadanCard';
 
 export const CalendarScreen = () => {
   const { t } = useTranslation();
@@ -37,7 +38,10 @@ export const CalendarScreen = () => {
       {showsMonth ? (
         <MonthView onOpen={setOpened} />
       ) : (
-        <UpcomingDates onOpen={setOpened} />
+        <>
+          <CurrentRamadanCard />
+          <UpcomingDates onOpen={setOpened} />
+        </>
       )}
       <SacredDateSheet dates={opened} onClose={() => setOpened([])} />
       {showsSettings && (

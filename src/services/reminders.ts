@@ -1,4 +1,5 @@
-import type { Language, LocalDate } from '@muhasabah/core';
+import type { Language } from '@muhasabah/core';
+import type { ReminderOptions } from '../utils/reminderPlan';
 
 export interface Reminders {
   /** Asks the user, unless the system already holds an answer. */
@@ -9,7 +10,7 @@ export interface Reminders {
   schedule(
     time: string,
     language: Language,
-    savedNights: LocalDate[],
+    options: ReminderOptions,
   ): Promise<void>;
   cancel(): Promise<void>;
   /** Present where the system delays reminders until the user allows exact ones. */

@@ -1,14 +1,18 @@
 import { addDays } from '@muhasabah/core';
 import { notificationsChecked } from './device';
-import { getKeyDate, getKeysBetween } from './diary/keys';
+import { selectNightState } from './nights';
 import type { AsyncThunk, RootState } from './types';
 import { type Watcher, watchState } from './watchState';
 
 // After a flight west, tomorrow can be saved already.
-const savedNightsOf = ({ diary, device: { tonight } }: RootState) =>
-  getKeysBetween(diary.keys, tonight, addDays(tonight, 1)).map(getKeyDate);
+const selectSavedNights = (state: RootState) => {
+  const { tonight } = state.device;
+  return [tonight, addDays(tonight, 1)].filter(
+    night => !selectNightState(state, night).allowsSession,
+  );
+};
 
-const wantsReminders = ({ profile }: RootState) =>
+const selectIsReminderOn = ({ profile }: RootState) =>
   profile.profileComplete && profile.reminderEnabled;
 
 export const selectIsReminderBlocked = ({
@@ -16,7 +20,7 @@ export const selectIsReminderBlocked = ({
   device,
 }: RootState): boolean => profile.reminderEnabled && !device.mayNotify;
 
-const replan =
+const rescheduleReminders =
   (): AsyncThunk =>
   async (dispatch, getState, { services: { reminders } }) => {
     dispatch(
@@ -27,12 +31,15 @@ const replan =
     );
     const state = getState();
     const { reminderTime, language } = state.profile;
-    await (wantsReminders(state)
-      ? reminders.schedule(reminderTime, language, savedNightsOf(state))
+    await (selectIsReminderOn(state)
+      ? reminders.schedule(reminderTime, language, {
+          savedNights: selectSavedNights(state),
+          calendar: state.profile,
+        })
       : reminders.cancel());
   };
 
-// A failure is put right by the next plan, which every return to the app makes.
+// Every return to the foreground reschedules, which retries a failure.
 const ignoreFailure = () => {};
 
 export const askForNotifications =
@@ -40,22 +47,25 @@ export const askForNotifications =
   (dispatch, _, { services }) =>
     services.reminders
       .requestPermission()
-      .then(() => dispatch(replan()))
+      .then(() => dispatch(rescheduleReminders()))
       .catch(ignoreFailure);
 
 export const keepRemindersPlanned: Watcher = store =>
   watchState(
     store,
     state => [
-      wantsReminders(state),
-      savedNightsOf(state).join(),
+      selectIsReminderOn(state),
+      selectSavedNights(state).join(),
       state.profile.reminderTime,
       state.profile.language,
+      state.profile.countryCode,
+      state.profile.hijriCorrections,
+      state.profile.showsAllSacredDates,
       state.device.tonight,
       state.device.utcOffset,
       state.device.foregroundCount,
     ],
     () => {
-      store.dispatch(replan()).catch(ignoreFailure);
+      store.dispatch(rescheduleReminders()).catch(ignoreFailure);
     },
   );

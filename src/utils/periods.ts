@@ -1,51 +1,57 @@
 import {
-  addDays,
-  daysBetween,
-  findWeekdayOnOrAfter,
+  type CalendarSettings,
+  type DateRange,
+  getHijriDate,
+  getHijriMonthRange,
+  getMonthRange,
+  getWeekRange,
+  listDates,
   type LocalDate,
-  monthAfter,
   monthOf,
 } from '@muhasabah/core';
 
-export const PERIODS = ['week', 'month', 'year'] as const;
-export type Period = (typeof PERIODS)[number];
+export const PERIOD_KINDS = ['week', 'month', 'hijriMonth', 'year'] as const;
+export type PeriodKind = (typeof PERIOD_KINDS)[number];
 
-export interface Span {
-  from: LocalDate;
-  to: LocalDate;
-  /** The chart's bars, each named by what its nights start with: a date or a month. */
-  bars: string[];
+export interface Period extends DateRange {
+  kind: PeriodKind;
 }
 
-const daysFrom = (from: LocalDate, length: number): Span => ({
-  from,
-  to: addDays(from, length - 1),
-  bars: Array.from({ length }, (_, day) => addDays(from, day)),
-});
-
-/** The week, month or year that holds the date. */
-export const spanOf = (
-  period: Period,
+/** The period of that `kind` that contains `date`. */
+export const getPeriod = (
+  kind: PeriodKind,
   date: LocalDate,
-  firstWeekday: number,
-): Span => {
-  if (period === 'week') {
-    return daysFrom(findWeekdayOnOrAfter(addDays(date, -6), firstWeekday), 7);
+  settings: CalendarSettings,
+): Period => {
+  switch (kind) {
+    case 'week':
+      return { kind, ...getWeekRange(settings.countryCode, date) };
+    case 'month':
+      return { kind, ...getMonthRange(monthOf(date)) };
+    case 'hijriMonth':
+      return {
+        kind,
+        ...getHijriMonthRange(settings, getHijriDate(settings, date)),
+      };
+    case 'year': {
+      const year = date.slice(0, 4);
+      return { kind, from: `${year}-01-01`, to: `${year}-12-31` };
+    }
   }
-  if (period === 'month') {
-    const first = `${monthOf(date)}-01`;
-    return daysFrom(
-      first,
-      daysBetween(first, `${monthAfter(monthOf(date))}-01`),
-    );
-  }
-  const year = date.slice(0, 4);
-  return {
-    from: `${year}-01-01`,
-    to: `${year}-12-31`,
-    bars: Array.from(
-      { length: 12 },
-      (_, month) => `${year}-${String(month + 1).padStart(2, '0')}`,
-    ),
-  };
 };
+
+/** The months of a year, or the days of a shorter period. */
+export const splitPeriod = (period: Period): DateRange[] =>
+  period.kind === 'year'
+    ? Array.from({ length: 12 }, (_, index) =>
+        getMonthRange(
+          `${period.from.slice(0, 4)}-${String(index + 1).padStart(2, '0')}`,
+        ),
+      )
+    : listDates(period).map(date => ({ from: date, to: date }));
+
+/** Gives one text where both ends format alike. */
+export const formatRange = (
+  { from, to }: DateRange,
+  formatDate: (date: LocalDate) => string,
+): string => [...new Set([formatDate(from), formatDate(to)])].join(' – ');

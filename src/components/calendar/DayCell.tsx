@@ -12,28 +12,40 @@ interface DayCellProps {
   date: LocalDate;
   /** Those that begin on this day or in its evening. */
   sacredDates: SacredDate[];
-  onOpen: (dates: SacredDate[]) => void;
+  isWritten: boolean;
+  onOpenDates: (dates: SacredDate[]) => void;
+  onOpenNight: (night: LocalDate) => void;
 }
 
 // Two digits must fit a seventh of the screen.
 const MAX_TEXT_SCALE = 1.5;
 
-export const DayCell = ({ date, sacredDates, onOpen }: DayCellProps) => {
+export const DayCell = ({
+  date,
+  sacredDates,
+  isWritten,
+  onOpenDates,
+  onOpenNight,
+}: DayCellProps) => {
   const { t } = useTranslation();
   const { colors, format } = useAppearance();
   const styles = useStyles();
   const hijri = useHijri();
   const isToday = useAppSelector(state => state.device.today === date);
+  const tonight = useAppSelector(state => state.device.tonight);
 
-  const marks = sacredDates.map(
-    ({ key }) => colors[SACRED_DATE_ICONS[key].tone],
-  );
+  const marks = sacredDates
+    .filter(({ isHistorical }) => !isHistorical)
+    .map(({ key }) => colors[SACRED_DATE_ICONS[key].tone]);
   const [firstMark] = marks;
   const label = [
     ...(isToday ? [t('calendar.today')] : []),
     format.weekdayAndDate(date),
     hijri.dayAndMonth(date),
     ...sacredDates.map(({ nameKey }) => t(nameKey)),
+    ...(date <= tonight
+      ? [t(isWritten ? 'calendar.written' : 'calendar.unwritten')]
+      : []),
   ].join(', ');
 
   const face = (
@@ -41,6 +53,7 @@ export const DayCell = ({ date, sacredDates, onOpen }: DayCellProps) => {
       style={[
         styles.face,
         firstMark !== undefined && { backgroundColor: tint(firstMark) },
+        isWritten && styles.written,
         isToday && styles.today,
       ]}
     >
@@ -75,8 +88,13 @@ export const DayCell = ({ date, sacredDates, onOpen }: DayCellProps) => {
     </View>
   );
 
-  return firstMark ? (
-    <Tappable aria-label={label} onPress={() => onOpen(sacredDates)}>
+  // The sacred dates of past days stay reachable in the list under the grid.
+  const opensDates = date >= tonight && sacredDates.length > 0;
+  const handlePress = () =>
+    opensDates ? onOpenDates(sacredDates) : onOpenNight(date);
+
+  return opensDates || date <= tonight ? (
+    <Tappable aria-label={label} onPress={handlePress}>
       {face}
     </Tappable>
   ) : (
@@ -87,7 +105,15 @@ export const DayCell = ({ date, sacredDates, onOpen }: DayCellProps) => {
 };
 
 const useStyles = themedStyles(colors => ({
-  face: { margin: 2, paddingTop: 2, paddingBottom: 5, borderRadius: RADIUS.md },
+  face: {
+    margin: 2,
+    paddingTop: 1,
+    paddingBottom: 4,
+    borderRadius: RADIUS.md,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  written: { borderColor: colors.brand },
   today: { backgroundColor: colors.brand },
   hijriDay: { marginTop: -3 },
   marks: { flexDirection: 'row', justifyContent: 'center', gap: 2, height: 3 },

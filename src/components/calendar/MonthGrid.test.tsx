@@ -3,7 +3,9 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Text } from 'react-native';
 import { Provider } from 'react-redux';
+import { PASSIVE_SERVICES } from '../../../test/support/passiveServices';
 import { AppearanceProvider } from '../../context/AppearanceProvider';
+import { ServicesContext } from '../../context/ServicesContext';
 import { MonthGrid } from './MonthGrid';
 
 const Grid = () => {
@@ -21,11 +23,18 @@ const Grid = () => {
 const showIn = countryCode =>
   render(
     <Provider
-      store={configureStore({ reducer: () => ({ profile: { countryCode } }) })}
+      store={configureStore({
+        reducer: () => ({
+          profile: { countryCode },
+          device: { today: '2027-01-07' },
+        }),
+      })}
     >
-      <AppearanceProvider language="en" theme="light">
-        <Grid />
-      </AppearanceProvider>
+      <ServicesContext value={PASSIVE_SERVICES}>
+        <AppearanceProvider language="en" theme="light">
+          <Grid />
+        </AppearanceProvider>
+      </ServicesContext>
     </Provider>,
   );
 

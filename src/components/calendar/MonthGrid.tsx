@@ -1,18 +1,16 @@
 import {
-  findWeekdayOnOrAfter,
   getFirstWeekday,
   monthAfter,
   monthBefore,
   type MonthKey,
 } from '@muhasabah/core';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { SPACE, TOUCH_TARGET } from '../../constants/theme';
+import { AccessibilityInfo } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useAppSelector } from '../../hooks/useStore';
-import { Card, IconButton, Text } from '../common';
 import { DayGrid, type RenderDay } from './DayGrid';
+import { PagerCard } from './PagerCard';
+import { WeekdayRow } from './WeekdayRow';
 
 interface MonthGridProps {
   month: MonthKey;
@@ -24,9 +22,6 @@ interface MonthGridProps {
   renderDay: RenderDay;
 }
 
-const WEEK = [0, 1, 2, 3, 4, 5, 6];
-const PADDING = 2;
-
 /** A card with a Gregorian month, its weeks starting as they do in the user's country. */
 export const MonthGrid = ({
   month,
@@ -36,19 +31,10 @@ export const MonthGrid = ({
   renderDay,
 }: MonthGridProps) => {
   const { t } = useTranslation();
-  const { format, language } = useAppearance();
-  const firstWeekday = getFirstWeekday(
-    useAppSelector(state => state.profile.countryCode),
-  );
-  const firstDate = `${month}-01`;
-  // Arabic doesn't shorten the names of days.
-  const weekdayName = language === 'ar' ? format.weekdayLetter : format.weekday;
+  const { format } = useAppearance();
+  const countryCode = useAppSelector(state => state.profile.countryCode);
 
-  // Deferring both props lets React render the day cells in interruptible slices.
-  const deferredMonth = useDeferredValue(month);
-  const deferredRenderDay = useDeferredValue(renderDay);
-
-  const turnTo = (other: MonthKey) => {
+  const changeMonth = (other: MonthKey) => {
     onChangeMonth(other);
     AccessibilityInfo.announceForAccessibility(
       format.monthAndYear(`${other}-01`),
@@ -56,65 +42,25 @@ export const MonthGrid = ({
   };
 
   return (
-    <Card variant="rows" style={styles.card}>
-      <View style={styles.header}>
-        <IconButton
-          icon="chevron-left"
-          label={t('calendar.previousMonth')}
-          onPress={() => turnTo(monthBefore(month))}
-        />
-        <View style={styles.share}>
-          <Text role="heading" aria-level={2} weight="bold" centered>
-            {format.monthAndYear(firstDate)}
-          </Text>
-          {subtitle && (
-            <Text size="caption" tone="gold" centered>
-              {subtitle}
-            </Text>
-          )}
-        </View>
-        <IconButton
-          icon="chevron-right"
-          label={t('calendar.nextMonth')}
-          disabled={lastMonth !== undefined && month >= lastMonth}
-          onPress={() => turnTo(monthAfter(month))}
-        />
-      </View>
-      <View aria-hidden style={styles.weekdays}>
-        {WEEK.map(column => (
-          <Text
-            key={column}
-            size="caption"
-            tone="secondary"
-            centered
-            maxFontSizeMultiplier={1.3}
-            style={styles.share}
-          >
-            {weekdayName(
-              findWeekdayOnOrAfter(firstDate, firstWeekday + column),
-            )}
-          </Text>
-        ))}
-      </View>
+    <PagerCard
+      title={format.monthAndYear(`${month}-01`)}
+      subtitle={subtitle}
+      previous={{
+        label: t('calendar.previousMonth'),
+        onPress: () => changeMonth(monthBefore(month)),
+      }}
+      next={{
+        label: t('calendar.nextMonth'),
+        disabled: lastMonth !== undefined && month >= lastMonth,
+        onPress: () => changeMonth(monthAfter(month)),
+      }}
+    >
+      <WeekdayRow />
       <DayGrid
-        month={deferredMonth}
-        firstWeekday={firstWeekday}
-        renderDay={deferredRenderDay}
+        month={month}
+        firstWeekday={getFirstWeekday(countryCode)}
+        renderDay={renderDay}
       />
-    </Card>
+    </PagerCard>
   );
 };
-
-const styles = StyleSheet.create({
-  card: {
-    alignSelf: 'center',
-    width: '100%',
-    // On the narrowest phones this reaches into the screen's margins.
-    minWidth: WEEK.length * TOUCH_TARGET + 2 * (PADDING + 1),
-    paddingHorizontal: PADDING,
-    paddingVertical: SPACE.sm,
-  },
-  header: { flexDirection: 'row', alignItems: 'center' },
-  share: { flex: 1 },
-  weekdays: { flexDirection: 'row', paddingVertical: SPACE.sm },
-});

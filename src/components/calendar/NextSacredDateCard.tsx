@@ -1,9 +1,13 @@
-import type { LocalDate, SacredDate } from '@muhasabah/core';
+import {
+  findEid,
+  getNightInfo,
+  type LocalDate,
+  type SacredDate,
+} from '@muhasabah/core';
 import { useState } from 'react';
 import { useAppearance } from '../../context/AppearanceContext';
-import { useNightName } from '../../hooks/useNightName';
+import { useProfile } from '../../hooks/useProfile';
 import { useSacredDates } from '../../hooks/useSacredDates';
-import { useAppSelector } from '../../hooks/useStore';
 import { Card, Row } from '../common';
 import { CountdownPill } from './CountdownPill';
 import { SACRED_DATE_ICONS } from './sacredDateIcons';
@@ -13,12 +17,12 @@ import { useSacredDateTexts } from './useSacredDateTexts';
 
 const CountdownRow = ({ date, onPress }: SacredDateRowProps) => {
   const { format } = useAppearance();
-  const { name, countdown, formatStart } = useSacredDateTexts(date);
+  const { name, countdown, formatGregorian } = useSacredDateTexts(date);
   return (
     <Row
       {...SACRED_DATE_ICONS[date.key]}
       title={name}
-      detail={formatStart(
+      detail={formatGregorian(
         date.isNight ? format.dayAndMonth : format.weekdayAndDate,
       )}
       end={<CountdownPill text={countdown} />}
@@ -28,13 +32,13 @@ const CountdownRow = ({ date, onPress }: SacredDateRowProps) => {
 };
 
 interface NextSacredDateCardProps {
-  /** The night that the screen already names, which the card skips. Defaults to tonight. */
-  night?: LocalDate;
+  /** The night that the screen already names, which the card skips. */
+  night: LocalDate;
 }
 
 export const NextSacredDateCard = ({ night }: NextSacredDateCardProps) => {
-  const tonight = useAppSelector(state => state.device.tonight);
-  const namedKey = useNightName(night ?? tonight).key;
+  const { profile } = useProfile();
+  const namedKey = getNightInfo(profile, night).key ?? findEid(profile, night);
   const [openDates, setOpenDates] = useState<SacredDate[]>([]);
   const next = useSacredDates().find(
     ({ key, status, isHistorical }) =>

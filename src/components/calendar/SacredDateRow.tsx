@@ -1,9 +1,10 @@
 import type { SacredDate } from '@muhasabah/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useHijri } from '../../hooks/useHijri';
-import { Card, Row, Text } from '../common';
+import { Card, Icon, Row, Tappable, Text } from '../common';
 import { CountdownPill } from './CountdownPill';
 import { SACRED_DATE_ICONS } from './sacredDateIcons';
 import { useSacredDateTexts } from './useSacredDateTexts';
@@ -29,34 +30,65 @@ export interface SacredDateRowProps {
 }
 
 export const SacredDateRow = ({ date, onPress }: SacredDateRowProps) => {
-  const { t } = useTranslation();
   const { format } = useAppearance();
   const hijri = useHijri();
-  const { name, countdown, formatStart } = useSacredDateTexts(date);
+  const { name, countdown, formatGregorian } = useSacredDateTexts(date);
+  const { icon, tone } = SACRED_DATE_ICONS[date.key];
+  const detail = (
+    <Text size="caption" tone="secondary">
+      {format.joinParts([
+        hijri.dayAndMonth(date.daytimeDate),
+        formatGregorian(format.dayAndMonth),
+      ])}
+    </Text>
+  );
+
+  if (date.isHistorical) {
+    return (
+      <View role="listitem">
+        <Tappable onPress={onPress} style={styles.minorRow}>
+          <View style={styles.minorIcon}>
+            <Icon name={icon} size={18} />
+          </View>
+          <View style={styles.minorTexts}>
+            <Text size="detail" tone="secondary">
+              {format.joinParts([name, date.status !== 'past' && countdown])}
+            </Text>
+            {detail}
+          </View>
+        </Tappable>
+      </View>
+    );
+  }
+
   const remaining =
-    date.daysLeft === 0 ? (
-      <CountdownPill text={countdown} />
-    ) : (
+    date.status === 'upcoming' ? (
       <DaysLeft count={date.daysLeft} />
+    ) : (
+      <CountdownPill text={countdown} />
     );
   return (
     <Card role="listitem" variant="rows">
       <Row
-        {...SACRED_DATE_ICONS[date.key]}
+        icon={icon}
+        tone={tone}
         title={name}
-        detail={
-          <Text size="caption" tone="secondary">
-            {t('calendar.pair', {
-              first: hijri.dayAndMonth(date.daytimeDate),
-              second: formatStart(format.dayAndMonth),
-            })}
-          </Text>
-        }
-        end={date.daysLeft < 0 ? undefined : remaining}
+        detail={detail}
+        end={date.status === 'past' ? undefined : remaining}
         onPress={onPress}
       />
     </Card>
   );
 };
 
-const styles = StyleSheet.create({ daysLeft: { minWidth: 36 } });
+const styles = StyleSheet.create({
+  daysLeft: { minWidth: 36 },
+  minorRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: SPACE.md,
+  },
+  minorIcon: { width: 40, alignItems: 'center' },
+  minorTexts: { flex: 1 },
+});

@@ -19,7 +19,7 @@ const Description = ({
   const { t } = useTranslation();
   const { format } = useAppearance();
   const hijri = useHijri();
-  const { name, countdown, formatStart } = useSacredDateTexts(date);
+  const { name, countdown, formatGregorian } = useSacredDateTexts(date);
   return (
     // Focusable, so that a keyboard can scroll a sheet of nothing but text.
     <View tabIndex={0} style={styles.description}>
@@ -31,7 +31,7 @@ const Description = ({
       <SkyCountdown
         countdown={countdown}
         title={hijri.full(date.daytimeDate)}
-        detail={formatStart(format.fullDate)}
+        detail={formatGregorian(format.fullDate)}
       />
       <Text>{t(`calendar.about.${date.key}`)}</Text>
     </View>

@@ -12,20 +12,19 @@ import { SkyCountdown } from './SkyCountdown';
 import { useSacredDateTexts } from './useSacredDateTexts';
 
 const SoonestDate = ({ date, onPress }: SacredDateRowProps) => {
-  const { t } = useTranslation();
   const { format } = useAppearance();
   const hijri = useHijri();
-  const { name, countdown, formatStart } = useSacredDateTexts(date);
+  const { name, countdown, formatGregorian } = useSacredDateTexts(date);
   return (
     <View role="listitem" style={styles.soonest}>
       <Tappable onPress={onPress}>
         <SkyCountdown
           countdown={countdown}
           title={name}
-          detail={t('calendar.pair', {
-            first: hijri.full(date.daytimeDate),
-            second: formatStart(format.weekdayAndDate),
-          })}
+          detail={format.joinParts([
+            hijri.full(date.daytimeDate),
+            formatGregorian(format.weekdayAndDate),
+          ])}
         />
       </Tappable>
       <SightingNote date={date.daytimeDate} />

@@ -2,6 +2,7 @@ import { addCountdown, type LocalDate, type Occurrence } from '@muhasabah/core';
 import { useTranslation } from 'react-i18next';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useAppSelector } from '../../hooks/useStore';
+import { formatRange } from '../../utils/periods';
 
 type DateFormat = (date: LocalDate) => string;
 
@@ -33,10 +34,21 @@ export const useSacredDateTexts = (occurrence: Occurrence) => {
 
   const formatDate = (date: LocalDate, formatThisYear: DateFormat): string => {
     const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-    return keepDayWithMonth((isThisYear ? formatThisYear : format.date)(date));
+    return keepDayWithMonth(
+      (isThisYear ? formatThisYear : format.shortDate)(date),
+    );
   };
 
-  const formatStart = (formatThisYear: DateFormat): string => {
+  const formatGregorian = (formatThisYear: DateFormat): string => {
+    if (isCurrent) {
+      return formatRange({ from: gregorianDate, to: lastDate }, date =>
+        formatDate(date, format.dayAndMonth),
+      );
+    }
+    // The day that follows a sacred night goes by its own date.
+    if (status === 'today') {
+      return formatDate(today, formatThisYear);
+    }
     const date = formatDate(gregorianDate, formatThisYear);
     return isNight ? t('calendar.eveningOf', { date }) : date;
   };
@@ -46,11 +58,7 @@ export const useSacredDateTexts = (occurrence: Occurrence) => {
       isCurrent && key === 'ramadan' ? 'calendar.months.ramadan' : nameKey,
     ),
     countdown: getCountdown(),
-    /** The Gregorian date, which for a night is an evening. A date in another year gets its year. */
-    formatStart,
-    /** When a current period ends. */
-    until: isCurrent
-      ? t('calendar.until', { date: formatDate(lastDate, format.dayAndMonth) })
-      : null,
+    /** A night's evening, a day's date or a current period's range. A date in another year gets its year. */
+    formatGregorian,
   };
 };

@@ -1,91 +1,123 @@
-import { type LocalDate, monthOf, ringFill } from '@muhasabah/core';
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import {
+  type DateRange,
+  daysBetween,
+  isExcused,
+  type LocalDate,
+  ringFill,
+} from '@muhasabah/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS } from '../../constants/theme';
+import { SPACE } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
-import { useEntriesBetween } from '../../hooks/useEntries';
+import { useHijri } from '../../hooks/useHijri';
+import { useOpenNight } from '../../hooks/useOpenNight';
+import { useProfile } from '../../hooks/useProfile';
 import { useAppSelector } from '../../hooks/useStore';
-import { getEntryKey } from '../../store/diary/keys';
-import { byNight } from '../../store/diary/report';
-import { MonthGrid } from '../calendar/MonthGrid';
-import { Tappable, Text } from '../common';
+import { type Report, sumNights } from '../../store/diary/report';
+import { type Period, splitPeriod } from '../../utils/periods';
+import { RangeGrid } from '../calendar/RangeGrid';
+import { Text } from '../common';
+import { HeatCell } from './HeatCell';
 
-// Opacities of the brand colour. Those between the last two leave no readable text colour.
-const SHADES = ['26', '47', '66', 'FF'] as const;
+/** For a written night whose points must not show. */
+const NEUTRAL_INTENSITY = 0.5;
 
-const shadeOf = (fill: number) =>
-  SHADES[Math.min(Math.floor(fill * SHADES.length), SHADES.length - 1)];
+interface HeatMapProps {
+  period: Period;
+  /** Undefined while it loads. */
+  report?: Report;
+}
 
-export const HeatMap = () => {
+export const NightHeatMap = ({ period, report }: HeatMapProps) => {
   const { t } = useTranslation();
-  const { colors, format } = useAppearance();
-  const navigation = useNavigation();
-  const { dailyGoal, quietMode } = useAppSelector(state => state.profile);
-  const thisMonth = useAppSelector(state => monthOf(state.device.tonight));
-  const [month, setMonth] = useState(thisMonth);
-  const nights = byNight(
-    useEntriesBetween(`${month}-01`, `${month}-31`).entries,
-  );
+  const { format } = useAppearance();
+  const hijri = useHijri();
+  const { dailyGoal, quietMode } = useProfile().profile;
+  const { openNight, entryChooser } = useOpenNight();
+  const tonight = useAppSelector(state => state.device.tonight);
+  const { excusedPeriods } = useAppSelector(state => state.observance);
+  const isHijri = period.kind === 'hijriMonth';
+
+  const describeNight = (night: LocalDate) => {
+    const points = report?.nightPoints[night];
+    if (points === undefined) {
+      return { intensity: null, status: t('calendar.unwritten') };
+    }
+    return quietMode || points === 0 || isExcused(excusedPeriods, night)
+      ? { intensity: NEUTRAL_INTENSITY, status: t('calendar.written') }
+      : {
+          intensity: ringFill(points, dailyGoal),
+          status: t('common.points', { count: points }),
+        };
+  };
 
   const renderDay = (night: LocalDate) => {
-    const entry = nights.get(night);
-    const shade =
-      entry &&
-      (quietMode ? SHADES[1] : shadeOf(ringFill(entry.totalPoints, dailyGoal)));
-    const filledTone = shade === 'FF' ? 'onBrand' : 'text';
-    const cell = (
-      <View
-        style={[
-          styles.cell,
-          shade && { backgroundColor: colors.brand + shade },
-        ]}
-      >
-        <Text
-          size="detail"
-          weight={entry ? 'bold' : 'regular'}
-          tone={entry ? filledTone : 'secondary'}
-          centered
-          maxFontSizeMultiplier={1.5}
-        >
-          {format.day(night)}
-        </Text>
-      </View>
-    );
-    if (!entry) {
-      return cell;
-    }
-    const points = quietMode
-      ? ''
-      : `, ${t('common.points', { count: entry.totalPoints })}`;
+    const { intensity, status } = describeNight(night);
     return (
-      <Tappable
-        aria-label={format.date(night) + points}
-        onPress={() =>
-          navigation.navigate('Entry', { entryKey: getEntryKey(entry) })
+      <HeatCell
+        text={isHijri ? hijri.day(night) : format.day(night)}
+        label={`${isHijri ? hijri.full(night) : format.date(night)}, ${status}`}
+        intensity={intensity}
+        onPress={
+          night <= tonight || intensity !== null
+            ? () => openNight(night)
+            : undefined
         }
-      >
-        {cell}
-      </Tappable>
+      />
     );
   };
 
   return (
-    <MonthGrid
-      month={month}
-      lastMonth={thisMonth}
-      onChangeMonth={setMonth}
-      renderDay={renderDay}
-    />
+    <>
+      <RangeGrid range={period} renderDay={renderDay} />
+      <Text size="caption" tone="secondary" centered style={styles.hint}>
+        {t('calendar.nightHint')}
+      </Text>
+      {entryChooser}
+    </>
+  );
+};
+
+interface MonthHeatMapProps extends HeatMapProps {
+  onOpenMonth: (firstDate: LocalDate) => void;
+}
+
+export const MonthHeatMap = ({
+  period,
+  report,
+  onOpenMonth,
+}: MonthHeatMapProps) => {
+  const { t } = useTranslation();
+  const { format } = useAppearance();
+  const { quietMode } = useProfile().profile;
+  const tonight = useAppSelector(state => state.device.tonight);
+
+  const renderMonth = (month: DateRange) => {
+    const { from, to } = month;
+    const nightCount = report ? sumNights(report, month).nightCount : 0;
+    const intensity = quietMode
+      ? NEUTRAL_INTENSITY
+      : nightCount / (daysBetween(from, to) + 1);
+    const status = t(nightCount ? 'calendar.written' : 'calendar.unwritten');
+    return (
+      <View key={from} style={styles.month}>
+        <HeatCell
+          text={format.shortMonth(from)}
+          label={`${format.monthAndYear(from)}, ${status}`}
+          intensity={nightCount ? intensity : null}
+          onPress={from <= tonight ? () => onOpenMonth(from) : undefined}
+        />
+      </View>
+    );
+  };
+
+  return (
+    <View style={styles.year}>{splitPeriod(period).map(renderMonth)}</View>
   );
 };
 
 const styles = StyleSheet.create({
-  cell: {
-    aspectRatio: 1,
-    justifyContent: 'center',
-    margin: 2,
-    borderRadius: RADIUS.md,
-  },
+  hint: { paddingTop: SPACE.sm, paddingHorizontal: SPACE.md },
+  year: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACE.xs },
+  month: { width: '25%' },
 });

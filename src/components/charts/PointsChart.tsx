@@ -5,20 +5,22 @@ import { BarChart } from 'react-native-chart-kit/v2';
 import { FONTS, RADIUS, TYPE } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
 import { directed } from '../../i18n/direction';
-import type { Report } from '../../store/diary/report';
+import { type Report, sumNights } from '../../store/diary/report';
+import { splitPeriod } from '../../utils/periods';
 import { Caption, Card } from '../common';
 
 const HEIGHT = 180;
 
-export const PointsChart = ({ bars }: Pick<Report, 'bars'>) => {
+export const PointsChart = ({ report }: { report: Report }) => {
   const { t } = useTranslation();
   const { colors, direction, format } = useAppearance();
   const [width, setWidth] = useState(0);
 
-  // The last two digits of a bar's name are its day or its month.
-  const data = bars.map(({ name, points }) => ({
-    label: format.digits(Number(name.slice(-2))),
-    points,
+  const { period } = report;
+  const data = splitPeriod(period).map((bar, index) => ({
+    label:
+      period.kind === 'week' ? format.day(bar.from) : format.digits(index + 1),
+    points: sumNights(report, bar).points,
   }));
   const spoken = data
     .map(

@@ -3,10 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
-import { useEntriesBetween } from '../../hooks/useEntries';
+import { useNight } from '../../hooks/useNight';
 import { useAppSelector } from '../../hooks/useStore';
 import { getEntryKey } from '../../store/diary/keys';
-import { findMainEntry } from '../../store/diary/storedEntry';
 import { Caption, Tappable } from '../common';
 import { EntryRow } from './EntryRow';
 
@@ -16,7 +15,7 @@ export const LastYearCard = () => {
   const night = useAppSelector(({ profile, device }) =>
     subtractHijriYear(profile, device.tonight),
   );
-  const entry = findMainEntry(useEntriesBetween(night).entries);
+  const [entry] = useNight(night).entries;
   return (
     entry && (
       <Tappable

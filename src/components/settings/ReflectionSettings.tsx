@@ -2,8 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { useProfile } from '../../hooks/useProfile';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { askForNotifications } from '../../store/reminders';
+import {
+  askForNotifications,
+  selectIsReminderBlocked,
+} from '../../store/reminders';
 import { ChoiceSheet } from '../common';
+import { ObservanceSettings } from './ObservanceSettings';
 import { type PanelProps, type Setting, SettingsGroup } from './SettingsGroup';
 import { useProfileSettings } from './useProfileSettings';
 
@@ -31,8 +35,7 @@ const useReminderSwitch = (): Setting => {
   const dispatch = useAppDispatch();
   const { reminders } = useServices();
   const { profile, changeProfile } = useProfile();
-  const mayNotify = useAppSelector(state => state.device.mayNotify);
-  const isBlocked = profile.reminderEnabled && !mayNotify;
+  const isBlocked = useAppSelector(selectIsReminderBlocked);
 
   const handleToggle = () => {
     changeProfile({ reminderEnabled: !profile.reminderEnabled });
@@ -46,7 +49,7 @@ const useReminderSwitch = (): Setting => {
     tone: 'rose',
     title: t('reminder.name'),
     detail: isBlocked && t('reminder.denied'),
-    isOn: profile.reminderEnabled && mayNotify,
+    isOn: profile.reminderEnabled && !isBlocked,
     onPress: isBlocked ? () => reminders.openSystemSettings() : handleToggle,
   };
 };
@@ -60,36 +63,39 @@ export const ReflectionSettings = () => {
     ({ device }) => device.mayNotify && !device.mayNotifyOnTime,
   );
   return (
-    <SettingsGroup
-      caption={t('settings.reflection')}
-      settings={[
-        useReminderSwitch(),
-        profile.reminderEnabled && reminderTime,
-        profile.reminderEnabled &&
-          mayBeLate && {
-            icon: 'alarm',
-            tone: 'gold',
-            title: t('reminder.exact'),
-            detail: t('reminder.exactText'),
-            onPress: () => reminders.exactTiming?.openSystemSettings(),
+    <>
+      <SettingsGroup
+        caption={t('settings.reflection')}
+        settings={[
+          useReminderSwitch(),
+          profile.reminderEnabled && reminderTime,
+          profile.reminderEnabled &&
+            mayBeLate && {
+              icon: 'alarm',
+              tone: 'gold',
+              title: t('reminder.exact'),
+              detail: t('reminder.exactText'),
+              onPress: () => reminders.exactTiming?.openSystemSettings(),
+            },
+          profile.language === 'ar' && {
+            icon: 'account-voice',
+            tone: 'teal',
+            title: t('settings.address'),
+            detail: t(`settings.addressForms.${profile.addressForm ?? 'none'}`),
+            Panel: AddressSheet,
           },
-        profile.language === 'ar' && {
-          icon: 'account-voice',
-          tone: 'teal',
-          title: t('settings.address'),
-          detail: t(`settings.addressForms.${profile.addressForm ?? 'none'}`),
-          Panel: AddressSheet,
-        },
-        {
-          icon: 'eye-off-outline',
-          tone: 'violet',
-          title: t('settings.quiet'),
-          detail: t('settings.quietText'),
-          isOn: profile.quietMode,
-          onPress: () => changeProfile({ quietMode: !profile.quietMode }),
-        },
-        !profile.quietMode && dailyGoal,
-      ]}
-    />
+          {
+            icon: 'eye-off-outline',
+            tone: 'violet',
+            title: t('settings.quiet'),
+            detail: t('settings.quietText'),
+            isOn: profile.quietMode,
+            onPress: () => changeProfile({ quietMode: !profile.quietMode }),
+          },
+          !profile.quietMode && dailyGoal,
+        ]}
+      />
+      <ObservanceSettings />
+    </>
   );
 };

@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 export const settings: Translation<typeof english, 'ar'> = {
   general: 'عام',
   reflection: 'المحاسبة',
+  observance: 'الصلاة والصيام',
   privacy: 'الخصوصية والبيانات',
   quiet: 'الوضع الهادئ',
   quietText: 'يخفي النقاط ودائرة التقدّم وعدد الليالي المتتالية',

@@ -1,6 +1,7 @@
 export const settings = {
   general: 'General',
   reflection: 'Reflection',
+  observance: 'Prayer and fasting',
   privacy: 'Privacy and data',
   quiet: 'Quiet mode',
   quietText: 'Hides points, the ring and the streak',

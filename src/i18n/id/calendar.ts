@@ -24,12 +24,8 @@ export const calendar: Translation<typeof english, 'id'> = {
   daysAgo_other: '{{count, number}} hari lalu',
   dayUnit_other: 'hari',
   eveningOf: '{{date}} malam',
-  pair: '{{first}} · {{second}}',
   current: 'Sekarang',
-  until: 'Sampai {{date}}',
   ramadanNight: 'Malam ke-{{night, number}} Ramadan',
-  writeNight: 'Tulis catatan tanggal ini',
-  readNight: 'Baca catatan tanggal ini',
   nightHint:
     'Ketuk tanggal yang sudah lewat untuk membaca atau menulis catatannya.',
   written: 'Sudah ditulis',

@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 export const settings: Translation<typeof english, 'id'> = {
   general: 'Umum',
   reflection: 'Muhasabah',
+  observance: 'Salat dan puasa',
   privacy: 'Privasi dan data',
   quiet: 'Mode tenang',
   quietText: 'Sembunyikan poin, lingkaran progres, dan jumlah malam beruntun',

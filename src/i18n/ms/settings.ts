@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 export const settings: Translation<typeof english, 'ms'> = {
   general: 'Umum',
   reflection: 'Muhasabah',
+  observance: 'Solat dan puasa',
   privacy: 'Privasi dan data',
   quiet: 'Mod tenang',
   quietText:

@@ -1,52 +1,56 @@
-import type { DeedCategory, LocalDate } from '@muhasabah/core';
-import type { Span } from '../../utils/periods';
+import {
+  type DateRange,
+  type DeedCategory,
+  getNightState,
+  type LocalDate,
+} from '@muhasabah/core';
+import type { Period } from '../../utils/periods';
 import type { Progress } from '../../utils/steps';
 import type { AsyncThunk } from '../types';
 import { getKeysBetween } from './keys';
 import { scanEntries } from './scan';
-import { findMainEntry, isLive, type StoredEntry } from './storedEntry';
+import type { StoredEntry } from './storedEntry';
 
 export interface Report {
-  nights: number;
-  points: number;
+  period: Period;
+  /** Has a key for each written night. */
+  nightPoints: Record<LocalDate, number>;
   deeds: DeedCategory[];
-  bars: { name: string; points: number }[];
 }
 
-/** The one entry that counts for each night. */
-export const byNight = (
-  entries: StoredEntry[],
-): Map<LocalDate, StoredEntry> => {
-  const nights = new Map<LocalDate, StoredEntry>();
+const groupByNight = (entries: StoredEntry[]) => {
+  const nights: Record<LocalDate, StoredEntry[]> = {};
   for (const entry of entries) {
-    nights.set(
-      entry.localDate,
-      findMainEntry([nights.get(entry.localDate) ?? entry, entry])!,
-    );
+    (nights[entry.localDate] ??= []).push(entry);
   }
   return nights;
 };
 
-const pointsOf = (entries: StoredEntry[]) =>
-  entries.reduce((sum, entry) => sum + entry.totalPoints, 0);
-
-export const reportOn =
-  ({ from, to, bars }: Span, onProgress: Progress): AsyncThunk<Report> =>
+export const createReport =
+  (period: Period, onProgress: Progress): AsyncThunk<Report> =>
   async (dispatch, getState) => {
-    const keys = getKeysBetween(getState().diary.keys, from, to);
+    const keys = getKeysBetween(getState().diary.keys, period.from, period.to);
     const { batches } = await dispatch(
-      scanEntries(keys, batch => batch.filter(isLive), onProgress),
+      scanEntries(keys, batch => batch, onProgress),
     );
-    const entries = [...byNight(batches.flat()).values()];
-    return {
-      nights: entries.length,
-      points: pointsOf(entries),
-      deeds: entries.flatMap(entry => entry.deeds.map(deed => deed.category)),
-      bars: bars.map(name => ({
-        name,
-        points: pointsOf(
-          entries.filter(entry => entry.localDate.startsWith(name)),
-        ),
-      })),
-    };
+    const report: Report = { period, nightPoints: {}, deeds: [] };
+    const nights = groupByNight(batches.flat());
+    for (const [night, nightEntries] of Object.entries(nights)) {
+      const { entries, deeds, totalPoints } = getNightState(nightEntries);
+      if (entries.length > 0) {
+        report.nightPoints[night] = totalPoints;
+        report.deeds.push(...deeds.map(deed => deed.category));
+      }
+    }
+    return report;
   };
+
+export const sumNights = ({ nightPoints }: Report, { from, to }: DateRange) => {
+  const nights = Object.entries(nightPoints).filter(
+    ([night]) => from <= night && night <= to,
+  );
+  return {
+    nightCount: nights.length,
+    points: nights.reduce((total, [, points]) => total + points, 0),
+  };
+};

@@ -1,0 +1,66 @@
+import {
+  type CalendarSettings,
+  daysBetween,
+  type Entry,
+  getNightInfo,
+  mentionsSelfHarm,
+  truncateText,
+} from '@muhasabah/core';
+
+const QUOTE_COUNT = 3;
+const MAX_QUOTE_LENGTH = 160;
+
+export interface Quote {
+  entry: Entry;
+  text: string;
+}
+
+/** The start of `body`, up to the end of a sentence if one fits. */
+const getOpening = (body: string): string => {
+  const [paragraph = ''] = body.trim().split('\n', 1);
+  const start = truncateText(paragraph, MAX_QUOTE_LENGTH);
+  if (start.length === paragraph.length) {
+    return paragraph.trim();
+  }
+  const wholeSentences = start.match(/^.{20,}[.!?؟](?=\s)/)?.[0];
+  return wholeSentences ?? `${start.replace(/\s+\S*$/, '')}…`;
+};
+
+/** Starred entries come first, then Laylatul Qadr, then those written without the AI. */
+const getPriority = (settings: CalendarSettings, entry: Entry): number => {
+  if (entry.favourite) {
+    return 3;
+  }
+  if (getNightInfo(settings, entry.localDate).key === 'laylatulQadr') {
+    return 2;
+  }
+  return entry.sessionId ? 0 : 1;
+};
+
+/** A few openings of `entries`, word for word and oldest first. None mentions self-harm. */
+export const chooseRamadanQuotes = (
+  settings: CalendarSettings,
+  entries: readonly Entry[],
+): Quote[] => {
+  const candidates = entries
+    .map(entry => ({ entry, priority: getPriority(settings, entry) }))
+    .sort(
+      (a, b) =>
+        b.priority - a.priority || b.entry.body.length - a.entry.body.length,
+    );
+
+  const quotes: Quote[] = [];
+  for (const { entry } of candidates) {
+    const text = getOpening(entry.body);
+    const isDuplicate = quotes.some(quote => quote.text === text);
+    if (text && !isDuplicate && !mentionsSelfHarm(text)) {
+      quotes.push({ entry, text });
+    }
+    if (quotes.length === QUOTE_COUNT) {
+      break;
+    }
+  }
+  return quotes.sort((a, b) =>
+    daysBetween(b.entry.localDate, a.entry.localDate),
+  );
+};

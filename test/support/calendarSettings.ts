@@ -1,0 +1,6 @@
+export const createCalendarSettings = (countryCode, overrides = {}) => ({
+  countryCode,
+  hijriCorrections: [],
+  showsAllSacredDates: false,
+  ...overrides,
+});
