@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { Progress } from '../utils/steps';
 
 interface Loaded<Value> {
@@ -8,40 +8,32 @@ interface Loaded<Value> {
   progress: number;
 }
 
-export type Load<Value> = (
-  onProgress: Progress,
-  showEarly: (value: Value) => void,
-) => Promise<Value>;
+export type Load<Value> = (onProgress: Progress) => Promise<Value>;
 
-/** Runs `load` whenever it or `revision` changes, and drops the results of earlier runs. Memoise it. */
+/** Runs `load` whenever it or `revision` changes, and ignores the results of earlier runs. Memoise it. */
 export const useLoaded = <Value>(load: Load<Value>, revision = 0) => {
   const [loaded, setLoaded] = useState<Loaded<Value>>({
     status: 'loading',
     progress: 0,
   });
-  const [tries, setTries] = useState(0);
+  const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {
-    let isWanted = true;
-    const update = (change: Partial<Loaded<Value>>) =>
-      isWanted &&
-      startTransition(() => setLoaded(last => ({ ...last, ...change })));
-    const onProgress: Progress = progress => {
-      if (!isWanted) {
-        throw new Error('No longer wanted');
+    let isCurrent = true;
+    const update = (change: Partial<Loaded<Value>>) => {
+      if (isCurrent) {
+        setLoaded(previous => ({ ...previous, ...change }));
       }
-      update({ status: 'loading', progress });
     };
-
-    onProgress(0);
-    load(onProgress, value => update({ value })).then(
+    update({ status: 'loading', progress: 0 });
+    load(progress => update({ progress })).then(
       value => update({ status: 'done', value }),
       () => update({ status: 'failed', value: undefined }),
     );
     return () => {
-      isWanted = false;
+      isCurrent = false;
     };
-  }, [load, revision, tries]);
+  }, [attempt, load, revision]);
 
-  return { ...loaded, retry: () => setTries(tries + 1) };
+  return { ...loaded, retry: () => setAttempt(attempt + 1) };
 };

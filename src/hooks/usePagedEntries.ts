@@ -1,36 +1,47 @@
-import { useDeferredValue, useState } from 'react';
-import { RECENT_ENTRIES } from '../store/diary/entryRows';
+import { useState } from 'react';
+import { type Diary, RECENT_ENTRIES } from '../store/diary/entryRows';
 import { type EntryKey, hasKey } from '../store/diary/keys';
 import { loadEntries } from '../store/diary/thunks';
 import { useEntries } from './useEntries';
-import { useAppDispatch } from './useStore';
+import { useAppDispatch, useAppSelector } from './useStore';
 
-const PAGE = 20;
+const PAGE_SIZE = RECENT_ENTRIES;
+
+const mayHaveEntry = (diary: Diary, key: EntryKey) =>
+  hasKey(diary.keys, key) &&
+  !diary.loaded[key]?.deleted &&
+  !hasKey(diary.damagedKeys, key);
+
+/** How many of `keys`, in whole pages, can give `entryCount` entries. It grows as rows prove deleted. */
+const countKeysToRead = (
+  diary: Diary,
+  keys: EntryKey[],
+  entryCount: number,
+) => {
+  let keyCount = 0;
+  let candidateCount = 0;
+  while (candidateCount < entryCount && keyCount < keys.length) {
+    const page = keys.slice(keyCount, keyCount + PAGE_SIZE);
+    candidateCount += page.filter(key => mayHaveEntry(diary, key)).length;
+    keyCount += page.length;
+  }
+  return keyCount;
+};
 
 /** Reads a long list of entries as far as the user scrolls. */
 export const usePagedEntries = (keys: EntryKey[]) => {
   const dispatch = useAppDispatch();
-  const [limit, setLimit] = useState(RECENT_ENTRIES);
-  const { entries, unreadable, isLoading } = useEntries(all =>
-    keys.slice(0, limit).filter(key => hasKey(all, key)),
+  const [requestedCount, setRequestedCount] = useState(PAGE_SIZE);
+  const keyCount = useAppSelector(state =>
+    countKeysToRead(state.diary, keys, requestedCount),
   );
-  const loadMore = () => {
-    if (!isLoading && limit <= keys.length) {
-      setLimit(limit + PAGE);
-    }
-  };
-  // Deleted entries can leave a page too short to scroll.
-  if (entries.length < RECENT_ENTRIES) {
-    loadMore();
-  }
-
-  // Lets React draw new rows in slices, between frames.
-  const shown = useDeferredValue(entries);
-
+  const { entries, unreadable, isLoading } = useEntries(allKeys =>
+    keys.slice(0, keyCount).filter(key => hasKey(allKeys, key)),
+  );
   return {
-    entries: shown,
-    isLoading: isLoading || shown !== entries,
-    loadMore,
+    entries,
+    isLoading,
+    loadMore: () => setRequestedCount(entries.length + 2 * PAGE_SIZE),
     unreadableCount: unreadable.length,
     retryUnreadable: () => dispatch(loadEntries(unreadable)),
   };

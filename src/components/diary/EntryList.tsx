@@ -1,6 +1,6 @@
-import { monthOf } from '@muhasabah/core';
+import { monthOf, type SearchTerm } from '@muhasabah/core';
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { COLUMN, SPACE } from '../../constants/theme';
@@ -11,19 +11,19 @@ import { useTask } from '../../hooks/useTask';
 import { type EntryKey, getEntryKey } from '../../store/diary/keys';
 import type { StoredEntry } from '../../store/diary/storedEntry';
 import { syncDiary } from '../../store/sync/thunks';
-import { EmptyState, Loading, Notice, Text } from '../common';
+import { Loading, Notice, Text } from '../common';
 import { DeleteEntryDialog } from '../entry/DeleteEntryDialog';
 import { EntryRow } from './EntryRow';
 import { SwipeToDelete } from './SwipeToDelete';
 
 interface ItemProps {
   entry: StoredEntry;
-  query?: string;
+  terms?: SearchTerm[];
   opensMonth: boolean;
   onDelete: (entry: StoredEntry) => void;
 }
 
-const Item = memo(({ entry, query, opensMonth, onDelete }: ItemProps) => {
+const Item = memo(({ entry, terms, opensMonth, onDelete }: ItemProps) => {
   const navigation = useNavigation();
   const { format } = useAppearance();
   return (
@@ -32,8 +32,8 @@ const Item = memo(({ entry, query, opensMonth, onDelete }: ItemProps) => {
         <Text
           role="heading"
           aria-level={2}
-          size="caption"
-          weight="bold"
+          size="detail"
+          weight="medium"
           tone="secondary"
           style={styles.month}
         >
@@ -46,37 +46,25 @@ const Item = memo(({ entry, query, opensMonth, onDelete }: ItemProps) => {
         }
         onDelete={() => onDelete(entry)}
       >
-        <EntryRow entry={entry} query={query} />
+        <EntryRow entry={entry} terms={terms} />
       </SwipeToDelete>
     </View>
   );
 });
 
-const NoEntries = ({ isSearch }: { isSearch: boolean }) => {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const goHome = {
-    label: t('diary.goHome'),
-    onPress: () => navigation.navigate('Tabs', { screen: 'Home' }),
-  };
-  return isSearch ? (
-    <EmptyState icon="magnify" text={t('diary.noMatch')} />
-  ) : (
-    <EmptyState
-      icon="book-open-page-variant"
-      text={t('diary.empty')}
-      action={goHome}
-    />
-  );
-};
-
 interface EntryListProps {
   keys: EntryKey[];
-  /** Set when the keys are the results of a search. */
-  query?: string;
+  terms?: SearchTerm[];
+  header: ReactNode;
+  emptyState: ReactNode;
 }
 
-export const EntryList = memo(({ keys, query }: EntryListProps) => {
+export const EntryList = ({
+  keys,
+  terms,
+  header,
+  emptyState,
+}: EntryListProps) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isSignedIn = useAppSelector(state => state.account.token !== null);
@@ -92,15 +80,12 @@ export const EntryList = memo(({ keys, query }: EntryListProps) => {
         keyExtractor={getEntryKey}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        initialNumToRender={7}
-        maxToRenderPerBatch={2}
-        updateCellsBatchingPeriod={16}
-        windowSize={5}
         onEndReached={loadMore}
-        onEndReachedThreshold={0.5}
         contentContainerStyle={styles.list}
         ListEmptyComponent={
-          isLoading ? <Loading /> : <NoEntries isSearch={query !== undefined} />
+          <View style={styles.empty}>
+            {isLoading ? <Loading /> : emptyState}
+          </View>
         }
         refreshing={refresh.isBusy}
         onRefresh={
@@ -109,18 +94,24 @@ export const EntryList = memo(({ keys, query }: EntryListProps) => {
             : undefined
         }
         ListHeaderComponent={
-          unreadableCount > 0 ? (
-            <Notice
-              variant="error"
-              text={t('diary.unreadable', { count: unreadableCount })}
-              action={{ label: t('common.tryAgain'), onPress: retryUnreadable }}
-            />
-          ) : null
+          <View style={styles.header}>
+            {header}
+            {unreadableCount > 0 && (
+              <Notice
+                variant="error"
+                text={t('diary.unreadable', { count: unreadableCount })}
+                action={{
+                  label: t('common.tryAgain'),
+                  onPress: retryUnreadable,
+                }}
+              />
+            )}
+          </View>
         }
         renderItem={({ item, index }) => (
           <Item
             entry={item}
-            query={query}
+            terms={terms}
             opensMonth={
               monthOf(item.localDate) !==
               monthOf(entries[index - 1]?.localDate ?? '')
@@ -134,7 +125,7 @@ export const EntryList = memo(({ keys, query }: EntryListProps) => {
       )}
     </>
   );
-});
+};
 
 const styles = StyleSheet.create({
   list: {
@@ -143,6 +134,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     paddingBottom: SPACE.md,
   },
+  empty: { flexGrow: 1 },
+  header: { gap: SPACE.sm },
   item: { paddingTop: SPACE.sm },
-  month: { paddingHorizontal: SPACE.xs, paddingVertical: SPACE.sm },
+  month: { paddingVertical: SPACE.sm },
 });

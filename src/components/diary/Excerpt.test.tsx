@@ -1,10 +1,17 @@
-import { ERASED_CONTENT } from '@muhasabah/core';
+import { ERASED_CONTENT, parseQuery } from '@muhasabah/core';
 import { render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { AppearanceProvider } from '../../context/AppearanceProvider';
+import { PALETTES } from '../../constants/theme';
+import { AppearanceContext } from '../../context/AppearanceContext';
+import { formatsFor } from '../../i18n/formats';
 import { Excerpt } from './Excerpt';
 
-const ENTRY = { ...ERASED_CONTENT, body: 'Soup for iftar.' };
+const APPEARANCE = {
+  scheme: 'light',
+  colors: PALETTES.light,
+  format: formatsFor('en'),
+};
+const ENTRY = { ...ERASED_CONTENT, body: 'Soup for iftar.', otherVersions: [] };
 
 test.each([
   [1, 2],
@@ -14,9 +21,9 @@ test.each([
   (fontScale, expectedLineCount) => {
     Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
     render(
-      <AppearanceProvider language="en" theme="light">
-        <Excerpt entry={ENTRY} query="iftar" />
-      </AppearanceProvider>,
+      <AppearanceContext value={APPEARANCE}>
+        <Excerpt entry={ENTRY} terms={parseQuery('iftar')} />
+      </AppearanceContext>,
     );
     expect(screen.getByText(ENTRY.body)).toHaveProp(
       'numberOfLines',

@@ -20,4 +20,11 @@ export const book: Translation<typeof english, 'ar'> = {
   making: 'جارٍ إعداد الصفحات…',
   failed:
     'تعذّر إنشاء الكتاب. يمكنك توفير مساحة أو اختيار فترة أقصر، ثم إعادة المحاولة.',
+  entries_zero: 'لا يوميات',
+  entries_one: 'يومية واحدة',
+  entries_two: 'يوميتان',
+  entries_few: '{{count, number}} يوميات',
+  entries_many: '{{count, number}} يومية',
+  entries_other: '{{count, number}} يومية',
+  quranCredit: 'نص القرآن الكريم: مشروع تنزيل، tanzil.net',
 };

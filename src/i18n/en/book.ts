@@ -17,4 +17,7 @@ export const book = {
   making: 'Setting the pages…',
   failed:
     "Couldn't make the book. Free some space or choose a shorter period, and try again.",
+  entries_one: '{{count, number}} entry',
+  entries_other: '{{count, number}} entries',
+  quranCredit: 'Quran text: Tanzil Project, tanzil.net',
 };

@@ -22,4 +22,6 @@ export const book: Translation<typeof english, 'id'> = {
   making: 'Menyusun halaman…',
   failed:
     'Buku gagal dibuat. Kosongkan ruang penyimpanan atau pilih periode yang lebih pendek, lalu coba lagi.',
+  entries_other: '{{count, number}} catatan',
+  quranCredit: "Teks Al-Qur'an: Tanzil Project, tanzil.net",
 };

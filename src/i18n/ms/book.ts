@@ -23,4 +23,6 @@ export const book: Translation<typeof english, 'ms'> = {
   making: 'Menyusun halaman…',
   failed:
     'Buku tidak dapat dibuat. Kosongkan sedikit ruang atau pilih tempoh yang lebih pendek, kemudian cuba lagi.',
+  entries_other: '{{count, number}} catatan',
+  quranCredit: 'Teks al-Quran: Tanzil Project, tanzil.net',
 };

@@ -7,8 +7,25 @@ export const diary: Translation<typeof english, 'ms'> = {
   deviceCopy: '{{date}} (peranti)',
   unreadable_other:
     '{{count, number}} catatan tidak dapat dibaca, tetapi masih ada dalam telefon ini.',
-  search: 'Cari',
   searchHint: 'Cari dalam diari anda',
   filter: 'Tapis mengikut kategori',
-  noMatch: 'Tiada yang ditemui. Cuba perkataan atau kategori lain.',
+  clearSearch: 'Kosongkan carian',
+  filters: 'Penapis',
+  starred: 'Bintang',
+  more: 'Lagi',
+  anyCategory: 'Semua kategori',
+  noMatch:
+    'Tiada yang ditemui. Cuba perkataan lain, nama surah, bulan atau tahun.',
+  noStars:
+    'Belum ada catatan berbintang. Buka catatan dan ketik bintangnya untuk menyimpannya di sini.',
+  showAll: 'Tunjukkan semua catatan',
+  found_other: '{{count, number}} catatan ditemui',
+  goToMonth: 'Pergi ke bulan',
+  year: 'Tahun',
+  latest: 'Kembali ke terkini',
+  hasOtherVersion: 'Ada versi lain',
+  star: 'Bintangkan catatan ini',
+  previousEntry: 'Catatan sebelumnya',
+  nextEntry: 'Catatan seterusnya',
+  shareVerse: 'Kongsi ayat ini',
 };

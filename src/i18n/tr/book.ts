@@ -22,4 +22,7 @@ export const book: Translation<typeof english, 'tr'> = {
   making: 'Sayfalar hazırlanıyor…',
   failed:
     'Kitap hazırlanamadı. Biraz yer aç ya da daha kısa bir dönem seçip yeniden dene.',
+  entries_one: '{{count, number}} kayıt',
+  entries_other: '{{count, number}} kayıt',
+  quranCredit: "Kur'an metni: Tanzil Project, tanzil.net",
 };

@@ -1,0 +1,4 @@
+export * from './entryText';
+export * from './fold';
+export * from './matches';
+export * from './query';
