@@ -1,26 +1,74 @@
 import { getVerse } from '@muhasabah/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNightName } from '../../hooks/useNightName';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { StoredEntry } from '../../store/diary/storedEntry';
 import { toDraft } from '../../store/drafts/rules';
 import { draftOpened } from '../../store/drafts/slice';
-import { Card, IconButton, Screen, UserText } from '../common';
-import { ReportButton } from '../reflection/ReportButton';
+import {
+  Card,
+  IconButton,
+  MenuButton,
+  type MenuItem,
+  Screen,
+  Text,
+  UserText,
+} from '../common';
+import { ReportDialog } from '../reflection/ReportDialog';
 import { DeedsCard } from './DeedsCard';
 import { DeleteEntryDialog } from './DeleteEntryDialog';
 import { IntentionCard } from './IntentionCard';
+import { JoinNotice } from './JoinNotice';
 import { NightHeader } from './NightHeader';
 import { OtherVersionCard } from './OtherVersionCard';
-import { VerseCard } from './VerseCard';
+import { ReaderBar } from './ReaderBar';
+import { ShareableVerse } from './ShareableVerse';
 
-export const EntryReader = ({ entry }: { entry: StoredEntry }) => {
+interface EntryReaderProps {
+  entry: StoredEntry;
+}
+
+const EntryMenu = ({ entry }: EntryReaderProps) => {
+  const { t } = useTranslation();
+  const [dialog, setDialog] = useState<'report' | 'delete' | null>(null);
+  const handleClose = () => setDialog(null);
+  const reportItem: MenuItem = {
+    icon: 'flag-outline',
+    title: t('chat.reportEntry'),
+    onPress: () => setDialog('report'),
+  };
+  const deleteItem: MenuItem = {
+    icon: 'trash-can-outline',
+    tone: 'danger',
+    title: t('common.delete'),
+    onPress: () => setDialog('delete'),
+  };
+  const isReportable = entry.sessionId !== null && !!entry.body;
+  return (
+    <>
+      <MenuButton
+        items={isReportable ? [reportItem, deleteItem] : [deleteItem]}
+      />
+      {dialog === 'report' && (
+        <ReportDialog text={entry.body} onClose={handleClose} />
+      )}
+      {dialog === 'delete' && (
+        <DeleteEntryDialog entry={entry} onClose={handleClose} />
+      )}
+    </>
+  );
+};
+
+export const EntryReader = ({ entry }: EntryReaderProps) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [isDeleting, setDeleting] = useState(false);
+  const nightTitle = useNightName(entry.localDate).title;
   const verse = getVerse(entry);
   return (
     <Screen
+      // The previous or next entry opens at its top.
+      key={entry.id}
       header={
         <NightHeader night={entry.localDate} isDeviceCopy={entry.deviceCopy}>
           <IconButton
@@ -28,14 +76,16 @@ export const EntryReader = ({ entry }: { entry: StoredEntry }) => {
             label={t('common.edit')}
             onPress={() => dispatch(draftOpened(toDraft(entry)))}
           />
-          <IconButton
-            icon="trash-can-outline"
-            label={t('common.delete')}
-            onPress={() => setDeleting(true)}
-          />
+          <EntryMenu entry={entry} />
         </NightHeader>
       }
+      footer={<ReaderBar entry={entry} />}
     >
+      {nightTitle && (
+        <Text size="detail" weight="bold" tone="gold" centered>
+          {nightTitle}
+        </Text>
+      )}
       {!!entry.body && (
         <Card>
           <UserText selectable text={entry.body} />
@@ -44,15 +94,10 @@ export const EntryReader = ({ entry }: { entry: StoredEntry }) => {
       {entry.otherVersions.map(version => (
         <OtherVersionCard key={version.id} entry={entry} version={version} />
       ))}
-      {verse && <VerseCard verse={verse} />}
+      {!entry.imported && <JoinNotice night={entry.localDate} />}
+      {verse && <ShareableVerse verse={verse} />}
       {entry.deeds.length > 0 && <DeedsCard deeds={entry.deeds} />}
       <IntentionCard title={t('entry.intention')} intention={entry.intention} />
-      {entry.sessionId !== null && !!entry.body && (
-        <ReportButton variant="entry" text={entry.body} />
-      )}
-      {isDeleting && (
-        <DeleteEntryDialog entry={entry} onClose={() => setDeleting(false)} />
-      )}
     </Screen>
   );
 };

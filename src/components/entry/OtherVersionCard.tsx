@@ -23,12 +23,10 @@ export const OtherVersionCard = ({ entry, version }: OtherVersionCardProps) => {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const [isDismissing, setDismissing] = useState(false);
-  const details = [
+  const details = format.joinParts([
     ...version.deeds.map(deed => deed.description),
     version.intention,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 
   const handleUse = () => dispatch(draftOpened(toDraft(entry, version)));
 
