@@ -1,7 +1,7 @@
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { AppearanceProvider } from '../src/context/AppearanceProvider';
 import { TimePicker } from './TimePicker';
@@ -13,6 +13,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 const FIVE_PAST_MIDNIGHT = new Date('2024-01-15T00:05');
+
+const runTimers = () => act(() => jest.advanceTimersByTime(1000));
 
 test('the Android dialog opens once, however often the screen behind it renders', () => {
   Platform.OS = 'android';
@@ -33,6 +35,7 @@ test('the Android dialog opens once, however often the screen behind it renders'
 });
 
 test('the iOS wheel picks its time only at Done', () => {
+  jest.useFakeTimers();
   Platform.OS = 'ios';
   const onPick = jest.fn();
   render(
@@ -40,6 +43,7 @@ test('the iOS wheel picks its time only at Done', () => {
       <TimePicker time="21:30" onPick={onPick} onClose={jest.fn()} />
     </AppearanceProvider>,
   );
+  runTimers();
   fireEvent(
     screen.UNSAFE_getByType(DateTimePicker),
     'valueChange',
@@ -48,5 +52,6 @@ test('the iOS wheel picks its time only at Done', () => {
   );
   expect(onPick).not.toHaveBeenCalled();
   fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  runTimers();
   expect(onPick).toHaveBeenCalledWith('00:05');
 });

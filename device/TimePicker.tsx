@@ -33,15 +33,15 @@ const ClockDialog = ({ time, onPick, onClose }: TimePickerProps) => {
   return null;
 };
 
+// A `locale` prop would override the phone's 12- or 24-hour setting.
 const WheelSheet = ({ time, onPick, onClose }: TimePickerProps) => {
-  const { language, scheme } = useAppearance();
+  const { scheme } = useAppearance();
   const [moment, setMoment] = useState(() => momentOf(time));
   return (
     <TimeSheet onDone={() => onPick(timeOf(moment))} onClose={onClose}>
       <DateTimePicker
         mode="time"
         display="spinner"
-        locale={language}
         themeVariant={scheme}
         value={moment}
         onValueChange={(_, picked) => setMoment(picked)}

@@ -34,7 +34,7 @@ beforeEach(() => jest.clearAllMocks());
 
 test.each([
   ['ios', {}, ['apple', 'google']],
-  ['ios', { APPLE_SIGN_IN: '' }, ['google']],
+  ['ios', { APPLE_SIGN_IN: '' }, []],
   ['ios', { GOOGLE_IOS_CLIENT_ID: '' }, ['apple']],
   ['android', { GOOGLE_IOS_CLIENT_ID: '' }, ['google']],
   ['android', { GOOGLE_WEB_CLIENT_ID: '' }, []],
@@ -42,8 +42,12 @@ test.each([
   expect(Object.keys(providersOn(os, changes))).toEqual(offered);
 });
 
-test('Apple is asked for the email alone, and the proof carries the nonce', async () => {
-  const proof = { identityToken: 'token', nonce: 'raw' };
+test('Apple is asked for the email alone, and the proof carries the nonce and authorization code', async () => {
+  const proof = {
+    identityToken: 'token',
+    nonce: 'raw',
+    authorizationCode: 'code',
+  };
   appleAuth.performRequest.mockResolvedValueOnce({ ...proof, user: '001' });
   expect(await providersOn('ios').apple()).toEqual(proof);
   expect(appleAuth.performRequest.mock.calls).toMatchObject([

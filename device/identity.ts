@@ -5,9 +5,10 @@ import type {
   IdentityProviders,
   ProveIdentity,
 } from '../src/services/identity';
+import { withSystemDialog } from './appState';
 import type { BuildSettings } from './buildSettings';
 
-const required = (identityToken: string | null) => {
+const requireToken = (identityToken: string | null) => {
   if (!identityToken) {
     throw new Error('The provider sent no identity token.');
   }
@@ -23,7 +24,7 @@ const proveWithApple: ProveIdentity = async () => {
         requestedScopes: [appleAuth.Scope.EMAIL],
       });
     return {
-      identityToken: required(identityToken),
+      identityToken: requireToken(identityToken),
       nonce,
       authorizationCode: authorizationCode ?? undefined,
     };
@@ -43,13 +44,13 @@ const proveWithGoogle =
       iosClientId: settings.GOOGLE_IOS_CLIENT_ID,
     });
     await GoogleSignin.hasPlayServices();
-    const answer = await GoogleSignin.signIn();
-    if (answer.type === 'cancelled') {
+    const response = await withSystemDialog(() => GoogleSignin.signIn());
+    if (response.type === 'cancelled') {
       return null;
     }
     // Otherwise the next sign-in on this phone would take the same account without asking.
     await GoogleSignin.signOut();
-    return { identityToken: required(answer.data.idToken) };
+    return { identityToken: requireToken(response.data.idToken) };
   };
 
 export const createIdentityProviders = (
@@ -57,8 +58,10 @@ export const createIdentityProviders = (
 ): IdentityProviders => {
   const isIos = Platform.OS === 'ios';
   const hasApple = isIos && settings.APPLE_SIGN_IN === 'on';
+  // App Review guideline 4.8 refuses Google on iOS unless Apple is offered too.
   const hasGoogle =
-    settings.GOOGLE_WEB_CLIENT_ID && (!isIos || settings.GOOGLE_IOS_CLIENT_ID);
+    settings.GOOGLE_WEB_CLIENT_ID &&
+    (!isIos || (hasApple && settings.GOOGLE_IOS_CLIENT_ID));
   return {
     ...(hasApple && { apple: proveWithApple }),
     ...(hasGoogle && { google: proveWithGoogle(settings) }),

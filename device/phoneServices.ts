@@ -7,25 +7,32 @@ import { createFiles } from './files';
 import { createIdentityProviders } from './identity';
 import { createLock } from './lock';
 import { portableServices } from './portableServices';
+import { ProviderButton } from './ProviderButton';
 import { createReminders } from './reminders';
 import { keychainSecrets } from './secrets';
 import { createSharing } from './sharing';
+import TimeZoneCache from './specs/NativeTimeZoneCache';
 import { TimePicker } from './TimePicker';
 
-export const phoneServices = (settings: BuildSettings): Services => {
-  const portable = portableServices(settings.API_URL.replace(/\/+$/, ''));
-  return {
-    ...portable,
-    TimePicker,
-    secrets: keychainSecrets,
-    copyText: text => Clipboard.setString(text),
-    reminders: createReminders(portable.now),
-    files: createFiles(),
-    sharing: createSharing(),
-    lock: createLock(),
-    identityProviders: createIdentityProviders(settings),
-    applyAppearance: ({ theme }) =>
-      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
-    hideSplash: () => BootSplash.hide({ fade: true }),
-  };
+/** Without the reset, Hermes would keep the time zone in which the app was launched. */
+const getCurrentTime = (): Date => {
+  TimeZoneCache.resetCache();
+  return new Date();
 };
+
+export const phoneServices = (settings: BuildSettings): Services => ({
+  ...portableServices(settings.API_URL.replace(/\/+$/, '')),
+  now: getCurrentTime,
+  ProviderButton,
+  TimePicker,
+  secrets: keychainSecrets,
+  copyText: text => Clipboard.setString(text),
+  reminders: createReminders(getCurrentTime),
+  files: createFiles(),
+  sharing: createSharing(),
+  lock: createLock(),
+  identityProviders: createIdentityProviders(settings),
+  applyAppearance: ({ theme }) =>
+    Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+  hideSplash: () => BootSplash.hide({ fade: true }),
+});

@@ -1,9 +1,9 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import { getCountry, getLocales, uses24HourClock } from 'react-native-localize';
 import type { Services } from '../src/services';
+import { watchAppState } from './appState';
 import { STORAGE_NAME } from './storageName';
 
 const STREAK_TAP_DELAY_MS = 500;
@@ -14,6 +14,8 @@ export const portableServices = (apiUrl: string) => {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityTest: async () => true,
+    // Android's own answer is false behind some VPNs, and wherever its Google probe is blocked.
+    useNativeReachability: false,
   });
   return {
     apiUrl,
@@ -28,10 +30,7 @@ export const portableServices = (apiUrl: string) => {
       NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
         listener(isConnected !== false && isInternetReachable !== false),
       ),
-    watchAppState: listener => {
-      const subscription = AppState.addEventListener('change', listener);
-      return () => subscription.remove();
-    },
+    watchAppState,
     haptics: {
       saved: () => trigger('impactLight'),
       streakGained: () => {

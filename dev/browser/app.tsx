@@ -6,6 +6,7 @@ import { surahLoaders } from '../../assets/quran';
 import { portableServices } from '../../device/portableServices';
 import type { Services } from '../../src/services';
 import { localBilling } from '../standIns/localBilling';
+import { TestLoginButton } from '../standIns/TestLoginButton';
 import { testLogins } from '../standIns/testLogins';
 import { choiceOf } from './choices';
 import { devNow } from './clock';
@@ -21,6 +22,7 @@ const services: Services = {
   ...portableServices(API_URL),
   now: devNow,
   TimePicker,
+  ProviderButton: TestLoginButton,
   secrets: browserSecrets,
   copyText: text => navigator.clipboard.writeText(text),
   applyAppearance: ({ direction }) => renderApp(direction),

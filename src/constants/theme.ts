@@ -3,6 +3,7 @@ export const RADIUS = { sm: 4, md: 8, lg: 12, xl: 16, round: 999 } as const;
 
 export const TOUCH_TARGET = 44;
 export const PRESSED_OPACITY = 0.65;
+export const DISABLED_OPACITY = 0.45;
 
 /** Keeps lines readable on a tablet. */
 export const COLUMN = {

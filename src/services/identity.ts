@@ -1,3 +1,5 @@
+import type { Provider } from '@muhasabah/core';
+
 export interface IdentityProof {
   identityToken: string;
   /** As generated. The token holds its SHA-256. */
@@ -13,4 +15,12 @@ export type ProveIdentity = () => Promise<IdentityProof | null>;
 export interface IdentityProviders {
   apple?: ProveIdentity;
   google?: ProveIdentity;
+}
+
+export interface ProviderButtonProps {
+  provider: Provider;
+  /** The accessible name. A native button draws its own title, in the system's language. */
+  label: string;
+  disabled: boolean;
+  onPress: () => void;
 }

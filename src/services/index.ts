@@ -4,7 +4,7 @@ import type { ComponentType } from 'react';
 import type { AppStateStatus } from 'react-native';
 import type { Billing } from './billing';
 import type { Files } from './files';
-import type { IdentityProviders } from './identity';
+import type { IdentityProviders, ProviderButtonProps } from './identity';
 import type { Lock } from './lock';
 import type { Reminders } from './reminders';
 import type { Secrets } from './secrets';
@@ -50,6 +50,7 @@ export interface Services {
   lock: Lock;
   /** Absent where plans are not on sale. */
   billing?: Billing;
+  ProviderButton: ComponentType<ProviderButtonProps>;
   /** Opens when it is mounted. */
   TimePicker: ComponentType<TimePickerProps>;
 }

@@ -6,7 +6,11 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
-import { PRESSED_OPACITY, TOUCH_TARGET } from '../../constants/theme';
+import {
+  DISABLED_OPACITY,
+  PRESSED_OPACITY,
+  TOUCH_TARGET,
+} from '../../constants/theme';
 import { useRecordTap } from './DoubleTapGuard';
 
 interface TappableProps extends PressableProps {
@@ -47,5 +51,5 @@ export const Tappable = ({
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
   pressed: { opacity: PRESSED_OPACITY },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
 });
