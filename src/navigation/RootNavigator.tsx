@@ -9,6 +9,7 @@ import { useAppearance } from '../context/AppearanceContext';
 import { useServices } from '../context/ServicesContext';
 import { useAppSelector } from '../hooks/useStore';
 import { AboutScreen } from '../screens/AboutScreen';
+import { BookScreen } from '../screens/BookScreen';
 import { ChatScreen } from '../screens/ChatScreen';
 import { EncryptionScreen } from '../screens/EncryptionScreen';
 import { EntryScreen } from '../screens/EntryScreen';
@@ -17,6 +18,7 @@ import { ExportScreen } from '../screens/ExportScreen';
 import { LookBackScreen } from '../screens/LookBackScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
+import { RamadanScreen } from '../screens/RamadanScreen';
 import { RecentlyDeletedScreen } from '../screens/RecentlyDeletedScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SummaryScreen } from '../screens/SummaryScreen';
@@ -63,6 +65,8 @@ export const RootNavigator = () => {
             <Stack.Screen name="Support" component={SupportScreen} />
             <Stack.Screen name="Entry" component={EntryScreen} />
             <Stack.Screen name="LookBack" component={LookBackScreen} />
+            <Stack.Screen name="Ramadan" component={RamadanScreen} />
+            <Stack.Screen name="Book" component={BookScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
             <Stack.Screen
               name="RecentlyDeleted"

@@ -20,7 +20,7 @@ export const ExistingDiaryScreen = ({
           onPress={() => navigation.navigate('SignIn')}
         />
       </Card>
-      <RestoreCard />
+      <RestoreCard onRestored={navigation.goBack} />
     </Screen>
   );
 };
