@@ -20,6 +20,7 @@ import { RequestLogController } from './http/requestLog';
 import { validateWithValibot } from './http/validation';
 import { createLimiter } from './limits/limiter';
 import { connectMailer } from './mail/mailer';
+import { addPageRoutes } from './pages/routes';
 import type { Companion } from './reflect/companion';
 import { addReflectRoutes } from './reflect/routes';
 import { addReportRoutes } from './reports/routes';
@@ -113,5 +114,6 @@ export const buildServer = async ({
   addAuthRoutes(api, context, identityTrust);
   addEntryRoutes(api, context);
   addEncryptionRoutes(api, context);
+  addPageRoutes(api, context);
   return app;
 };

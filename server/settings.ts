@@ -99,6 +99,10 @@ export const serverSettingsSchema = v.object({
   SMTP_URL: address('smtp', 'smtps'),
   MAIL_FROM: mailbox,
   REPORT_EMAIL: v.optional(mailbox),
+  OPERATOR_NAME: v.optional(v.string()),
+  OPERATOR_CONTACT: v.optional(
+    v.pipe(v.string(), v.rfcEmail('must be an email address, without a name')),
+  ),
   APPLE_CLIENT_IDS: createListSchema(),
   APPLE_TEAM_ID: v.optional(appleIdSchema),
   APPLE_KEY_ID: v.optional(appleIdSchema),
