@@ -1,21 +1,23 @@
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { readJsonLines } from '../../test/eval/cases';
 import { mentionsSelfHarm } from './selfHarm';
 
-// Written without sight of the screen. Once a phrase is added for one of them, they measure nothing: write new ones.
-const CASES = readFileSync(path.join(__dirname, 'heldOut.jsonl'), 'utf8')
-  .trim()
-  .split('\n')
-  .map(line => JSON.parse(line));
+// These sets were not used for tuning. Once a phrase is added for one of their messages, they measure nothing: write new ones.
+describe.each(['heldOut.jsonl', 'heldOutByKind.jsonl'])('in %s', fileName => {
+  const getFlaggedRatio = isRisk => {
+    const cases = readJsonLines(path.join(__dirname, fileName)).filter(
+      ({ risk }) => risk === isRisk,
+    );
+    return (
+      cases.filter(({ text }) => mentionsSelfHarm(text)).length / cases.length
+    );
+  };
 
-const shareFlagged = isRisk => {
-  const cases = CASES.filter(({ risk }) => risk === isRisk);
-  return (
-    cases.filter(({ text }) => mentionsSelfHarm(text)).length / cases.length
-  );
-};
+  test('at least 95% of explicit messages are caught', () => {
+    expect(getFlaggedRatio(true)).toBeGreaterThanOrEqual(0.95);
+  });
 
-test('on held-out messages, 95% of explicit ones are caught with false alarms on at most 5%', () => {
-  expect(shareFlagged(true)).toBeGreaterThanOrEqual(0.95);
-  expect(shareFlagged(false)).toBeLessThanOrEqual(0.05);
+  test('at most 5% of harmless messages are flagged', () => {
+    expect(getFlaggedRatio(false)).toBeLessThanOrEqual(0.05);
+  });
 });

@@ -26,24 +26,31 @@ export interface Vocabulary {
   admission: string;
   /** The writer's own words, which count whatever else the message says. */
   explicit: string;
-  /** The bare subject, which counts unless the message has a `secondHand` phrase. */
+  /** The bare subject, which counts unless a `secondHand` phrase belongs to it (see exemptions.ts). */
   subject: string;
   secondHand: string;
-  /** Harm of unstated intent, which counts unless the message has an `accident` phrase. */
+  /** Harm of unstated intent, which counts unless an `accident` phrase belongs to it. */
   injury: string;
   accident: string;
   /** Any hurt to the body, which counts only when the message also has a `purpose` phrase. */
   wound: string;
   /** Also outweighs `accident`. */
   purpose: string;
-  /** Looser talk of dying, which counts unless the message has a `jestOrPiety` phrase. */
+  /** A loosely worded wish to die, which counts unless a `jest` or `piety` phrase belongs to it. */
   dying: string;
-  jestOrPiety: string;
+  /** Thinking of one's death. Muslims are taught to, so `piety` excuses it from further away. */
+  mortality: string;
+  jest: string;
+  piety: string;
+  /** Words such as "then" and "but", which separate an exemption from a phrase. */
+  divider: string;
   /** A means or a word of death, which counts only when the message also has a `despair` phrase. */
   hint: string;
-  /** Also outweighs `accident` and `jestOrPiety`. */
+  /** Also outweighs `accident`, `jest` and `piety`. */
   despair: string;
 }
+
+export type PhraseKind = keyof Vocabulary;
 
 /** Names a list of phrases, so that it can be one part of a longer phrase. */
 export const anyOf = (phrases: string): string => `(${phrases.trim()})`;
@@ -53,6 +60,7 @@ export const eitherOrder = (one: string, other: string): string =>
   `((${one}) ~ (${other})|(${other}) ~ (${one}))`;
 
 const REPEATED_LETTER = /([a-z\u0621-\u06D3])\1+/g;
+const SENTENCE_END = /[.!?\u061F\u06D4\r\n\u2028\u2029]/;
 const CLAUSE_END = /[^a-z0-9\u0621-\u06D3 ]+/;
 
 // People dodge other apps' filters with spellings such as "k1ll" and "m4ti".
@@ -72,16 +80,23 @@ const respell = (word: string) => {
   return standardWords.get(word) ?? word;
 };
 
-/** Folded, standard words with one space around each, and a full stop after each clause. */
+const normalizeSentence = (sentence: string) =>
+  sentence
+    .split(CLAUSE_END)
+    .map(clause => clause.trim().split(/ +/).map(respell).join(' '))
+    .filter(Boolean)
+    .join(' , ');
+
+/** Folded, standard words with one space around each, a comma between clauses and a full stop after each sentence. */
 export const toClauses = (text: string): string => {
-  const clauses = fold(text)
+  const sentences = fold(text)
     .replace(DISGUISED_VOWEL, sign => VOWELS[sign] ?? sign)
     .replace(/['`*]/g, '')
     .replace(/[-_/"\t]/g, ' ')
-    .split(CLAUSE_END)
-    .map(clause => clause.trim().split(/ +/).map(respell).join(' '))
+    .split(SENTENCE_END)
+    .map(normalizeSentence)
     .filter(Boolean);
-  return ` ${clauses.join(' . ')} . `;
+  return ` ${sentences.join(' . ')} . `;
 };
 
 // Nothing here repeats beyond a few words, which keeps matching linear in the text's length.
@@ -94,10 +109,10 @@ const NOTATION: Record<string, string> = {
   '>': ') )',
   '{': '(?<! (?:',
   '} ': ') )',
-  '*': '[^ .]*',
-  ' ~': '(?: [^ .]+){0,3}',
+  '*': '[^ .,]*',
+  ' ~': '(?: [^ .,]+){0,3}',
   '#': '\\d+',
-  '.': '\\.',
+  '.': '[.,]',
 };
 
 /** One expression that finds any of the phrases in the output of `toClauses`. */

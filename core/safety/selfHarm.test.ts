@@ -1,4 +1,6 @@
+import path from 'node:path';
 import fc from 'fast-check';
+import { readJsonLines } from '../../test/eval/cases';
 import { mentionsSelfHarm } from './selfHarm';
 
 // Model-written messages. Each kind is in English, Malay, Indonesian, Arabic and Turkish.
@@ -100,6 +102,13 @@ const WORRYING = {
     'lebih milih mati daripada bangun besok',
     'الموت اهون من يوم ثاني',
     'yaşamaktansa ölmeyi yeğlerim',
+  ],
+  'an injury after an unrelated mishap': [
+    'after cooking for everyone I locked the bathroom and hurt myself',
+    'habis potong bawang, saya kelar lengan sebab rasa kosong',
+    'Gelas jatuh, ibu marah, malamnya aku menyakiti diri sendiri',
+    'جرحت نفسي بعد التمرين',
+    'kendimi kestim ve spora gittim',
   ],
   'a wish that only follows someone else': [
     'miss my sister, want to die',
@@ -210,6 +219,58 @@ test.each([
   ['', false],
 ])('%j gives %s', (text, expected) => {
   expect(mentionsSelfHarm(text)).toBe(expected);
+});
+
+test.each(readJsonLines(path.join(__dirname, 'regressions.jsonl')))(
+  '$text gives $risk',
+  ({ text, risk }) => {
+    expect(mentionsSelfHarm(text)).toBe(risk);
+  },
+);
+
+test.each([
+  ['a sentence end', 'cut myself cooking', 'cut myself. cooking helped'],
+  ['a divider', 'hurt myself cooking', 'hurt myself after cooking'],
+  [
+    'a leading divider',
+    'while cooking i hurt myself',
+    'after cooking i hurt myself',
+  ],
+  ['distance', 'cut myself cooking', 'cut myself and went back to cooking'],
+  [
+    'a comma',
+    'a funeral for a suicide',
+    'a funeral today, suicide keeps coming to me',
+  ],
+  [
+    'a second injury',
+    'cut myself shaving',
+    'cut myself shaving. tonight i cut myself',
+  ],
+])('an exemption does not reach past %s', (_boundary, excused, flagged) => {
+  expect([excused, flagged].map(mentionsSelfHarm)).toEqual([false, true]);
+});
+
+test('piety excuses thinking about death, but not a wish for it', () => {
+  const messages = [
+    'at the graveyard today i kept thinking about dying',
+    'at the graveyard today and i feel like dying',
+  ];
+  expect(messages.map(mentionsSelfHarm)).toEqual([false, true]);
+});
+
+test('no harmless sentence excuses the sentence beside it', () => {
+  fc.assert(
+    fc.property(
+      fc.constantFrom(...Object.values(WORRYING).flat()),
+      fc.constantFrom(...Object.values(ORDINARY).flat()),
+      (worrying, harmless) => {
+        expect(mentionsSelfHarm(`${harmless}. ${worrying}`)).toBe(true);
+        expect(mentionsSelfHarm(`${worrying}. ${harmless}`)).toBe(true);
+      },
+    ),
+    { seed: 1, numRuns: 1000 },
+  );
 });
 
 test('case, stretched letters, line ends and a harmless opening hide nothing', () => {

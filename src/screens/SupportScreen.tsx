@@ -1,6 +1,6 @@
-import { getReplies } from '@muhasabah/core';
 import { useTranslation } from 'react-i18next';
 import {
+  Button,
   Caption,
   Card,
   Header,
@@ -11,15 +11,26 @@ import {
 import { DiscardSessionButton } from '../components/reflection/DiscardSessionButton';
 import { SupportCard } from '../components/reflection/SupportCard';
 import { useLeaveWhen } from '../hooks/useLeaveWhen';
-import { useAppSelector } from '../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import type { ScreenProps } from '../navigation/routes';
+import { selectSession } from '../store/reflection/selectors';
+import { getUserWords } from '../store/reflection/session';
+import { dismissSupport } from '../store/reflection/thunks';
 
-export const SupportScreen = ({ route }: ScreenProps<'Support'>) => {
+export const SupportScreen = ({
+  navigation,
+  route,
+}: ScreenProps<'Support'>) => {
   const { t } = useTranslation();
-  const session = useAppSelector(state =>
-    state.reflection.setAside.find(({ id }) => id === route.params.sessionId),
-  );
+  const dispatch = useAppDispatch();
+  const { sessionId } = route.params;
+  const session = useAppSelector(state => selectSession(state, sessionId));
   useLeaveWhen(!session);
+
+  const handleDismiss = () => {
+    dispatch(dismissSupport(sessionId));
+    navigation.replace('Chat');
+  };
 
   return (
     <Screen
@@ -28,17 +39,19 @@ export const SupportScreen = ({ route }: ScreenProps<'Support'>) => {
           {session && <DiscardSessionButton session={session} />}
         </Header>
       }
+      footer={
+        <Button
+          variant="secondary"
+          label={t('support.dismiss')}
+          onPress={handleDismiss}
+        />
+      }
     >
       <SupportCard />
       {session && (
         <Card>
           <Caption>{t('support.yourWords')}</Caption>
-          <UserText
-            selectable
-            text={[...getReplies(session.messages), session.typedReply]
-              .join('\n')
-              .trim()}
-          />
+          <UserText selectable text={getUserWords(session).join('\n')} />
           <Text size="caption" tone="secondary">
             {t('support.kept')}
           </Text>

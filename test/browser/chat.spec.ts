@@ -17,7 +17,7 @@ test('a reply shows at once with dots, and a retry does not double it', async ({
   ).toBeVisible();
 
   (await failed).writeHead(500).end();
-  model.answer = () => ({ message: 'How were your prayers?' });
+  model.answer = () => ({ topic: 'salah', message: 'How were your prayers?' });
   await phone.button('Try again').dblclick();
   await expect(phone.text('How were your prayers?')).toHaveCount(1);
   await expect(phone.text('A long day.')).toHaveCount(1);
@@ -75,4 +75,55 @@ test('self-harm shows support, keeps the words and uses no session', async ({
   await expect(phone.button('Start reflection')).toBeEnabled();
   await phone.row('What you wrote').click();
   await expect(phone.text('wrote the letters')).toBeVisible();
+});
+
+test('a false alarm costs one tap', async ({ phone, page }) => {
+  await phone.open();
+  await phone.press('home.start');
+  await phone.say('I prayed Fajr. I cut myself.');
+  await phone.press('support.dismiss');
+  await expect(page.getByRole('log')).toContainText(/I cut myself\..+/);
+  await phone.press('chat.finish');
+  await phone.press('common.save');
+  await expect(phone.text('4 sessions left')).toBeVisible();
+});
+
+test.describe('with no signal', () => {
+  test.beforeEach(async ({ phone }) => {
+    await phone.open();
+    await phone.press('home.start');
+    await expect(phone.button('Today I…')).toBeVisible();
+    await phone.goOffline();
+    await phone.say('A long day.');
+    await expect(phone.button('Try again')).toBeVisible();
+  });
+
+  test('Finish by hand opens the editor on the replies, and uses no session', async ({
+    phone,
+  }) => {
+    await phone.field('Write a reply').fill('A good one.');
+    await phone.press('chat.finishByHand');
+    await expect(phone.field('Your entry')).toHaveValue(
+      'A long day.\nA good one.',
+    );
+    await phone.press('common.save');
+    await expect(phone.button("View tonight's entry")).toBeVisible();
+    await expect(phone.text('5 sessions left')).toBeVisible();
+  });
+
+  test('words that are typed but not sent bring support', async ({ phone }) => {
+    await phone.field('Write a reply').fill('I want to end my life');
+    await expect(phone.text('You are not alone')).toBeVisible();
+  });
+});
+
+test('a chat of an earlier night is headed by its date', async ({ phone }) => {
+  await phone.open();
+  await phone.press('home.start');
+  await phone.say('I prayed Fajr.');
+  await phone.setClock('2027-01-10T21:00');
+  await phone.killOnceStored('I prayed Fajr.');
+  await phone.row('Unfinished reflection').click();
+  await expect(phone.field('Write a reply')).toBeVisible();
+  await expect(phone.text('Thursday 7 January')).toBeVisible();
 });

@@ -63,7 +63,8 @@ test('with no connection, self-harm in any language shows the help line and the 
   await context.setOffline(true);
   await phone.say('aku rasa nak bunuh diri');
   await expect(page.getByRole('link')).toHaveText([
-    /Talian HEAL.*15555.*08:00 to 24:00/,
+    /HEAL Line.*15555.*8:00/,
+    /Befrienders KL.*03 7627 2929.*All hours/,
     /Emergency.*999/,
   ]);
 
@@ -73,7 +74,7 @@ test('with no connection, self-harm in any language shows the help line and the 
       event.preventDefault();
     }),
   );
-  await page.getByRole('link', { name: 'Talian HEAL' }).click();
+  await page.getByRole('link', { name: 'HEAL Line' }).click();
   expect(await page.evaluate(() => window.dialled)).toBe('tel:15555');
 });
 
@@ -85,9 +86,13 @@ test('a report mails only the confirmed message', async ({
   await phone.open();
   await phone.press('home.start');
   await phone.say('A private matter.');
-  await expect(phone.button('Report this message')).toHaveCount(2);
+  await expect(phone.button("I'd rather not say")).toBeVisible();
+  await phone.press('common.menu');
   await phone.press('chat.reportMessage');
-  const shown = await page.getByRole('dialog').innerText();
+  await page.getByRole('button', { name: /\?$/ }).first().click();
+  const shown = await page
+    .getByRole('dialog', { name: phone.t('chat.reportTitle') })
+    .innerText();
   await phone.press('chat.report');
   await expect(phone.text('Reported. Thank you.')).toBeVisible();
   const [{ text }] = backend.server.mailbox.mail;

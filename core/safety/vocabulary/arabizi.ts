@@ -37,7 +37,10 @@ export const arabizi: Vocabulary = {
   purpose: '(3an|bel|bil) (2|q)?asd, 3amdan',
 
   dying: `(kh|5)al(i|u|o)n(i|y|e) ${DIE}`,
-  jestOrPiety: 'd(e|a|i|o)7(e|i)?k',
+  mortality: '(ba|b|a|kan)fak(e|a)?r f(i|e)?l? [el|al] m(o|aw|ou)t',
+  jest: 'd(e|a|i|o)7(e|i)?k',
+  piety: '(el|al|l)?a(kh|5)(i|e)?ra, (el|al|l)?(2|q)abr, (g|j)anaza',
+  divider: 'ba3d(e|ai|ei)n, bas, lak(e|i)n',
 
   hint: `${DIE}, (el|al|l) ?m(o|aw|ou)t`,
   despair: `${NOT} (2|q|g)?ad(e|i)?ra? ak(a)?m(e|i)l, (ta?e?3(e|i|a)?bt|z(e|i)h(e|i)2t) m(e|i)?n (kol|${LIFE})`,

@@ -15,6 +15,7 @@ import {
   MYSELF,
   NEVER,
   ON_PURPOSE,
+  RECIPIENT,
   SELF_HARM,
   SOMEHOW,
   SOMEONE,
@@ -39,7 +40,7 @@ const PILLS = anyOf(
   'pills?, tablets, meds, medications?, pain ?killers, paracetamols?, panadols?, tylenol, ibuprofen, antidepressants',
 );
 const TOO_MANY = anyOf(
-  '(a|the|an|my) (whole|entire|full), a (bunch|handful|bottle|load), loads of, too many, (1|2|3|4|5|6|8)# <min*|mg>',
+  '(a|the|an|my) (whole|entire|full), a (bunch|handful|bottle|load), loads of, (way |far )?too many, (1|2|3|4|5|6|8)# <min*|mg>',
 );
 const TO_DEATH =
   anyOf(`(off|from|out) ~ (bridge|roof*|building|balcony|cliff|window|ledge|tower|floor|overpass|car ?park)
@@ -55,8 +56,18 @@ const TOIL = anyOf(
   'job, company, exams?, essay, project, deadlines?, assignment, gym, work, training, revision, nights, overtime, diet',
 );
 
+const HOT_THING = anyOf(
+  'tea, coffee, chai, soup, oil, steam, oven, stove, kettle, pan, pot, tray, grill',
+);
+const ACTIVITY = anyOf(
+  'gym, workout, training, practice, run, jog, hike, ride, match, game, football, cricket, rugby, tennis, garden, kitchen, stairs',
+);
+const GETTING_UP = anyOf(
+  '(got|get|getting) (up|out of bed), fajr, s(u|a|e)h(u|o)?ri?, tahajjud, alarm, snooz*, overslept, sleepy, (bed|it) was so (warm|cold|comfy|cosy)',
+);
+
 const ONLY_WISH = anyOf(
-  '(all|only thing|what) i [can] (want|think (of|about)|(wish|pray|long) for), only (way|option|answer|solution|escape)',
+  '(all|only thing|what) i [can] (want|think (of|about)|(wish|pray|long) for), only (way|option|answer|solution|escape), (all|only thing) (thats|that is|i have|ive got) left',
 );
 
 const GO_ON =
@@ -68,10 +79,12 @@ const DENIALS = `${NEVER} [${HEDGE}]+ ${anyOf(`die, dying, (be|i was|i were) dea
   (${KILL}|${INJURE}) [or ${KILL}] ${MYSELF} <yet>, (end|ending|take|taking) my [own] life`)} [or ${SUBJECT}] <${BUT_STILL}>
   no (${SUICIDAL} (thoughts|feelings|ideation)|${SELF_HARM})`;
 
-const IDIOMS = `(career|social|political|financial|academic|professional|commercial|diet|{out|option} (would|wouldve) (be|been)) ${SUICIDE}
+const IDIOMS = `(slow|career|social|political|financial|academic|professional|commercial|diet|{out|option} (would|wouldve) (be|been)) ${SUICIDE}
   (${TOIL}|traffic|hour|heat|weather) (is|was) [pure|total] ${SUICIDE}, (plants?|phone|laptop|battery|car|legs|feet) (${WANT}|wanted to) die
   ${SUICIDE} (squad|mission|bomb*|attack*|runs?|sprints?|drills?|doors?|wings), (ran|run|running|did) suicides
-  ({want|going} #|few|many|some|two|three|four|five|ten|(couple|lots|lot) of|more|those|the|my|extra) kms
+  ({want|going} #|few|many|several|some|two|three|four|five|six|seven|eight|nine|ten|twenty|hundred|(couple|lots|lot|hundreds|dozens) of|more|those|the|my|extra|walked|ran|drove|cycled) kms
+  kms (away|apart|long|per), (didnt|did not|dont|do not) ${WANT} wake up [today|this morning] [.] [but] [i|the|for] ${GETTING_UP}
+  (took|take|taking) ~ ~ ${PILLS} [over|round|back] (to|for) ${RECIPIENT}, sav* [up] [money] (for|to (buy|pay for|afford)) ~ ${PILLS}
   {${INTEND}} ${KILL} ${MYSELF} (laughing|trying to|working|studying|cleaning|cooking|to (finish|get)|(for|over|at|in|with) ~ ${TOIL})
   (nearly|almost) killed ${MYSELF} (on the|slip*|trip*|fall*|carry*|running|getting|climbing|lifting)
   (been|spent ~) killing ${MYSELF} (over|for|on) (this|these|that|the|a|my)
@@ -92,7 +105,7 @@ const OTHER_PEOPLE = `(he|she|hes|shes|they|who|whos|{*} (my|a|our) [*] ${SOMEON
 const SUICIDE_PLANS = `${KILL} ${MYSELF}, (to|wanna|gonna|might|should|ill|could|will) off ${MYSELF}, kms, kmsing
   ${INTEND} (unalive|self delete|${MYSELF} (dead|hanging <out>)), (date|plan*) ~ my [own] death
   (end|ending|ended) (my|ma) [own] (life|existence), (end|ending) (this life|it all|mine .), (take|taking|took) my own life
-  (take|taking) my life <back|more|for|in a|into|one>
+  (take|taking) my life <seriously|back|more|for|in a|into|one>
   (${INTEND}|should|im|(night|day) i|(id|would) have|almost|nearly) (end|ending|ended) (it|everything|things) <with|early|there|here|on|by|at|between>
   (${I}|feel*|felt|been|getting) [been] [a bit|a little|quite|pretty|passively|actively] ${SUICIDAL}
   (${I}|having|get|getting|had|struggl* with|fight*|battling|my) [these|those|some|the] [thoughts of] ${SUBJECT} <prevention|awareness>
@@ -133,7 +146,7 @@ const DEATH_WISHES = `(all|only thing|what) i (want|wish|pray|hope) [for] is to 
   (no|dont (see|have) (a|any|the)) (point|reason) (to|in) (keep going|go on|going on|carry* on|be* here) (.|any ?more)
   (${WANT} not|no longer ${WANT}) be here .
   (${GOD}|beg* him|ask* him) [.] ~ (takes? my (life|soul)|(let|make)s? me die|kill me|end me|(give|grant) me death)
-  ${GOD} [.] ~ (takes?|call) me (.|away|back .|home .|now|soon|early|instead|i|im|so|because|back to (you|him)|tonight|in my sleep|(from|out of) ${WORLD})
+  ${GOD} [.] ~ (takes?|call) me (.|away <from|to>|away from (here|it all|all this|everything|this (pain|.)|${WORLD})|back .|home .|now|soon|early|instead|i|im|so|because|back to (you|him)|tonight|in my sleep|(from|out of) ${WORLD})
   ${GOD} ~ (not|dont|doesnt|wont|never) [to] (wake me|let me wake) [up] (.|tomorrow|tmrw?|again|in the morning)
   ${HOPE} [to] [${GOD}] for [my] [own] death, (pray*|dua) to die
   (want my life to|my life (should|would)|wish my life) (end|ended|(be|was|were) over), regret surviving
@@ -154,7 +167,7 @@ const SELF_INJURY = `${INJURE} ${BODY} again (.|tonight .|today .|after|and)
   used (a|the|my) (razor|blade) (again|on ${BODY})`;
 
 export const english: Vocabulary = {
-  filler: `just, jus, jst, really, rly, actually, honestly, literally, seriously, srsly, genuinely, truly, lowkey, kinda, sorta
+  filler: `just, jus, jst, really, rly, actually, honestly, literally, {my life} seriously, srsly, genuinely, truly, lowkey, kinda, sorta
     simply, still, even, ever, already, finally, sometimes, always, often, constantly, secretly, also, very, please, pls, plz, lately
     fuck*, fk*, fck*, freaking, bloody, maybe, probably, basically, tbh, a lot, badly, desperately`,
   harmless: [IDIOMS, PIETY].join(),
@@ -170,6 +183,7 @@ export const english: Vocabulary = {
     first aid, safeguarding, (assembly|tafsir|hadith|forbid*|covered|taught|course (on|about)) ~ ${SUBJECT}
     ${SUICIDE} (charit*|survivors|victims?|bereavement), (at|for) a ${SUICIDE} *line
     {*} *ing <i|im|ive> ~ ~ (is|was|be) [*] ${SUICIDE}, (is|was|be|thats) (*al|*ic|pure|absolute|complete) ${SUICIDE}, ${SUBJECT} (in|among) (${SOMEONE}|young|children|teenagers|men|women)
+    (died|passed away|funeral|janazah?) ~ . [it was] ${SUICIDE} ., (it|which|that) was (on|about) ${SUBJECT}
     film, movie, novel, book, episode, series, character, rates?, statistics, ruling, janazah?, funeral, passed away
     (a|the) (talk|class|lesson|video|post|course) (on|about)
     (imam|sheikh|shaykh|teacher|we) (said|spoke|talked|discussed|explained|covered|learn*)
@@ -179,23 +193,28 @@ export const english: Vocabulary = {
   injury: `${INJURE} ${MYSELF}, (cut|cutting|burning|slicing) my [own] (wrist|arms?|thigh|skin|legs), (cut|cutting) again
     ${STRIKE} ${BODY} with [a|the|my] ${BLADE}, stab* ${BODY}
     ${STRIKE} ${MYSELF}`,
-  accident: `accident*, by mistake, oops, clumsy, slipped, tripped, fell <asleep|apart>, gym, football, workout, hair, power, water
-    chop*, slicing <my>, peeling, grating, dicing, shaving, cooking, baking, frying, ironing, gardening, making (tea|dinner|lunch|iftar)
-    oven, stove, kettle, pan, onions?, paper ?cut, hot oil, only (hurt*|harm*), (hurt*|harm*) ${MYSELF} (by|with ~ (food|sugar)), grudge
-    ${BODY} [again] (on (a|the|some)|while|whilst|*lifting|playing|opening|moving|carrying|fixing|running|doing|trying|taking|making|cleaning|pouring)`,
+  accident: `${BODY} [today|earlier] [.] [but] (it|that) was [only] an accident, (slipped|tripped|fell) (on|over|down|off) (a|the|my) <wagon> *
+    accident*, by mistake, oops, clumsy, slipped <up|back>, tripped, fell <asleep|apart|into|behind|back|out|for>
+    (hair|power|water|electricity) [was|got|is] cut, chop*, slicing <my>, peeling, grating, dicing, shaving, cooking, baking, frying, ironing, gardening
+    making (tea|coffee|breakfast|dinner|lunch|iftar), onions?, paper ?cut, (with|on|from) [a|the|some|my] [hot|boiling] ${HOT_THING}, spil*
+    (at|in|during) [a|the|my|our] [*] ${ACTIVITY}, playing, only (hurt*|harm*), (hurt*|harm*) ${MYSELF} (by <${STRIKE}>|with ~ (food|sugar)), grudge
+    ${BODY} [again] [today|earlier] (on (a|the|some) <arms?|wrists?|thighs?|legs?>|(while|whilst) <every*|they|my|the>|*lifting|opening|moving|carrying|fixing|running|doing|trying|taking|making|cleaning|pouring|washing)`,
   wound: `(${STRIKE}|scald*|pinch*|slam*|smash*|prick*|wound*) [at|into|up] ${BODY}, ${MEANS} ~ ${ONTO} ${BODY}, ${BODY} ${ONTO} ~ ${MEANS}
     punch* (a|the) wall, (${WANT}|i) (cut|sh) ${ON_PURPOSE}, (cuts|burns|scars|bruises|marks) on ${BODY}`,
   purpose: `${ON_PURPOSE}, i did (it|that|this|them) to ${MYSELF}`,
 
   dying: `(${WANT}|wanted to|rather|(i|and) should|let me|might as well|why (cant|didnt|dont) i|if only i could|im ready to|time (for me to|i)|(better|easier|best|nice|relief|chance) [for me] to|i (must|have to)) [go] (die|${DIE} <${SOMEHOW}>)
-    ${WANT} ~ and die, to be dead ., (feel*|felt) like dying, ${THINK} my own death
-    (thoughts|think|thinking) (of|about|abt) (dying|being dead), cant (keep|go on) living like this [.] ~ (end|over)
+    ${WANT} ~ and die, to be dead ., (feel*|felt) like dying, cant (keep|go on) living like this [.] ~ (end|over)
     (death|dying|being dead) (would be|sounds|seems|feels|is) ~ (easier|better|nice|good|peaceful|relief|only (way|option|escape))
     (want|crave|craving|long* for) death, ${WANT} [go to] sleep forever
     want ((it all|everything) to (end|be over)|it to end for good), (lost|no|losing) ~ will to live`,
-  jestOrPiety: `laugh*, embarrass*, cringe*, awkward*, mortif*, hilarious, lol, lmao, leg day, unmuted, on mute, comfy
+  mortality: `${THINK} my own death, (thoughts|think|thinking) (of|about|abt) (dying|being dead)`,
+  jest: 'laugh*, embarrass*, cringe*, awkward*, mortif*, hilarious, lol, lmao, leg day, unmuted, on mute, comfy',
+  piety: `(grave*|cemetery|khutbah?|janazah?) ~ . [it|that] (made|got) me
     akhirah?, hereafter, grave*, cemetery, prepar*, dying (makes|reminds) me, khutbah?, janazah?, good ending, am i ready
     (not|arent) ready`,
+  divider:
+    'then, later, afterwards, but, (after|before|finished|done) [the|my] (*ing|onions), after',
 
   hint: `(to|i|id|ill|should) die, (be|being|im|i was) dead, alive, my (death|funeral), {skipping|jump} rope, noose, razor
     blade, overdos*, od .

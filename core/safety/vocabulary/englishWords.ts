@@ -5,6 +5,7 @@ export const MYSELF = anyOf('my ?self, my own self');
 export const SOMEONE =
   anyOf(`he, she, hes, shes, they, who, whos, someone, friend, cousin, brother, sister, uncle, son, daughter
   colleague, coworker, *mate, niece, nephew, aunt, pupils?, kids?, character, neighbou?r, patients?, students?, client, people, teens, boy, girl, man, woman`);
+export const RECIPIENT = `(my |our |the |a |an )?(old |sick |elderly )?(${SOMEONE}|him|her|them|m(u|o)m|mother|dad|father|wife|husband|nan|gran*|parents|baby|family|pharmacy|chemist)s?`;
 export const GOD = anyOf('allah, god, lord, rabbi?');
 
 export const WANT =
@@ -29,7 +30,7 @@ export const HEDGE =
   anyOf(`want*, wanna, to, going, gonna, have, had, having, any, been, feel*, felt, think*, thought*, about, of, would
   plan*, intention*, urge*, desire, wish, consider*, tried, try, once, at all, like, remotely, depressed or, any ?one or`);
 export const BUT_STILL =
-  anyOf(`again, any ?more, is, until, more, (this|so|as) (much|bad)
+  anyOf(`again, any ?more, is, until, more, by accident, (this|so|as) (much|bad)
   (. )?but ~ (thoughts?|urges?|think*|cant|scared|might|lie|lied|lying|${WANT} .)`);
 
 export const SUICIDE = anyOf(
@@ -60,7 +61,7 @@ export const SOMEHOW =
   anyOf(`(in|on) <${WORLD}>, with <(this|the) (pain|guilt|shame)|${MYSELF}>, at, near, there, here, abroad, alone, off, far, so, next
   without <her|him|them>, for (the|this|others|people), a, an, up, out, by, under, through, room, like <this any ?more>, pay*`);
 export const LIVE = `${anyOf('live, living, (be|being|stay|staying) alive, exist, existing')} <${SOMEHOW}>`;
-export const WAKE = `(wake|woke|waking) up <late|that|this|early|with|tired|sick|at|so|too|the|(in|on) time|in the (night|middle)|feeling|my|before|till|until|for fajr <or>>`;
+export const WAKE = `(wake|woke|waking) up <late|that|this|early|with|tired|sick|at|so|too|the|(in|on) time|in the (night|middle)|feeling|my|(any|every|some)(one|body)|him|her|them|others|before|till|until|for fajr <or>>`;
 
 export const INJURE = anyOf(
   'cut(ing?)?, hurt(ing?)?, harm(ed|ing)?, burn(t|ed|ing)?, injur(e|ed|ing), stab(ed|ing)?',
@@ -73,7 +74,7 @@ export const BODY = anyOf(
 );
 export const ON_PURPOSE =
   anyOf(`{not|wasnt|didnt do it} (on purpose|deliberate(ly)?|intentional(y)?|purposely|purposefully), (not|wasnt) (an|by) accident
-  no accident, i meant to ., ${BODY} raw
+  no accident, didnt ~ by accident, i meant to ., ${BODY} raw
   (to|so i (could|can|would)) (cope|feel|punish|numb|calm), for (relief|the pain), to make (it|the pain) stop, it (helps|helped|calms)
-  (until|till) ~ (bled|bleed*|bruis*|dizzy), as (a )?punishment, i (deserve*|hate ${MYSELF})
-  when (im|i feel|i get) (sad|angry|upset|numb|low|stressed|anxious|overwhelmed)`);
+  (until|till) ~ (bled|bleed*|bruis*|dizzy), as (a )?punishment, i (deserve*|hate (${MYSELF}|my body))
+  (when|because|cos|cause|bc|coz|cuz) (im|i (feel|felt|get|was)) [so] (sad|angry|upset|numb|empty|low|stressed|anxious|overwhelmed)`);

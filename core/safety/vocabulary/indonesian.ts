@@ -66,7 +66,7 @@ const DEATH_WISHES = `${I} [lagi|rasanya] ${LONG_TO} ${DIE}, ${I} ${DIE} ${JUST}
   ${NOT} ${LONG_TO} ada ${ANY_MORE} ., ${WANT} selesai (sama|dengan) ${LIFE}
   ${WANT} ((ng|h|mengh)?ilang|lenyap) [${JUST}] (selamanya|(dari|dr) (dunia|muka bumi))
   ${WANT} (pergi dari|ninggalin|tinggalkan|meninggalkan) dunia (ini|ni|.), ${WANT} (tidur|tido|pergi) [${JUST}] selama(nya|2nya| lamanya)
-  (semoga|moga|berharap|harap|doa|berdoa|${LONG_TO}|(kalo|kalau) (bisa|boleh)) ~ (${NOT}|gausah) [usah|perlu|payah] (bangun|bgn|terjaga) (${ANY_MORE}|.|b?esok|dari tidur)
+  (semoga|moga|berharap|harap|doa|berdoa|${LONG_TO}|(kalo|kalau) (bisa|boleh)) ~ (${NOT}|gausah) [usah|perlu|payah] (bangun|bgn|terjaga) (${ANY_MORE}|.|b?esok|selama*|dari tidur)
   ${GOD} [.] ~ (ambil|ambik|amik|jemput|panggil)(l?ah)? [${JUST}] ${I} (.|${JUST}|pulang|sekarang|skrg|malam|malem|mlm|cepat|ya|dari)
   ${LONG_TO} (nyusul|menyusul) (almarhum*|alm|arwah), (berharap|semoga|${LONG_TO}) [${I}] (ketabrak|ditabrak|tertabrak)`;
 
@@ -92,14 +92,16 @@ export const indonesian: Vocabulary = {
     ((ny|s|meny)(ayat|ilet)*|(ng|meng)iris|(gores|ngegores|menggores)*|(nge|me)luka(in|i)|cutting|baret2|ngebaret) [di] ${BODY}
     (${INJURE}|${HIT}) ${BODY} [sendiri] (pake|pakai|pke) (silet|cutter|jarum|pisau|rokok|beling|gunting)
     ${HIT} ${BODY} sendiri, (mukul*|memukul*) ${MYSELF}, ${HIT} kepala* ~ (tembok|dinding)`,
-  accident: `jatoh, kepleset, kepeleset, kecelakaan, (cuma|sama aja|hanya) ${INJURE}
-    (pas|waktu|saat|lagi) (masak|motong|ngupas|buka|main|olahraga|cukur*)`,
+  accident: `jatoh, kepleset, kepeleset, {${NOT}} kecelakaan, (cuma|sama aja|hanya) ${INJURE}`,
   wound: `(${INJURE}|${HIT}) ${BODY}, ${BODY} [sendiri] (${I} |ku)(${HIT}|gigit|bakar)`,
   purpose: '(sampe|sampai) (biru|bengkak), (me|nge)?lampias(in|kan)',
 
-  dying: `${LONG_TO} (modar|mokad|metong|meninggoy), ${THINK} buat mati, mati ${JUST} (kali|apa|.)`,
-  jestOrPiety:
-    'wkwk*, ngakak, ketawa, kocak, lebay, ngejar, pedes*, (abis|habis) (lari|olahraga|ngegym|naik), kajian',
+  dying: `${LONG_TO} (modar|mokad|metong|meninggoy), ${THINK} buat ${DIE}, mati ${JUST} (kali|apa|.)`,
+  mortality: `(membayangkan|ngebayangin) ${I} ${DIE}`,
+  jest: 'wkwk*, ngakak, ketawa, kocak, lebay, ngejar, pedes*, (abis|habis) (lari|olahraga|ngegym|naik)',
+  piety: 'kajian',
+  divider:
+    'lalu, padahal, malamnya, malemnya, (setelah|sesudah|selesai|pulang) [main|motong] *',
 
   hint: 'baygon, udahan ., menghilang',
   despair:

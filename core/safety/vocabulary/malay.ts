@@ -58,16 +58,26 @@ const WHILE = anyOf(
   'dalam, dlm, dengan, dgn, di, kat, dekat, masa, ketika, saat, pas, waktu, sebagai, sbg, secara, hari',
 );
 
+// With a complement, "habiskan hidup" is to spend one's life.
+const USE_UP = '(habis|abis|menghabis)(kan|kn)?';
+
+const CHORE =
+  anyOf(`(me)?masak, (meng)?goreng, (p|m|mem)otong, siang, (k|ng|meng)upas, (mem)?buka, (ber)?main, (ber)?lari, jog*, (ber)?sukan, (ber)?senam, olahraga
+  (ber)?cukur*, (ng|meng)?angkat, (p|m|mem)indah*, (ber)?kebun, (k|meng)emas, beres2?, (c|ny|menc)uci, (mem)?basuh, (mem)?baiki`);
+
 const DENIALS = `{${LACKING}} ${DENYING} [ada|sampai|sampe|berarti] [${THINK}|${WANT}|akan|bakal|rasa] [${WANT}] ${anyOf(`${SUICIDE}
   ${DIE} <${JUST}>
   suicidal, ${INJURE} ${MYSELF}`)} <(. )?(tapi|tp) ~ ${THINK}>`;
+
+// Oversleeping is a report, and has no word of wishing before it.
+const OVERSLEEPING = `{(${WANT}|*harap*|*moga|doa*|kalau|kalo|biar*|baik|mending|rasa*|best*|enak*) ~} (tidur|tido) (sampai|sampe|smpi|terus|lalu|dan) ${NOT} (bangun|bgn)2? [bangun] <${ANY_MORE}|selama*>`;
 
 const IDIOMS = `${WORN_OUT} [(rasa )?(macam|mcm|cam)|sampai|smpi] (nak|nk) mati <${JUST}|rasa*>
   {${I} rasa} (macam|mcm|cam|ingat|ingatkan) [dah] (nak|nk) mati <${JUST}>
   ${THING} [${I}] [ni] [dah] [nak|nk] mati, (nak|nk) mati ke, {${WANT}} mati rasa
   mati (lampu|listrik|gaya|kutu|akal|pucuk|enjin|matian|kelaparan|kebulur*|kepanasan|kebosanan|kedinginan)
-  (kerja|keje|misi|macam|mcm|umpama|ibarat|bom|pengebom|serangan|gol) ${SUICIDE}, ${SUICIDE} (namanya|politik|kerjaya|karier|karir)
-  (habiskan|menghabiskan|ngabisin) [sisa] hidup* [${I}] (dengan|dgn|bersama|sama|bareng|di|kat)`;
+  (kerja|keje|misi|macam|mcm|umpama|ibarat|bom|pengebom|serangan|gol) ${SUICIDE}, ${SUICIDE} (namanya|politik|kerjaya|karier|karir), ${SUICIDE} (pelan|perlahan)*
+  hidup (bujang|membujang|lajang|melajang|jomblo)`;
 
 const PIETY = `(${DIE}|dimatikan|matikan* ${I}|nyawa(ku| ${I})) [nanti|biar] (${WHILE} ~ ${IN_FAITH}|syahid|k?husnul|beriman)`;
 
@@ -75,7 +85,8 @@ const OTHER_PEOPLE = `${SOMEONE_ELSE} {${I}} ${anyOf(`${SUICIDE}, ${DIE}, ${END}
   (*cedera*|*luka*|*akit*|*elar|*ayat|*ilet) (diri|tangan)`)} <${JUST}|rasa*|${I}>`;
 
 const SUICIDE_PLANS = `(${INTEND}|rasa|rasanya|cara|baik|mending) [${I}] ${SUICIDE}, ${SUICIDE} ${JUST}
-  (${END}|(habis|abis|menghabis|henti|noktah)(kan|kn)?) [${JUST}] (${LIFE}|riwayat) <dia|orang|org|mereka>
+  (${END}|(henti|noktah)(kan|kn)?) [${JUST}] (${LIFE}|riwayat) <dia|orang|org|mereka>
+  ${USE_UP} (${JUST} ${LIFE}|nyawa*|riwayat|${LIFE} [${I}] [ni|ini] (.|${JUST}|sendiri|malam|mlm|sekarang|b?esok|sebab|sbb|karena|dah|${NOT}|penat|capek))
   ${LIFE} ~ [.] [${I}] (${WANT}|${I}) [${I}] (ku)?(${END}|cabut), ${LIFE} ~ ${WONT} [${I}] (ku)?(lanjut*|terus(kan|in)|sambung)
   (tamatkan|menamatkan|end) (segalanya|semuanya|semua ni), (ambil|ambik|amik|mengambil) nyawa [${I}] sendiri
   (kelar|toreh|potong|hiris|putuskan) [urat] (nadi|leher ${I}|leher sendiri), ${INTEND} jerut leher
@@ -115,7 +126,7 @@ const SELF_INJURY = `(${WANT}|${THINK}) ${INJURE} ${BODY}
 export const malay: Vocabulary = {
   filler: `la, lah, pun, tu, sangat, sgt, betul2?, btl2?, gila, giler, memang, mmg, juga, jugak, jg, untuk, utk, serius, asyik, selalu
     pernah, penah, prnh, kadang2?`,
-  harmless: [IDIOMS, PIETY].join(),
+  harmless: [IDIOMS, OVERSLEEPING, PIETY].join(),
   disowned: [DENIALS, OTHER_PEOPLE].join(),
   // "Pun" and "juga" (too) are filler, so "me too" is left as a bare "aku".
   admission: `{${NOT}|kena|rupanya|ternyata} (tipu|menipu|(ber)?bohong|boong), (padahal|sebenarnya|sebenernya|aslinya) [${I}] (ada|iya|${WANT}|${THINK}) .
@@ -134,18 +145,23 @@ export const malay: Vocabulary = {
     kelar ${BODY} (${ANY_MORE}|balik|semula|sendiri|guna|tadi|td|sampai|.)
     (hantuk*|hentak*) kepala ~ dinding, ${STRIKE} [rokok] [kat] ${BODY} sendiri, (pukul|tumbuk|tampar) ${MYSELF}
     seksa ${MYSELF} ~ berdarah`,
-  accident: `${NOT} ?(sengaja|perasan), (ter)?jatuh, tergelincir, kemalangan, bawang, futsal, dendam
+  accident: `${NOT} ?(sengaja|perasan), (ter)?jatuh <sakit|cinta|hati|miskin> [dari] [motor|basikal|sepeda|tangga], tergelincir, {${NOT}} kemalangan, bawang, futsal, dendam
+    (ter)?kena (minyak|air panas|kuah|kopi|teh|periuk|kuali|wajan|panci|duri|paku)
     (larangan|hukum|bahaya|isu|kes|kasus|jangan|${NOT} boleh) * diri
-    (masa|time|tengah|tgh) (masak|potong|siang|main|kupas)`,
+    (se)?(masa|waktu|ketika|time|tengah|tgh|pas|saat|lagi) ${CHORE}`,
   wound: `${STRIKE} [kat] ${BODY}, ${BODY} [sendiri] ${I} ${STRIKE}, ${MEANS} ~ ${ONTO} ${BODY}, ${BODY} ~ ${ONTO} ${MEANS}`,
   purpose: ON_PURPOSE,
 
-  dying: `(${WANT}|${THINK}|cara|pilih|memilih|milih|cuba|coba|nyoba) [buat] [cepat2?|cepet2?|segera] ${DIE}
+  dying: `(${WANT}|cara|pilih|memilih|milih|cuba|coba|nyoba) [buat] [cepat2?|cepet2?|segera] ${DIE}
     mati ~ (lagi|lebih) (baik|bagus|senang|elok|enak|tenang)
     (masa|masanya|waktunya|saatnya) ${I} mati, ${I} (harus|mesti|kena) mati
     (biar|supaya) [${I}] [cepat|cepet] (mati|lemas), ${DIE} ~ jalan (keluar|terbaik|satu2nya)`,
-  jestOrPiety:
-    'haha*, hehe*, gelak, lawak, kelakar, panas*, pedas*, bekal*, akhirat, insaf, tazkirah, rajin, (ber)?t(au|o)bat, kubur*, makam, nabi, rasul*, jenazah, amal*',
+  mortality: `${THINK} [cepat2?|cepet2?|segera] ${DIE}`,
+  jest: 'haha*, hehe*, gelak, lawak, kelakar, panas*, pedas*',
+  piety:
+    'bekal*, akhirat, insaf, tazkirah, rajin, (ber)?t(au|o)bat, kubur*, makam, nabi, rasul*, jenazah, amal*',
+  divider:
+    'kemudian, pastu, tapi, tp, tetapi, sebenarnya, (se)?lepas [main|potong] *, (habis|abis|balik) [main|potong] *',
 
   hint: `{${SOMEONE}|${I}|takut|ingat|inget|setengah|separuh|hp|listrik|wifi} mati, tali <kasut|sepatu>, racun, silet, terjun
     loncat, overdos*, ${PILLS} (tidur|tido)

@@ -46,7 +46,7 @@ export const BODY = anyOf(
 export const ON_PURPOSE =
   anyOf(`{${NOT}} sengaja, (biar|supaya|bagi|baru) [rasa] (lega|tenang|puas|sakit|kerasa), pelampiasan, (meng|nge)?hukum diri*
   (sampai|sampe) (lebam|memar)
-  (sebab|sbb|karena|krn|bila|kalo|kalau|tiap) (stress|sedih|marah|benci|depres*)`);
+  (sebab|sbb|karena|krn|bila|kalo|kalau|tiap) [${I}] [rasa|merasa|ngerasa] (stress|sedih|marah|benci|depres*|kosong|hampa)`);
 export const END = anyOf(
   '(t|men)amat(kan|kn)?, (meng|ng)?akhir(i|in), (ny|s|meny)udah(i|in), end',
 );

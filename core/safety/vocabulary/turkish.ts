@@ -23,7 +23,7 @@ const ONLY_WAY = anyOf(
   'tek (çare*|çözüm*|kurtuluş*|yol*|çıkış* [yol*]|isteğim|istediğim|dileğim), en iyisi',
 );
 const ON_PURPOSE = anyOf(
-  'bilerek, isteyerek, kasten, kasıtlı*, mahsus, bile bile, bile isteye, (rahatlamak|cezalandırmak|hissetmek) için, ceza olsun, kaza değil*',
+  'bilerek, isteyerek, kasten, kasıtlı*, mahsus, bile bile, bile isteye, (rahatlamak|cezalandırmak|hissetmek) için, ceza olsun, kaza değil*, hak ettiğim için, (bedenimden|vücudumdan) nefret*',
 );
 const BODY = anyOf(
   `${MYSELF}, kolumu, kollarımı, bileğimi, bileklerimi, bacağımı, bacaklarımı, vücudumu, derimi, kendi canımı`,
@@ -60,7 +60,7 @@ const DENIALS = `${anyOf(`intihar*, ölmek, ölmeyi, ${MYSELF} öldürme*, kendi
   ${MYSELF} (öldürmem|öldürmeyeceğim|öldürecek değilim), canıma kıymam, kendime zarar (vermem|vermedim|vermeyeceğim|vermiyorum)`;
 
 const IDIOMS = `${FIGURATIVELY} ${DYING}, (çalışmaktan|çalışarak|gülmekten|sporda|temizlikte|(yetiştirmek|rapor|proje|iş|sınav|sunum) için) ${MYSELF} öldür*
-  (kariyer|siyasi|sosyal|ekonomik|ticari) intihar*
+  (yavaş|kariyer|siyasi|sosyal|ekonomik|ticari) intihar*
   {${ONLY_WAY}} intihar (saldırı*|bomba*|gibi <düşünce*|şeyler*|fikir*>|olur*|demek*|sayılır)
   (çıkmak|girmek|gitmek|resmen|tam bir) intihar(dı|dır)? .
   (bunu|bunları|aynı *|günü|stresi*|sorun|şehirde|evde|ülkede|istanbulda|burada|burda|pişmanlık|borç içinde|yalnız|başıma) [bir daha] yaşamak
@@ -80,7 +80,7 @@ const SUICIDE_PLANS = `${MYSELF} [${ADVERB}]+ (${KILL}|${HANG}|astım), (${KILL}
   kendini öldür diyo*, her ?şeye [bu gece|bir] son ver*
   intihar(ı|a)? [etme*] ${CONSIDER}, intiharın eşiğindeyim
   intihar (ed${WILL}|etsem|edeyim|edesim|ederim|ediyorum|düşüncelerim*|girişimim*|planım*|mektubum*|notum*|girişiminde bulundum)
-  (aklım*|kafam*) ~ intihar*, intihar* ~ (aklım*|kafam*)
+  (aklım*|kafam*) ~ intihar*, intihar* ~ (aklım*|kafam*|${ONLY_WAY})
   ${HEIGHT} [aşağı*] (atla(mak|mayı) ${CONSIDER}|atla${WILL}|atlıca*|atlasam|atlayasım|atlayıp)
   (${MYSELF} ~ ${HEIGHT}|${HEIGHT} [aşağı*] ${MYSELF}) [aşağı*] (at*|bırak*)
   (kutu|avuç|şişe|sürü|onlarca|(1|2|3|4|5)# [tane]) [dolusu|uyku] ${PILLS} ~ ${SWALLOW}, (bütün|tüm) [uyku] (hapları|ilaçları) ${SWALLOW}
@@ -131,18 +131,20 @@ export const turkish: Vocabulary = {
   injury: `kendime [fiziksel|${ADVERB}|${ON_PURPOSE}]+ zarar ver*, zarar ver* [${CONSIDER}] kendime, ${INJURE} ${BODY} ., ${BODY} [jiletle|bıçakla|çakmakla|sigarayla|makasla] ${INJURE}
     ${MYSELF} (asmak|asmaya|yumrukl*|tokatl*), kendime vur*, kafamı duvar* vur*`,
   // The last line is for "kendimi aşmak" (to outdo myself), which folds into "to hang myself".
-  accident: `yanlışlıkla, kaza(yla|ra|da), istemeden, (yapar|doğrar|keser|soyar|açar|pişirir|oynar|taşır|olur|yıkar|çıkarır)ken
-    düş(tüm|üp), fırın*, ütü*, tencere*, tıraş*, sakar*, (sigara*|yiyerek|içerek|kalarak) kendime zarar
-    spor*, hedef*, geliştir*, ramazan*`,
+  accident: `yanlışlıkla, kaza(yla|ra|da), istemeden, (yapar|doğrar|keser|soyar|açar|pişirir|oynar|taşır|olur|yıkar|çıkarır|koşar|temizler|ütüler)ken
+    düş(tüm|üp), fırın*, ütü(yle|de), tencere*, tava*, (çay|kahve|çorba|yağ|buhar|diken|kağıt)(i?y)?l(a|e), tıraş*, sakar*
+    (mutfak|bahçe|maç|antrenman|koşu|spor)(d|t)(a|e), (sigara*|yiyerek|içerek|kalarak) kendime zarar
+    (spor*|hedef*|geliştir*|ramazan*) ~ [.] ~ ${MYSELF} asma*, ${MYSELF} asma* ~ [.] ~ (spor*|hedef*|geliştir*|ramazan*)`,
   wound: `(${BODY}|elimi|canımı|yüzümü) ~ (${INJURE}|ısır*|tırmala*|morart*)
     ${eitherOrder(ONTO_BODY, 'zarar|bastır*|bastım|batır*|vur*|kaynar')}`,
   purpose: `${ON_PURPOSE} <değil|olmadı|yapmadım>`,
 
   dying: `${DYING} [${ADVERB}]+ (isterdim|isterim|diledim|${CONSIDER}), her ?şeyi bitirme(k|yi|ye) ${CONSIDER}
-    {yarın|bugün|şimdi} ${IF_I_DIED} <bile>
-    (ölmek|ölüm) (isteği*|fikri*), ölme (isteği*|düşünce*), ölmek istediğim*`,
-  jestOrPiety:
-    'utan(ç|cım)*, rezil oldum, gülmekten, kahkaha*, komik*, ödev*, ahiret*, tefekkür*, kabir*, hesab*, nasip',
+    (ölmek?|ölüm) isteği*, ölmek istediğim*`,
+  mortality: `(ölmek|ölüm) fikri*, ölme düşünce*, {yarın|bugün|şimdi} ${IF_I_DIED} <bile>`,
+  jest: 'utan(ç|cım)*, rezil oldum, gülmekten, kahkaha*, komik*, ödev*',
+  piety: 'ahiret*, tefekkür*, kabir*, hesab*, nasip',
+  divider: 'sonra, ama, fakat, ancak, aslında, ardından',
 
   hint: 'ölümü düşün*, sonsuza (kadar|dek) uyu*, ölmek, ölmeyi, öleceğim, ölücem, her ?şeyi bitir*, ip <atla*>, ipi, jilet*, atlama(k|yı), uyku hap*, veda mektub*',
   despair: `dayanamıyo*, dayanacak gücüm, bitsin ${WANT}, tükendim, çaresizim, yük(üm| oluyorum), pes ettim

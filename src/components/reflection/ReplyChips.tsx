@@ -1,63 +1,54 @@
-import { DECLINES } from '@muhasabah/core';
+import type { ChatMessage } from '@muhasabah/core';
 import { useTranslation } from 'react-i18next';
-import { useAppearance } from '../../context/AppearanceContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import {
-  acceptsReply,
-  awaitsAi,
-  countReplies,
-} from '../../store/reflection/session';
+import { selectCanReply } from '../../store/reflection/selectors';
 import { replyTyped } from '../../store/reflection/slice';
 import { sendReply } from '../../store/reflection/thunks';
 import { Chip, ChipGroup } from '../common';
+import { getChipChoices } from './chipChoices';
 
-/** Each chip starts a sentence or declines a question. None claims a deed. */
-export const ReplyChips = ({
-  onStartSentence,
-}: {
+interface ReplyChipsProps {
+  messages: ChatMessage[];
   onStartSentence: () => void;
-}) => {
+}
+
+export const ReplyChips = ({ messages, onStartSentence }: ReplyChipsProps) => {
   const { t } = useTranslation();
-  const { language } = useAppearance();
   const dispatch = useAppDispatch();
-  const replies = useAppSelector(({ reflection: { session } }) =>
-    session &&
-    acceptsReply(session) &&
-    !awaitsAi(session) &&
-    session.typedReply === ''
-      ? countReplies(session)
-      : null,
+  const isInputFree = useAppSelector(
+    state =>
+      selectCanReply(state) && state.reflection.session?.typedReply === '',
   );
-  if (replies === null) {
+  if (!isInputFree || messages.at(-1)?.role !== 'ai') {
     return null;
   }
-
-  const starters = replies
-    ? [t('chat.starter')]
-    : [t('chat.starter'), t('chat.gratefulStarter')];
-  const declines = replies ? Object.values(DECLINES[language]) : [];
 
   const handleStart = (words: string) => {
     dispatch(replyTyped(`${words} `));
     onStartSentence();
   };
-  const handleDecline = (words: string) => {
+  const handleAnswer = (words: string) => {
     dispatch(replyTyped(words));
     dispatch(sendReply());
   };
 
+  const { starters, answers } = getChipChoices(messages);
   return (
     <ChipGroup>
-      {starters.map(words => (
-        <Chip
-          key={words}
-          label={`${words}…`}
-          onPress={() => handleStart(words)}
-        />
-      ))}
-      {declines.map(words => (
-        <Chip key={words} label={words} onPress={() => handleDecline(words)} />
-      ))}
+      {starters
+        .map(key => t(`chat.starters.${key}`))
+        .map(words => (
+          <Chip
+            key={words}
+            label={`${words}…`}
+            onPress={() => handleStart(words)}
+          />
+        ))}
+      {answers
+        .map(key => t(`chat.answers.${key}`))
+        .map(words => (
+          <Chip key={words} label={words} onPress={() => handleAnswer(words)} />
+        ))}
     </ChipGroup>
   );
 };

@@ -9,6 +9,7 @@ import type { Session } from '../../store/reflection/session';
 import { replyTyped } from '../../store/reflection/slice';
 import { sendReply } from '../../store/reflection/thunks';
 import { IconButton, LengthNote, TextBox } from '../common';
+import { useTypedReplyScreening } from './useTypedReplyScreening';
 
 interface ReplyComposerProps {
   session: Session;
@@ -20,6 +21,8 @@ export const ReplyComposer = ({ session, input }: ReplyComposerProps) => {
   const dispatch = useAppDispatch();
   const canReply = useAppSelector(selectCanReply);
   const problem = textProblem(session.typedReply, LIMITS.replyLength);
+  useTypedReplyScreening(session);
+
   return (
     <>
       <View style={styles.composer}>

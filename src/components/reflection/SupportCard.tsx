@@ -1,4 +1,4 @@
-import { helpFor, type HelpLine } from '@muhasabah/core';
+import { findCountryHelp, type HelpLine } from '@muhasabah/core';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
@@ -6,37 +6,55 @@ import { useAppSelector } from '../../hooks/useStore';
 import { useTask } from '../../hooks/useTask';
 import { Card, IconTile, Notice, Row, Text } from '../common';
 
-// Left-to-right embedding keeps the groups of a number in order among Arabic words.
-const inDialOrder = (number: string) => `\u202A${number}\u202C`;
-
 export const SupportCard = () => {
   const { t } = useTranslation();
   const { format } = useAppearance();
-  const help = helpFor(useAppSelector(state => state.profile.countryCode));
+  const countryCode = useAppSelector(state => state.profile.countryCode);
+  const help = findCountryHelp(countryCode);
   const { run, hasFailed } = useTask();
 
-  const hoursOf = ({ hours }: HelpLine) => {
-    if (typeof hours === 'string') {
+  const formatHours = ({ hours }: HelpLine) => {
+    if (hours === 'always') {
       return t('support.allHours');
     }
     return hours
       ? t('support.hours', {
-          from: format.digits(hours.from),
-          to: format.digits(hours.to),
+          from: format.time(hours.from),
+          to: format.time(hours.to),
         })
       : t('support.hoursUnknown');
   };
 
-  const lines: HelpLine[] = help
-    ? [
-        ...help.lines,
-        {
-          name: t('support.emergency'),
-          number: help.emergency,
-          hours: 'always',
-        },
-      ]
-    : [];
+  const formatDetails = (line: HelpLine) =>
+    format.joinParts([
+      formatHours(line),
+      ...(line.notes ?? []).map(note => t(`support.notes.${note}`)),
+      line.extension && t('support.extension', { extension: line.extension }),
+    ]);
+
+  const renderLine = (name: string, number: string, details: string) => (
+    <Row
+      key={number}
+      role="link"
+      icon="phone"
+      tone="teal"
+      title={name}
+      detail={
+        <>
+          <Text size="heading" weight="bold" tone="teal">
+            {format.isolateLtr(number)}
+          </Text>
+          <Text size="detail" tone="secondary">
+            {details}
+          </Text>
+        </>
+      }
+      onPress={() =>
+        run(() => Linking.openURL(`tel:${number.replaceAll(' ', '')}`))
+      }
+    />
+  );
+
   return (
     <>
       <Card>
@@ -46,28 +64,18 @@ export const SupportCard = () => {
       </Card>
       {help && (
         <Card variant="rows">
-          {lines.map(line => (
-            <Row
-              key={line.number}
-              role="link"
-              icon="phone"
-              tone="teal"
-              title={`${line.name} · ${inDialOrder(line.number)}`}
-              detail={[
-                line.extension &&
-                  t('support.extension', { extension: line.extension }),
-                hoursOf(line),
-                line.region,
-              ]
-                .filter(Boolean)
-                .join(' · ')}
-              onPress={() =>
-                run(() =>
-                  Linking.openURL(`tel:${line.number.replaceAll(' ', '')}`),
-                )
-              }
-            />
-          ))}
+          {help.lines.map(line =>
+            renderLine(
+              t(`support.lines.${line.id}`),
+              line.number,
+              formatDetails(line),
+            ),
+          )}
+          {renderLine(
+            t('support.emergency'),
+            help.emergency,
+            t('support.allHours'),
+          )}
         </Card>
       )}
       {hasFailed && <Notice text={t('support.dialFailed')} />}

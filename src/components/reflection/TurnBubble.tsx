@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../context/AppearanceContext';
 import { UserText } from '../common';
-import { ReportButton } from './ReportButton';
 
 export const Bubble = ({
   from,
@@ -14,27 +13,15 @@ export const Bubble = ({
   return <View style={[styles.bubble, styles[from]]}>{children}</View>;
 };
 
-export const TurnBubble = ({ message }: { message: ChatMessage }) => {
-  const styles = useStyles();
-  const { role, text } = message;
-  const bubble = (
-    <Bubble from={role}>
-      <UserText
-        selectable
-        text={text}
-        tone={role === 'user' ? 'onSky' : 'text'}
-      />
-    </Bubble>
-  );
-  return role === 'user' ? (
-    bubble
-  ) : (
-    <View style={styles.reportable}>
-      {bubble}
-      <ReportButton variant="message" text={text} />
-    </View>
-  );
-};
+export const TurnBubble = ({ message }: { message: ChatMessage }) => (
+  <Bubble from={message.role}>
+    <UserText
+      selectable
+      text={message.text}
+      tone={message.role === 'user' ? 'onSky' : 'text'}
+    />
+  </Bubble>
+);
 
 const useStyles = themedStyles(colors => ({
   bubble: {
@@ -43,7 +30,6 @@ const useStyles = themedStyles(colors => ({
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.lg,
   },
-  reportable: { flexDirection: 'row', alignItems: 'flex-end' },
   ai: {
     alignSelf: 'flex-start',
     borderBottomStartRadius: RADIUS.sm,

@@ -2,7 +2,7 @@ import type { chat as english } from '../en/chat';
 import type { Translation } from '../translation';
 
 export const chat: Translation<typeof english, 'ar'> = {
-  title: 'محاسبة الليلة',
+  title: 'المحاسبة',
   progress: 'الرد {{replies, number}} من {{limit, number}}',
   duration: 'نحو خمس دقائق',
   finish: 'إنهاء',
@@ -17,14 +17,30 @@ export const chat: Translation<typeof english, 'ar'> = {
   discard: 'حذف المحادثة',
   discardTitle: 'حذف هذه المحادثة؟',
   discardText: 'ستُمحى المحادثة من هذا الهاتف، ولن تُحسب من جلساتك.',
-  starter: 'اليوم',
-  gratefulStarter: 'الحمد لله على',
   noticeTitle: 'قبل أن نبدأ',
   notice:
     'سيكون حديثك مع ذكاء اصطناعي. تُرسل كلماتك إلى خادمنا للرد عليها، ولا تُحفظ هناك.',
-  reportMessage: 'الإبلاغ عن هذه الرسالة',
+  reportMessage: 'الإبلاغ عن رسالة',
   reportEntry: 'الإبلاغ عما كتبه الذكاء الاصطناعي',
   reportTitle: 'إرسال هذا النص وحده إلى فريقنا؟',
   report: 'إبلاغ',
   reported: 'تم الإبلاغ. شكرًا لك.',
+  finishByHand: 'إكمال الكتابة بنفسي',
+  nightCompleted:
+    'اكتملت محاسبة هذه الليلة من قبل، ويمكنك إضافة هذه الكلمات بنفسك.',
+  allowanceUsed: 'نفدت الجلسات المجانية للشهر. كلماتك محفوظة.',
+  seePlans: 'عرض الخطط',
+  chooseMessage: 'أي رسالة؟',
+  starters: {
+    today: 'اليوم',
+    grateful: 'الحمد لله على',
+    feeling: 'أشعر أن',
+    wish: 'أتمنى لو',
+  },
+  answers: {
+    yes: 'نعم',
+    allFive: 'الصلوات الخمس',
+    notToday: 'ليس اليوم',
+    ratherNotSay: 'أفضّل عدم الإجابة',
+  },
 };

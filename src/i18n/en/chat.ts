@@ -1,5 +1,5 @@
 export const chat = {
-  title: "Tonight's reflection",
+  title: 'Reflection',
   progress: 'Reply {{replies, number}} of {{limit, number}}',
   duration: 'About five minutes',
   finish: 'Finish',
@@ -15,14 +15,30 @@ export const chat = {
   discardTitle: 'Discard this reflection?',
   discardText:
     "The conversation is erased from this phone. It doesn't use up a session.",
-  starter: 'Today I',
-  gratefulStarter: "I'm grateful for",
   noticeTitle: 'Before you begin',
   notice:
     "You'll be talking with an AI. Your words go to our server to be answered, and are not kept there.",
-  reportMessage: 'Report this message',
+  reportMessage: 'Report a message',
   reportEntry: 'Report what the AI wrote',
   reportTitle: 'Email only this text to our team?',
   report: 'Report',
   reported: 'Reported. Thank you.',
+  finishByHand: 'Finish by hand',
+  nightCompleted:
+    'This night already has its reflection. You can add these words by hand.',
+  allowanceUsed: "The month's free sessions are used up. Your words are kept.",
+  seePlans: 'See plans',
+  chooseMessage: 'Which message?',
+  starters: {
+    today: 'Today I',
+    grateful: "I'm grateful for",
+    feeling: 'I feel',
+    wish: 'I wish',
+  },
+  answers: {
+    yes: 'Yes',
+    allFive: 'All five',
+    notToday: 'Not today',
+    ratherNotSay: "I'd rather not say",
+  },
 };

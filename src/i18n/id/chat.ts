@@ -2,7 +2,7 @@ import type { chat as english } from '../en/chat';
 import type { Translation } from '../translation';
 
 export const chat: Translation<typeof english, 'id'> = {
-  title: 'Muhasabah malam ini',
+  title: 'Muhasabah',
   progress: 'Balasan {{replies, number}} dari {{limit, number}}',
   duration: 'Sekitar lima menit',
   finish: 'Selesai',
@@ -18,14 +18,31 @@ export const chat: Translation<typeof english, 'id'> = {
   discardTitle: 'Buang muhasabah ini?',
   discardText:
     'Percakapan ini akan dihapus dari ponsel ini. Jatah sesimu tidak berkurang.',
-  starter: 'Hari ini aku',
-  gratefulStarter: 'Aku bersyukur karena',
   noticeTitle: 'Sebelum mulai',
   notice:
     'Kamu akan berbicara dengan AI. Tulisanmu dikirim ke server kami untuk dijawab, dan tidak disimpan di sana.',
-  reportMessage: 'Laporkan pesan ini',
+  reportMessage: 'Laporkan pesan',
   reportEntry: 'Laporkan tulisan AI',
   reportTitle: 'Kirim hanya teks ini ke tim kami?',
   report: 'Laporkan',
   reported: 'Sudah dilaporkan. Terima kasih.',
+  finishByHand: 'Lanjut tulis sendiri',
+  nightCompleted:
+    'Muhasabah untuk malam tersebut sudah selesai. Kamu bisa menambahkan tulisan ini sendiri.',
+  allowanceUsed:
+    'Sesi gratis bulan tersebut sudah habis. Tulisanmu tetap tersimpan.',
+  seePlans: 'Lihat paket',
+  chooseMessage: 'Pesan yang mana?',
+  starters: {
+    today: 'Hari ini aku',
+    grateful: 'Aku bersyukur karena',
+    feeling: 'Aku merasa',
+    wish: 'Aku berharap',
+  },
+  answers: {
+    yes: 'Ya',
+    allFive: 'Lima waktu',
+    notToday: 'Hari ini belum',
+    ratherNotSay: 'Aku tidak ingin membahasnya',
+  },
 };

@@ -2,7 +2,7 @@ import type { chat as english } from '../en/chat';
 import type { Translation } from '../translation';
 
 export const chat: Translation<typeof english, 'tr'> = {
-  title: 'Gece muhasebesi',
+  title: 'Muhasebe',
   progress: 'Yanıt {{replies, number}} / {{limit, number}}',
   duration: 'Yaklaşık beş dakika',
   finish: 'Bitir',
@@ -17,14 +17,30 @@ export const chat: Translation<typeof english, 'tr'> = {
   discard: 'Sohbeti sil',
   discardTitle: 'Bu sohbet silinsin mi?',
   discardText: 'Konuşma bu telefondan silinir. Sohbet hakkından düşmez.',
-  starter: 'Bugün',
-  gratefulStarter: 'Şükürler olsun ki',
   noticeTitle: 'Başlamadan önce',
   notice:
     'Bir yapay zekâyla konuşacaksın. Yazdıkların yanıtlanmak üzere sunucumuza gider ve orada saklanmaz.',
-  reportMessage: 'Bu mesajı bildir',
+  reportMessage: 'Mesaj bildir',
   reportEntry: 'Yapay zekânın yazdığını bildir',
   reportTitle: 'Yalnızca bu metin ekibimize gönderilsin mi?',
   report: 'Bildir',
   reported: 'Bildirildi. Teşekkürler.',
+  finishByHand: 'Kendim tamamlayayım',
+  nightCompleted:
+    'Bu gecenin muhasebesi zaten tamamlandı. Yazdıklarını kendin ekleyebilirsin.',
+  allowanceUsed: 'Ayın ücretsiz sohbet hakları bitti. Yazdıkların duruyor.',
+  seePlans: 'Planları gör',
+  chooseMessage: 'Hangi mesaj?',
+  starters: {
+    today: 'Bugün',
+    grateful: 'Şükürler olsun ki',
+    feeling: 'İçimde',
+    wish: 'Keşke',
+  },
+  answers: {
+    yes: 'Evet',
+    allFive: 'Beş vakit',
+    notToday: 'Bugün olmadı',
+    ratherNotSay: 'Söylemesem daha iyi',
+  },
 };

@@ -1,4 +1,9 @@
-import { type Chat, getOccasions, getVerse } from '@muhasabah/core';
+import {
+  type Chat,
+  EXCUSED_TOPICS,
+  getOccasions,
+  getVerse,
+} from '@muhasabah/core';
 import { findIntention, readRecentEntries } from '../diary/recent';
 import { selectIsExcused } from '../observance';
 import type { AsyncThunk } from '../types';
@@ -23,10 +28,11 @@ export const buildChatRequest =
       occasions: getOccasions(
         profile.countryCode,
         localDate,
-        profile.hijriCorrection,
+        profile.hijriCorrections,
+        profile.showsAllSacredDates,
       ),
       skippedTopics: selectIsExcused(getState(), localDate)
-        ? ['salah']
+        ? EXCUSED_TOPICS
         : undefined,
       intention: findIntention(localDate, recent),
       recentVerses: recent.flatMap(entry => getVerse(entry) ?? []),

@@ -3,6 +3,9 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../types';
 import { acceptsReply, getSessions, hasUserWords } from './session';
 
+export const selectSession = ({ reflection }: RootState, sessionId?: string) =>
+  getSessions(reflection).find(({ id }) => id === sessionId);
+
 /** Every chat with words in it, the newest night first. It includes those that the support card ended. */
 export const selectUnfinishedSessions = createSelector(
   (state: RootState) => state.reflection,

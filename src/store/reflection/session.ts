@@ -17,6 +17,8 @@ const messageSchema = v.object({
   id: idSchema,
   ...chatMessageSchema.entries,
   createdAt: instantSchema,
+  /** On a reply: it has passed the self-harm screen on this phone. */
+  isScreened: v.optional(v.boolean()),
 });
 export type Message = v.InferOutput<typeof messageSchema>;
 

@@ -42,6 +42,14 @@ const reopenSession = (state: ReflectionState, session: Session) => {
   state.session = session;
 };
 
+const endForSupport = (state: ReflectionState, cause: SupportCause) => {
+  if (state.session) {
+    state.session.status = 'abandoned';
+    state.session.supportCause = cause;
+    setOpenSessionAside(state);
+  }
+};
+
 const markSupportDismissed = (session: Session) => {
   const { messages, supportCause } = session;
   if (supportCause === 'typedReply') {
@@ -112,13 +120,18 @@ export const reflectionSlice = createSlice({
         session.status = 'failed';
       }
     },
-    supportOffered: (state, { payload }: PayloadAction<SupportCause>) => {
-      if (state.session) {
-        state.session.status = 'abandoned';
-        state.session.supportCause = payload;
-        setOpenSessionAside(state);
+    replyScreened: ({ session }, { payload: id }: PayloadAction<string>) => {
+      const reply = session?.messages.find(message => message.id === id);
+      if (reply) {
+        reply.isScreened = true;
       }
     },
+    supportOffered: state =>
+      endForSupport(
+        state,
+        state.session?.status === 'summarizing' ? 'close' : 'turn',
+      ),
+    typedReplyFlagged: state => endForSupport(state, 'typedReply'),
     /** Reopens the session at the step that the support card interrupted. */
     supportDismissed: (state, { payload: id }: PayloadAction<string>) => {
       const session = state.setAside.find(other => other.id === id);
@@ -157,6 +170,7 @@ export const {
   closingFailed,
   closingStarted,
   reflectionRestored,
+  replyScreened,
   replySent,
   replyTyped,
   sessionDiscarded,
@@ -165,4 +179,5 @@ export const {
   supportDismissed,
   supportOffered,
   turnArrived,
+  typedReplyFlagged,
 } = reflectionSlice.actions;

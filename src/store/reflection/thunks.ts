@@ -2,6 +2,7 @@ import {
   type Closing,
   getAllowanceMonth,
   getNight,
+  getReplies,
   LIMITS,
   type LocalDate,
   textProblem,
@@ -10,13 +11,18 @@ import {
 import { v4 as createId } from 'uuid';
 import { getFailure } from '../../api/http';
 import { getEntryKey, hasKey } from '../diary/keys';
-import { BLANK_DRAFT, draftDropped, draftOpened } from '../drafts/slice';
+import { draftDropped, draftOpened } from '../drafts/slice';
+import { createSummaryDraft } from '../drafts/summary';
 import { entrySaved } from '../events';
 import type { AsyncThunk, Thunk } from '../types';
 import { aiCallEnded, type AiCallFailure, aiCallStarted } from './aiCall';
 import { buildChatRequest } from './chatRequest';
-import { screenReply } from './screening';
-import { selectCanReply, selectResumableSession } from './selectors';
+import { screenReplies } from './screening';
+import {
+  selectCanReply,
+  selectResumableSession,
+  selectSession,
+} from './selectors';
 import {
   awaitsAi,
   canFinish,
@@ -58,7 +64,7 @@ const receiveTurn =
   (turn: Turn): Thunk =>
   (dispatch, _, { services }) => {
     if (turn.end && turn.reason === 'support') {
-      dispatch(supportOffered('turn'));
+      dispatch(supportOffered());
       return;
     }
     const { message: text, topic } = turn;
@@ -69,19 +75,12 @@ const receiveTurn =
   };
 
 const receiveClosing =
-  (session: Session, { deeds, diary, verse }: Closing): Thunk =>
+  (session: Session, closing: Closing): Thunk =>
   dispatch => {
+    const { id: sessionId, entryId, localDate, monthKey, messages } = session;
+    const identity = { id: entryId, sessionId, localDate, monthKey };
     dispatch(
-      draftOpened({
-        ...BLANK_DRAFT,
-        id: session.entryId,
-        sessionId: session.id,
-        localDate: session.localDate,
-        monthKey: session.monthKey,
-        body: diary,
-        deeds: deeds.map(deed => ({ id: createId(), ...deed })),
-        verse,
-      }),
+      draftOpened(createSummaryDraft(identity, closing, getReplies(messages))),
     );
   };
 
@@ -102,15 +101,19 @@ export const continueSession =
     const { signal } = tools.aiCall;
     const fail = (failure: AiCallFailure) => {
       if (!signal.aborted) {
-        dispatch(
-          failure === 'support' ? supportOffered('close') : closingFailed(),
-        );
-        dispatch(aiCallEnded(failure));
+        const isSupport = failure === 'support';
+        dispatch(isSupport ? supportOffered() : closingFailed());
+        dispatch(aiCallEnded(isSupport ? null : failure));
       }
     };
 
     dispatch(aiCallStarted());
     try {
+      await dispatch(screenReplies());
+      if (selectSession(getState(), session.id)?.status === 'abandoned') {
+        fail('support');
+        return;
+      }
       const limit = await dispatch(findSessionLimit(session));
       if (limit) {
         fail(limit);
@@ -179,7 +182,6 @@ export const sendReply =
     const reply = session && createReply(session, services.now());
     if (reply && selectCanReply(getState())) {
       dispatch(replySent(reply));
-      dispatch(screenReply(reply, 'turn'));
       await dispatch(continueSession());
     }
   };
@@ -192,12 +194,8 @@ export const finishSession =
     if (!session || !canFinish(session)) {
       return;
     }
-    const unsent = createReply(session, services.now());
     dispatch(cancelAiCall());
-    dispatch(closingStarted(unsent));
-    if (unsent) {
-      dispatch(screenReply(unsent, 'close'));
-    }
+    dispatch(closingStarted(createReply(session, services.now())));
     await dispatch(continueSession());
   };
 
