@@ -1,3 +1,5 @@
+import { createCalendarSettings } from '../test/support/calendarSettings';
+
 // The library's own JavaScript runs, with its checks, over a stand-in for its native module.
 const openOn = os => {
   jest.resetModules();
@@ -31,6 +33,11 @@ const openOn = os => {
   const reminders = createReminders(() => new Date());
   return { reminders, booked, system, native, Linking };
 };
+
+const createOptions = savedNights => ({
+  savedNights,
+  calendar: createCalendarSettings('MY'),
+});
 
 const at = localTime => new Date(localTime).getTime();
 

@@ -12,11 +12,10 @@ import { translatorFor } from '../src/i18n';
 import type { Reminders } from '../src/services/reminders';
 import { createQueue } from '../src/utils/queue';
 import { planReminders, type Reminder } from '../src/utils/reminderPlan';
+import { withSystemDialog } from './appState';
+import { createReminderData, MIN_LEAD_TIME_MS } from './reminderTimeZone';
 
 const CHANNEL = 'nightly-reminder';
-
-// The library refuses a time that has passed by the time it receives the trigger.
-const MIN_LEAD_TIME_MS = 1000;
 
 const scheduleNotification = ({ night, at, title, body }: Reminder) =>
   notifications.createTriggerNotification(
@@ -24,6 +23,7 @@ const scheduleNotification = ({ night, at, title, body }: Reminder) =>
       id: night,
       title,
       body,
+      data: createReminderData(at),
       android: {
         channelId: CHANNEL,
         category: AndroidCategory.REMINDER,
@@ -66,7 +66,9 @@ export const createReminders = (now: () => Date): Reminders => {
     hasPermission,
     exactTiming: Platform.OS === 'android' ? exactTiming : undefined,
     requestPermission: async () => {
-      await notifications.requestPermission({ badge: false, carPlay: false });
+      await withSystemDialog(() =>
+        notifications.requestPermission({ badge: false, carPlay: false }),
+      );
       return hasPermission();
     },
     openSystemSettings: () =>

@@ -86,8 +86,8 @@ test.describe('on a small phone west of Greenwich', () => {
     await saturday.click();
     const sheet = page.getByRole('dialog');
     await expect(sheet.getByRole('heading')).toHaveText([
-      'ذكرى فتح مكة',
       'العشر الأواخر',
+      'ذكرى فتح مكة',
     ]);
     const { violations } = await new AxeBuilder({ page }).analyze();
     expect(
@@ -96,4 +96,57 @@ test.describe('on a small phone west of Greenwich', () => {
       ),
     ).toEqual([]);
   });
+});
+
+test('a date in another year shows its year', async ({ phone }) => {
+  const dates = await openCalendar(
+    phone,
+    { countryCode: 'MY' },
+    '2027-04-20T21:00',
+  );
+  await expect(dates.filter({ hasText: 'Ramadan begins' })).toContainText(
+    /Jan 2028/,
+  );
+  await expect(dates.filter({ hasText: 'Ashura' })).not.toContainText('2027');
+});
+
+test('a correction shows the date by day and from sunset', async ({
+  phone,
+  page,
+}) => {
+  await openCalendar(phone, { countryCode: 'MY' }, '2027-03-08T21:00');
+  await phone.press('calendar.settings');
+  await expect(page.getByRole('radio', { name: '1 day ahead' })).toContainText(
+    /29 Ramadan 1448.*From sunset: 1 Shawwal/,
+  );
+});
+
+test('the month view and an open sheet follow midnight', async ({
+  phone,
+  page,
+}) => {
+  await openCalendar(phone, { countryCode: 'MY' }, '2027-02-28T23:50');
+  await phone.press('calendar.monthView');
+  await page.getByRole('listitem').getByText('Opening of Makkah').click();
+  const sheet = page.getByRole('dialog');
+  await expect(sheet).toContainText('Yesterday');
+
+  await phone.setClock('2027-03-01T00:01');
+  await phone.moveTo('background');
+  await phone.moveTo('foreground');
+  await expect(sheet).toContainText('2 days ago');
+  await phone.press('common.close');
+  await expect(page.getByRole('heading', { name: 'March 2027' })).toBeVisible();
+});
+
+test('an empty past night in the month view opens the editor', async ({
+  phone,
+  page,
+}) => {
+  await openCalendar(phone, { countryCode: 'MY' });
+  await phone.press('calendar.monthView');
+  await phone.row(/^Saturday 2 January.*No entry/).click();
+  await page.getByRole('textbox').first().fill('Written five days later.');
+  await phone.press('common.save');
+  await expect(phone.row(/^Saturday 2 January.*Written/)).toBeVisible();
 });

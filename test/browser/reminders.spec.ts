@@ -57,7 +57,7 @@ test('reminders follow the language and the switch', async ({
   await page.getByRole('radio', { name: 'Türkçe' }).click();
   await expect
     .poll(() => nextReminder(page))
-    .toMatchObject({ title: 'Muhasebe vakti' });
+    .toMatchObject({ title: 'Nefis muhasebesi vakti' });
   await page.getByRole('switch', { name: 'Gece hatırlatması' }).click();
   await expect.poll(() => nextReminder(page)).toBeUndefined();
 });
@@ -75,4 +75,15 @@ test('denied permission says so and leads to the system settings', async ({
   await expect(toggle).not.toBeChecked();
   await toggle.click();
   await expect(toggle).toBeChecked();
+});
+
+test('Home shows a denied permission until the notice is closed', async ({
+  phone,
+}) => {
+  await phone.install();
+  await phone.choose('Notification permission', 'denied');
+  await phone.relaunch();
+  await expect(phone.row('Notifications are off')).toBeVisible();
+  await phone.press('common.close');
+  await expect(phone.row('Notifications are off')).toBeHidden();
 });
