@@ -1,7 +1,7 @@
 import { translatorFor } from '../../src/i18n';
 import { expect, pastNights, test } from './fixtures';
 
-const ringFill = page =>
+const getRingFill = page =>
   page.getByTestId('ring-arc').evaluate(arc => {
     const { strokeDashoffset, strokeDasharray } = getComputedStyle(arc);
     return 1 - parseFloat(strokeDashoffset) / parseFloat(strokeDasharray);
@@ -21,7 +21,7 @@ test('check 1: a fresh install shows streak 0, an empty ring and 5 sessions left
   await expect(phone.text('0-night streak')).toBeVisible();
   await expect(phone.button('0 of 100 points')).toBeVisible();
   await expect(phone.text('5 sessions left')).toBeVisible();
-  expect(await ringFill(page)).toBeCloseTo(0);
+  expect(await getRingFill(page)).toBeCloseTo(0);
 });
 
 test('check 2: a relaunch after onboarding opens Home', async ({
@@ -41,12 +41,12 @@ test('check 4: the Summary lists prayer and charity, and the ring matches after 
   await phone.open();
   await phone.reachSummary('I prayed Fajr, then gave RM10 at the surau.');
 
-  const deed = category =>
-    page
-      .getByRole('listitem')
-      .filter({ has: page.getByRole('img', { name: category }) });
-  await expect(deed('Prayer')).toContainText('+10');
-  await expect(deed('Charity')).toContainText('+15');
+  const findDeed = (role, options) =>
+    page.getByRole('listitem').filter({ has: page.getByRole(role, options) });
+  await expect(
+    findDeed('checkbox', { name: 'Fajr', checked: true }),
+  ).toContainText('+10');
+  await expect(findDeed('img', { name: 'Charity' })).toContainText('+15');
   await expect(phone.text('25 points')).toBeVisible();
   await expect(phone.field('Your entry')).toHaveValue(/gave RM10/);
   await expect(phone.text(/ · \d+:\d+$/)).toBeVisible();
@@ -54,7 +54,7 @@ test('check 4: the Summary lists prayer and charity, and the ring matches after 
 
   await phone.button('Save').click();
   await expect(phone.button('25 of 100 points')).toBeVisible();
-  await expect.poll(() => ringFill(page)).toBeCloseTo(0.25);
+  await expect.poll(() => getRingFill(page)).toBeCloseTo(0.25);
 
   await phone.relaunch();
   await expect(phone.text('4 sessions left')).toBeVisible();

@@ -43,16 +43,31 @@ test('only a completed purchase lifts the limit, and an expired plan falls back 
   await expect(phone.text('5 sessions left')).toBeVisible();
 });
 
-test('with no billing, the Paywall says so and when free sessions return', async ({
+test('with no billing, the Paywall offers only the renewal date and writing by hand', async ({
   phone,
 }) => {
   await phone.open(USED_UP);
   await phone.choose('Store billing', 'absent, as in a release');
   await phone.relaunch();
   await phone.press('home.start');
-  await expect(phone.text("Plans aren't available yet")).toBeVisible();
   await expect(
     phone.text('Your free sessions renew on 1 February 2027.'),
   ).toBeVisible();
-  await expect(phone.button('Continue')).toBeHidden();
+  await expect(phone.text(/plan|unlimited|continue/i)).toHaveCount(0);
+
+  await phone.press('home.writeTonight');
+  await phone.field('Your entry').fill('A quiet day.');
+  await phone.press('common.save');
+  await expect(phone.button("View tonight's entry")).toBeVisible();
+});
+
+test("Plans ticks a subscriber's own plan", async ({ phone, page }) => {
+  const monthly = page.getByRole('radio', { name: 'Monthly' });
+  await phone.open(USED_UP);
+  await phone.press('home.start');
+  await monthly.click();
+  await phone.press('plans.buy');
+  await phone.openTab('settings');
+  await phone.row('Subscription').click();
+  await expect(monthly).toBeChecked();
 });

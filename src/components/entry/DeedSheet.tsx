@@ -8,18 +8,20 @@ import {
   parseWholeNumber,
   textProblem,
 } from '@muhasabah/core';
-import { type PropsWithChildren, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createId } from 'uuid';
 import { DEED_ICONS } from '../../constants/icons';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useAppSelector } from '../../hooks/useStore';
 import { Button, Chip, ChipGroup, Field, Notice, Sheet } from '../common';
+import { DeedSuggestions } from './DeedSuggestions';
 import type { DraftPartProps } from './DraftPart';
 
-interface DeedSheetProps extends DraftPartProps, PropsWithChildren {
+interface DeedSheetProps extends DraftPartProps {
   /** The deed to correct, or none to add one. */
   deed?: Deed;
+  showsSuggestions?: boolean;
   onClose: () => void;
 }
 
@@ -30,13 +32,12 @@ const NEW_DEED: FoundDeed = {
   points: BASE_POINTS.kindness,
 };
 
-/** `children` are alternatives to typing, so they show only while the description is empty. */
 export const DeedSheet = ({
   draft,
   deed,
   onChange,
   onClose,
-  children,
+  showsSuggestions,
 }: DeedSheetProps) => {
   const { t } = useTranslation();
   const { format } = useAppearance();
@@ -81,7 +82,7 @@ export const DeedSheet = ({
 
   return (
     <Sheet
-      title={t(deed === NEW_DEED ? 'entry.addDeed' : 'entry.editDeed')}
+      title={t(deed ? 'entry.editDeed' : 'entry.addDeed')}
       onClose={
         description === initial.description ? onClose : () => setLeaving(true)
       }
@@ -123,7 +124,13 @@ export const DeedSheet = ({
         />
       )}
       <Button label={t('common.done')} onPress={handleDone} />
-      {description === '' && children}
+      {showsSuggestions && (
+        <DeedSuggestions
+          draft={draft}
+          onChange={onChange}
+          onAdded={() => description === '' && onClose()}
+        />
+      )}
     </Sheet>
   );
 };

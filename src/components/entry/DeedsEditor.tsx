@@ -11,7 +11,6 @@ import { AllPrayersCheckbox } from './AllPrayersCheckbox';
 import { DeedRow } from './DeedRow';
 import { DeedSheet } from './DeedSheet';
 import { DeedsTotal } from './DeedsTotal';
-import { DeedSuggestions } from './DeedSuggestions';
 import type { DraftPartProps } from './DraftPart';
 import { PrayersItem } from './PrayersItem';
 
@@ -22,7 +21,6 @@ export const DeedsEditor = (props: DraftPartProps) => {
   const { deeds, removedDeedIds } = draft;
   const keptDeeds = getKeptDeeds(draft);
   const prayers = getDailyPrayers(deeds);
-  const closeSheet = () => setSheet(null);
 
   const renderRow = (deed: Deed) => {
     const isRemoved = removedDeedIds.includes(deed.id);
@@ -76,9 +74,12 @@ export const DeedsEditor = (props: DraftPartProps) => {
         }
       />
       {sheet && (
-        <DeedSheet {...props} deed={sheet.deed} onClose={closeSheet}>
-          {!sheet.deed && <DeedSuggestions {...props} onAdded={closeSheet} />}
-        </DeedSheet>
+        <DeedSheet
+          {...props}
+          deed={sheet.deed}
+          showsSuggestions={!sheet.deed}
+          onClose={() => setSheet(null)}
+        />
       )}
     </Card>
   );

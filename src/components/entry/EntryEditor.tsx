@@ -98,6 +98,10 @@ export const EntryEditor = ({ draft, header, children }: EntryEditorProps) => {
       {draft.verse && <VerseEditor {...partProps} verse={draft.verse} />}
       {isByAi ? <DeedsEditor {...partProps} /> : <QuickDeeds {...partProps} />}
       <Field
+        multiline
+        scrollEnabled={false}
+        submitBehavior="blurAndSubmit"
+        enterKeyHint="done"
         label={t('entry.intention')}
         placeholder={t('entry.intentionHint')}
         value={draft.intention}

@@ -26,8 +26,8 @@ export const FreeSessions = () => {
         <SkyBanner title={t('plans.title')} text={t('plans.active')} />
       ) : (
         <SkyBanner
-          title={t('home.sessionsLeft', { count: sessionsLeft })}
-          text={renewalText}
+          text={t('home.sessionsLeft', { count: sessionsLeft })}
+          title={renewalText}
         />
       )}
       <Card variant="rows">

@@ -51,7 +51,7 @@ export const home: Translation<typeof english, 'ar'> = {
   today: 'اليوم',
   viewLastNight: 'عرض يومية البارحة',
   afterMidnight: 'يومية الليلة عن يوم {{date}}',
-  lastNightOpen: 'بكتابة يومية البارحة يستمر التتابع',
+  lastNightOpen: 'يمكن تدارك يومية البارحة',
   tapNight: 'لمسة على أي ليلة لقراءتها أو كتابتها',
   recentNights: 'الليالي الماضية',
 };

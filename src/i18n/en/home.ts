@@ -29,7 +29,7 @@ export const home = {
   today: 'Today',
   viewLastNight: "View last night's entry",
   afterMidnight: "Tonight's entry is for {{date}}",
-  lastNightOpen: 'Write last night to keep it going',
+  lastNightOpen: 'Last night is still open',
   tapNight: 'Tap a night to read or write it',
   recentNights: 'Recent nights',
 };

@@ -27,7 +27,7 @@ export const home: Translation<typeof english, 'id'> = {
   today: 'Hari ini',
   viewLastNight: 'Lihat catatan semalam',
   afterMidnight: 'Catatan malam ini untuk hari {{date}}',
-  lastNightOpen: 'Isi catatan semalam agar tidak putus',
+  lastNightOpen: 'Catatan semalam masih bisa diisi',
   tapNight: 'Ketuk hari untuk baca atau tulis',
   recentNights: 'Beberapa malam terakhir',
 };

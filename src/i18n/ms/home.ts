@@ -27,7 +27,7 @@ export const home: Translation<typeof english, 'ms'> = {
   today: 'Hari ini',
   viewLastNight: 'Lihat catatan malam tadi',
   afterMidnight: 'Catatan malam ini untuk hari {{date}}',
-  lastNightOpen: 'Catat malam tadi agar tidak terputus',
+  lastNightOpen: 'Malam tadi masih sempat dicatat',
   tapNight: 'Ketik hari untuk baca atau tulis',
   recentNights: 'Malam-malam terkini',
 };

@@ -32,7 +32,7 @@ export const home: Translation<typeof english, 'tr'> = {
   today: 'Bugün',
   viewLastNight: 'Dün gecenin kaydını gör',
   afterMidnight: 'Bu gecenin kaydı {{date}} gününe ait',
-  lastNightOpen: 'Dün geceyi yazarsan serin sürer',
+  lastNightOpen: 'Dün geceyi hâlâ yazabilirsin',
   tapNight: 'Bir geceye dokun, oku ya da yaz',
   recentNights: 'Son geceler',
 };

@@ -39,7 +39,10 @@ const MAX_CHIP_LENGTH = 32;
 /** The deeds in the user's own wording: the most frequent first, then the newest. */
 export const getRecentDeeds = (entries: StoredEntry[]): FoundDeed[] => {
   const deeds = entries
-    .flatMap(entry => entry.deeds)
+    // The AI's prayers in format 1 have no `practice`, and would repeat the prayer row.
+    .flatMap(({ deeds: entryDeeds, sessionId }) =>
+      entryDeeds.filter(deed => !sessionId || deed.category !== 'salah'),
+    )
     .filter(
       deed =>
         !findStandardName(deed) && deed.description.length <= MAX_CHIP_LENGTH,

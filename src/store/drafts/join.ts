@@ -60,11 +60,14 @@ export const joinIntoDraft =
     dispatch(draftChanged({ ...joined, joinedVersionIds }));
   };
 
-/** Opens the first of `entries` in the editor, with the others joined into it. */
+/** Opens one of `entries` in the editor, with the others joined into it. */
 export const openJoinedDraft =
-  ([first, ...others]: StoredEntry[]): Thunk<Draft> =>
+  (entries: StoredEntry[]): Thunk<Draft> =>
   (dispatch, getState) => {
-    const draft = getState().drafts[first!.id] ?? toDraft(first!);
+    // The session's entry survives, so that the AI's text can still be reported.
+    const target = entries.find(entry => entry.sessionId) ?? entries[0]!;
+    const draft = getState().drafts[target.id] ?? toDraft(target);
+    const others = entries.filter(entry => entry !== target);
     dispatch(draftOpened(draft));
     dispatch(joinIntoDraft(draft, others));
     return draft;

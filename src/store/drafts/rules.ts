@@ -4,6 +4,7 @@ import {
   type OtherVersion,
   textProblem,
 } from '@muhasabah/core';
+import { dequal } from 'dequal';
 import type { StoredEntry } from '../diary/storedEntry';
 import { BLANK_DRAFT, type Draft, type DraftDeed } from './slice';
 
@@ -63,14 +64,13 @@ export const toDraft = (
   };
 };
 
-const editableParts = (draft: Draft) =>
-  JSON.stringify([
-    draft.body,
-    draft.intention,
-    getKeptDeeds(draft),
-    draft.verse,
-    draft.joinedVersionIds,
-  ]);
+const getEditableFields = (draft: Draft) => [
+  draft.body,
+  draft.intention,
+  getKeptDeeds(draft),
+  draft.verse,
+  draft.joinedVersionIds,
+];
 
 export const differsFrom = (draft: Draft, entry: StoredEntry): boolean =>
-  editableParts(draft) !== editableParts(toDraft(entry));
+  !dequal(getEditableFields(draft), getEditableFields(toDraft(entry)));

@@ -1,0 +1,74 @@
+import { DAILY_PRAYERS } from '@muhasabah/core';
+import { createStandardDeed } from '../../utils/standardDeeds';
+import { getRecentDeeds } from '../diary/recent';
+import { hasDeed, toggleDeeds } from './deeds';
+import { getKeptDeeds } from './rules';
+import { BLANK_DRAFT } from './slice';
+
+const toggle = (draft, ...names) => ({
+  ...draft,
+  ...toggleDeeds(
+    draft,
+    names.map(name => createStandardDeed(name, 'en')),
+  ),
+});
+const getPractices = draft => getKeptDeeds(draft).map(deed => deed.practice);
+
+test.each(['fajr', 'fast', 'quran'])(
+  'the %s chip stays ticked in another language',
+  name => {
+    const draft = toggle(BLANK_DRAFT, name);
+    expect(hasDeed(draft, createStandardDeed(name, 'ar'))).toBe(true);
+  },
+);
+
+test('a format 1 deed without a practice ticks its chip', () => {
+  const deed = { category: 'salah', practice: null, description: 'Subuh' };
+  const draft = { ...BLANK_DRAFT, deeds: [deed] };
+  expect(hasDeed(draft, createStandardDeed('fajr', 'tr'))).toBe(true);
+});
+
+test('"All five" adds only the missing prayers', () => {
+  const draft = toggle(toggle(BLANK_DRAFT, 'fajr'), ...DAILY_PRAYERS);
+  expect(getPractices(draft)).toEqual(DAILY_PRAYERS);
+});
+
+test('"All five" clears a full row', () => {
+  const draft = toggle(BLANK_DRAFT, ...DAILY_PRAYERS, 'witr');
+  expect(getPractices(toggle(draft, ...DAILY_PRAYERS))).toEqual(['witr']);
+});
+
+test('ticking a deed again restores its description and points', () => {
+  const deed = {
+    id: 'deed',
+    category: 'salah',
+    practice: 'tarawih',
+    description: 'Tarawih with my son',
+    points: 20,
+  };
+  const unticked = toggle({ ...BLANK_DRAFT, deeds: [deed] }, 'tarawih');
+  expect(getKeptDeeds(toggle(unticked, 'tarawih'))).toEqual([deed]);
+});
+
+test('a make-up fast replaces an ordinary fast', () => {
+  const draft = toggle(toggle(BLANK_DRAFT, 'fast'), 'makeUpFast');
+  expect(getPractices(draft)).toEqual(['makeUpFast']);
+});
+
+test('recent deeds are distinct, have no standard chip, and come most frequent first', () => {
+  const entries = [
+    ['Fed the cat', 'Kindness'],
+    ['Called Mum'],
+    ['called mum'],
+  ].map(descriptions => ({
+    deeds: descriptions.map(description => ({
+      category: 'kindness',
+      practice: null,
+      description,
+    })),
+  }));
+  expect(getRecentDeeds(entries).map(deed => deed.description)).toEqual([
+    'Called Mum',
+    'Fed the cat',
+  ]);
+});
