@@ -7,6 +7,8 @@ import {
 } from './dates';
 
 export const NIGHT_ENDS_AT_HOUR = 4;
+/** An approximation of sunset, from which a sacred night counts as begun. */
+export const EVENING_STARTS_AT_HOUR = 18;
 
 /** Reads the wall clock, because subtracting four hours is wrong when the clocks change. */
 export const getNight = (moment: Date): LocalDate =>

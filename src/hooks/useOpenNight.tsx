@@ -16,10 +16,8 @@ export const useOpenNight = () => {
   const tonight = useAppSelector(state => state.device.tonight);
   const [chooserNight, setChooserNight] = useState<LocalDate | null>(null);
 
-  const openEntry = (entry: { id: string; localDate: LocalDate }) => {
-    setChooserNight(null);
+  const openEntry = (entry: { id: string; localDate: LocalDate }) =>
     navigation.navigate('Entry', { entryKey: getEntryKey(entry) });
-  };
 
   const openEditor = async (night: LocalDate) =>
     openEntry(await dispatch(startByHand(night)));

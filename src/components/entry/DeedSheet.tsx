@@ -8,13 +8,21 @@ import {
   parseWholeNumber,
   textProblem,
 } from '@muhasabah/core';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createId } from 'uuid';
 import { DEED_ICONS } from '../../constants/icons';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useAppSelector } from '../../hooks/useStore';
-import { Button, Chip, ChipGroup, Field, Notice, Sheet } from '../common';
+import {
+  Button,
+  Chip,
+  ChipGroup,
+  Field,
+  Notice,
+  Sheet,
+  type SheetHandle,
+} from '../common';
 import { DeedSuggestions } from './DeedSuggestions';
 import type { DraftPartProps } from './DraftPart';
 
@@ -53,6 +61,8 @@ export const DeedSheet = ({
   );
   const [isSubmitted, setSubmitted] = useState(false);
   const [isLeaving, setLeaving] = useState(false);
+  const sheet = useRef<SheetHandle>(null);
+  const isApplied = useRef(false);
 
   const { minPoints: min, maxPoints: max } = LIMITS;
   const pointsText = typedPoints ?? format.digits(BASE_POINTS[category]);
@@ -77,15 +87,20 @@ export const DeedSheet = ({
           )
         : [...draft.deeds, { id: createId(), ...fields }],
     });
-    onClose();
+    isApplied.current = true;
+    sheet.current?.close();
   };
+
+  const handleClose = () =>
+    isApplied.current || description === initial.description
+      ? onClose()
+      : setLeaving(true);
 
   return (
     <Sheet
+      ref={sheet}
       title={t(deed ? 'entry.editDeed' : 'entry.addDeed')}
-      onClose={
-        description === initial.description ? onClose : () => setLeaving(true)
-      }
+      onClose={handleClose}
     >
       {/* Not a dialog: iOS can freeze when two nested modals close at once. */}
       {isLeaving && (
@@ -128,7 +143,7 @@ export const DeedSheet = ({
         <DeedSuggestions
           draft={draft}
           onChange={onChange}
-          onAdded={() => description === '' && onClose()}
+          onAdded={() => description === '' && sheet.current?.close()}
         />
       )}
     </Sheet>

@@ -1,11 +1,19 @@
 import type { LocalDate } from '@muhasabah/core';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useNight } from '../../hooks/useNight';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { StoredEntry } from '../../store/diary/storedEntry';
 import { openJoinedDraft } from '../../store/drafts/join';
-import { Button, Card, Paragraph, Row, Sheet } from '../common';
+import {
+  Button,
+  Card,
+  Paragraph,
+  Row,
+  Sheet,
+  type SheetHandle,
+} from '../common';
 import { Points } from './Points';
 
 interface NightEntriesSheetProps {
@@ -36,12 +44,15 @@ export const NightEntriesSheet = ({
   const { format } = useAppearance();
   const dispatch = useAppDispatch();
   const { entries, ownEntries } = useNight(night);
+  const sheet = useRef<SheetHandle>(null);
 
   const getPreview = ({ body, deeds }: StoredEntry) =>
     body || deeds.map(deed => deed.description).join(t('entry.listSeparator'));
 
+  const openJoin = () => onOpen(dispatch(openJoinedDraft(ownEntries)));
+
   return (
-    <Sheet title={format.fullDate(night)} onClose={onClose}>
+    <Sheet ref={sheet} title={format.fullDate(night)} onClose={onClose}>
       <Card variant="rows">
         {entries.map(entry => (
           <Row
@@ -63,7 +74,7 @@ export const NightEntriesSheet = ({
                 )}
               </>
             }
-            onPress={() => onOpen(entry)}
+            onPress={() => sheet.current?.close(() => onOpen(entry))}
           />
         ))}
       </Card>
@@ -71,7 +82,7 @@ export const NightEntriesSheet = ({
         <Button
           icon="call-merge"
           label={t('entry.join')}
-          onPress={() => onOpen(dispatch(openJoinedDraft(ownEntries)))}
+          onPress={() => sheet.current?.close(openJoin)}
         />
       )}
     </Sheet>

@@ -1,4 +1,4 @@
-import type { LocalDate } from '@muhasabah/core';
+import { EVENING_STARTS_AT_HOUR, type LocalDate } from '@muhasabah/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
@@ -13,36 +13,35 @@ export const NightTitle = ({ night }: { night: LocalDate }) => {
   const { t } = useTranslation();
   const { format } = useAppearance();
   const hijri = useHijri();
-  const { title } = useNightName(night);
-  const { today, tonight } = useAppSelector(state => state.device);
+  const { titleParts, key, ramadanNight } = useNightName(night);
+  const { today, tonight, hour } = useAppSelector(state => state.device);
 
   // Between midnight and 04:00 the dates are today's, and the last line names the night's.
   const date = night === tonight ? today : night;
-  const lines = title
-    ? [title, format.joinParts([hijri.full(date), format.fullDate(date)])]
-    : [hijri.full(date), format.fullDate(date)];
+  const name = titleParts.at(-1);
+  const isAhead =
+    night === today && hour < EVENING_STARTS_AT_HOUR && !!(key ?? ramadanNight);
+  const overline = format.joinParts([
+    isAhead && t('home.thisEvening'),
+    ...titleParts.slice(0, -1),
+  ]);
+  const lineProps = { centered: true, maxFontSizeMultiplier: MAX_TEXT_SCALE };
 
   return (
     <View style={styles.lines}>
-      <Text
-        size="heading"
-        weight="bold"
-        tone="skyGold"
-        centered
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      >
-        {lines[0]}
+      {!!overline && (
+        <Text {...lineProps} size="detail" weight="medium" tone="skyGold">
+          {overline}
+        </Text>
+      )}
+      <Text {...lineProps} size="large" weight="bold" tone="skyGold">
+        {name ?? hijri.full(date)}
       </Text>
-      <Text
-        size={title ? 'caption' : 'detail'}
-        tone="onSky"
-        centered
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      >
-        {lines[1]}
+      <Text {...lineProps} size={name ? 'caption' : 'detail'} tone="onSky">
+        {format.joinParts([name && hijri.full(date), format.fullDate(date)])}
       </Text>
       {date !== night && (
-        <Text size="detail" weight="medium" tone="onSkySoft" centered>
+        <Text {...lineProps} size="detail" weight="medium" tone="onSkySoft">
           {t('home.afterMidnight', { date: format.weekdayAndDate(night) })}
         </Text>
       )}

@@ -6,6 +6,7 @@ import { useNight } from '../../hooks/useNight';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsExcused } from '../../store/observance';
 import { SkyCard, Star } from '../common';
+import { EidLanterns } from '../ramadan/EidLanterns';
 import { NightActions } from './NightActions';
 import { NightTitle } from './NightTitle';
 import { PointsRing } from './PointsRing';
@@ -30,6 +31,7 @@ export const TonightCard = ({
 
   return (
     <SkyCard variant={isEid ? 'eid' : 'night'} style={styles.card}>
+      {isEid && <EidLanterns />}
       <NightTitle night={night} />
       <View style={styles.ringRow}>
         {quietMode ? (
@@ -44,7 +46,9 @@ export const TonightCard = ({
         {nightSwitch}
       </View>
       <NightActions night={night} />
-      {showsPoints && <PointsSheet onClose={() => setShowsPoints(false)} />}
+      {showsPoints && (
+        <PointsSheet night={night} onClose={() => setShowsPoints(false)} />
+      )}
     </SkyCard>
   );
 };

@@ -54,4 +54,5 @@ export const home: Translation<typeof english, 'ar'> = {
   lastNightOpen: 'يمكن تدارك يومية البارحة',
   tapNight: 'لمسة على أي ليلة لقراءتها أو كتابتها',
   recentNights: 'الليالي الماضية',
+  thisEvening: 'مساء اليوم',
 };

@@ -32,4 +32,5 @@ export const home = {
   lastNightOpen: 'Last night is still open',
   tapNight: 'Tap a night to read or write it',
   recentNights: 'Recent nights',
+  thisEvening: 'This evening',
 };

@@ -30,4 +30,5 @@ export const home: Translation<typeof english, 'id'> = {
   lastNightOpen: 'Catatan semalam masih bisa diisi',
   tapNight: 'Ketuk hari untuk baca atau tulis',
   recentNights: 'Beberapa malam terakhir',
+  thisEvening: 'Nanti malam',
 };

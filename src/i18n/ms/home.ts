@@ -30,4 +30,5 @@ export const home: Translation<typeof english, 'ms'> = {
   lastNightOpen: 'Malam tadi masih sempat dicatat',
   tapNight: 'Ketik hari untuk baca atau tulis',
   recentNights: 'Malam-malam terkini',
+  thisEvening: 'Malam nanti',
 };

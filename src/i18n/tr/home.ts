@@ -35,4 +35,5 @@ export const home: Translation<typeof english, 'tr'> = {
   lastNightOpen: 'Dün geceyi hâlâ yazabilirsin',
   tapNight: 'Bir geceye dokun, oku ya da yaz',
   recentNights: 'Son geceler',
+  thisEvening: 'Bu akşam',
 };
