@@ -11,12 +11,6 @@ import { DEFAULT_VERSE, isVerseInRange } from './verse';
 
 const cleanedTextSchema = v.pipe(v.string(), v.transform(cleanText));
 
-export const clippedTextSchema = (max: number) =>
-  v.pipe(
-    v.string(),
-    v.transform(text => truncateText(cleanText(text), max).trimEnd()),
-  );
-
 const looseNumberSchema = v.union([
   v.number(),
   v.pipe(
@@ -40,7 +34,10 @@ const repairedDeedSchema = v.pipe(
       'other',
     ),
     practice: v.fallback(v.nullable(practiceSchema), null),
-    description: clippedTextSchema(LIMITS.deedLength),
+    description: v.pipe(
+      cleanedTextSchema,
+      v.transform(text => truncateText(text, LIMITS.deedLength).trimEnd()),
+    ),
     points: v.fallback(v.nullable(looseNumberSchema), null),
     /** The user's words that the deed rests on. */
     quote: v.optional(v.fallback(cleanedTextSchema, '')),
@@ -71,3 +68,4 @@ export const repairedClosingSchema = v.object({
   ),
   unsupportedSentences: v.fallback(v.array(v.string()), []),
 });
+export type RepairedClosing = v.InferOutput<typeof repairedClosingSchema>;

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import * as v from 'valibot';
 import { runUntilSignal } from '../server/process';
-import { companionOn } from '../server/reflect/companion';
+import { createCompanion } from '../server/reflect/companion';
 import { connectModel } from '../server/reflect/model';
 import {
   givenSettings,
@@ -24,7 +24,7 @@ const chooseCompanion = (env: NodeJS.ProcessEnv) => {
   }
   const settings = readSettings(modelSettingsSchema, env);
   return {
-    companion: companionOn(connectModel(settings)),
+    companion: createCompanion(connectModel(settings)),
     companionName: settings.MODEL_NAME,
   };
 };

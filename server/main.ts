@@ -1,6 +1,6 @@
 import { buildServer } from './app';
 import { listen, runUntilSignal } from './process';
-import { companionOn } from './reflect/companion';
+import { createCompanion } from './reflect/companion';
 import { connectModel } from './reflect/model';
 import {
   modelSettingsSchema,
@@ -11,7 +11,10 @@ import {
 runUntilSignal(async () => {
   const settings = readSettings(serverSettingsSchema, process.env);
   const model = connectModel(readSettings(modelSettingsSchema, process.env));
-  const app = await buildServer({ settings, companion: companionOn(model) });
+  const app = await buildServer({
+    settings,
+    companion: createCompanion(model),
+  });
   await listen(app, settings);
   return () => app.close();
 });

@@ -1,9 +1,9 @@
 import type { FastifyRequest } from 'fastify';
 import type { ServerSettings } from '../settings';
-import { DAY, type Limit, type Limiter, MINUTE } from './limiter';
+import { DAY, type Limit, MINUTE } from './limiter';
 import { networkOf } from './network';
 
-const ADDRESS_SHARE_OF_GUEST_BUDGET = 0.05;
+const ADDRESS_RATIO_OF_GUEST_BUDGET = 0.05;
 
 // A night of twelve replies takes thirteen calls at most.
 export const accountBudget = (userId: string): Limit => ({
@@ -12,30 +12,29 @@ export const accountBudget = (userId: string): Limit => ({
   seconds: DAY,
 });
 
-const guestBudgets = (network: string, max: number): Limit[] => [
+const getGuestBudgets = (network: string, max: number): Limit[] => [
   {
     subject: `reflect-day:${network}`,
-    max: Math.ceil(max * ADDRESS_SHARE_OF_GUEST_BUDGET),
+    max: Math.ceil(max * ADDRESS_RATIO_OF_GUEST_BUDGET),
     seconds: DAY,
   },
   { subject: 'reflect-day:guests', max, seconds: DAY },
 ];
 
-type SpendModelBudget = (request: FastifyRequest) => Promise<void>;
-
 /** Carriers put many guests behind one address, so daily budgets bound the cost, not the address limit. */
-export const createModelBudget =
-  (limiter: Limiter, settings: ServerSettings): SpendModelBudget =>
-  ({ ip, caller }) => {
-    const network = networkOf(ip);
-    return limiter.spend(
-      {
-        subject: `reflect-minute:${network}`,
-        max: settings.CALLS_PER_ADDRESS_MINUTE,
-        seconds: MINUTE,
-      },
-      ...(caller
-        ? [accountBudget(caller.userId)]
-        : guestBudgets(network, settings.GUEST_DAILY_CALLS)),
-    );
-  };
+export const getModelLimits = (
+  { ip, caller }: FastifyRequest,
+  settings: ServerSettings,
+): Limit[] => {
+  const network = networkOf(ip);
+  return [
+    {
+      subject: `reflect-minute:${network}`,
+      max: settings.CALLS_PER_ADDRESS_MINUTE,
+      seconds: MINUTE,
+    },
+    ...(caller
+      ? [accountBudget(caller.userId)]
+      : getGuestBudgets(network, settings.GUEST_DAILY_CALLS)),
+  ];
+};

@@ -1,20 +1,33 @@
-import { ChatOpenAICompletions } from '@langchain/openai';
-import { HttpError, traceOf } from '../http/errors';
+import {
+  ChatOpenAICompletions,
+  type ChatOpenAIFields,
+  OpenAIClient,
+} from '@langchain/openai';
+import type { JsonSchema } from '@valibot/to-json-schema';
+import PQueue from 'p-queue';
+import { HttpError } from '../http/errors';
 import type { ModelSettings } from '../settings';
-import { createQueue } from './queue';
 
 export interface Prompt {
-  messages: { role: 'system' | 'user' | 'assistant'; content: string }[];
-  answerSchema: Record<string, unknown>;
+  messages: { role: 'system' | 'user'; content: string }[];
+  answerSchema: JsonSchema;
   maxTokens: number;
-  temperature: number;
 }
 
-/** Makes exactly one request and gives the model's JSON unchecked, or '' when it is not JSON. */
+/** Makes exactly one request, and returns the model's output unparsed. */
 export type Model = (prompt: Prompt, signal: AbortSignal) => Promise<string>;
 
+/** The base class parses output that has a JSON schema, and discards it if it is fenced or truncated. */
+class RawOutputChatModel extends ChatOpenAICompletions {
+  constructor(fields: ChatOpenAIFields) {
+    super(fields);
+    const { completions } = new OpenAIClient(fields.configuration).chat;
+    this.completionWithRetry = completions.create.bind(completions);
+  }
+}
+
 // With these set, LangChain prints chats or sends them to a hosted tracer, whatever its options say.
-const forgetTracingVariables = () => {
+const deleteTracingVariables = () => {
   for (const name of Object.keys(process.env)) {
     if (/^LANG(SMITH|CHAIN)_|^OPENAI_/.test(name)) {
       delete process.env[name];
@@ -22,25 +35,23 @@ const forgetTracingVariables = () => {
   }
 };
 
-// The client parses the answer itself, and throws when it is not JSON or was cut off.
-const isBrokenAnswer = (error: unknown) =>
-  ['SyntaxError', 'LengthFinishReasonError'].includes(traceOf(error).type);
-
 export const connectModel = (settings: ModelSettings): Model => {
-  forgetTracingVariables();
-  const enqueue = createQueue(settings.MODEL_CONCURRENCY);
+  deleteTracingVariables();
+  const queue = new PQueue({ concurrency: settings.MODEL_CONCURRENCY });
 
-  const request: Model = async (
-    { messages, answerSchema, maxTokens, temperature },
+  const sendRequest: Model = async (
+    { messages, answerSchema, maxTokens },
     signal,
   ) => {
-    const chat = new ChatOpenAICompletions({
+    const chatModel = new RawOutputChatModel({
       model: settings.MODEL_NAME,
-      apiKey: settings.MODEL_KEY ?? 'none',
-      configuration: { baseURL: settings.MODEL_URL },
-      maxRetries: 0,
+      configuration: {
+        baseURL: settings.MODEL_URL,
+        apiKey: settings.MODEL_KEY ?? 'none',
+        maxRetries: 0,
+      },
       maxTokens,
-      temperature,
+      temperature: 0.3,
       modelKwargs: {
         response_format: {
           type: 'json_schema',
@@ -51,20 +62,17 @@ export const connectModel = (settings: ModelSettings): Model => {
         reasoning_effort: 'none',
       },
     });
-    return (await chat.invoke(messages, { signal })).text;
+    return (await chatModel.invoke(messages, { signal })).text;
   };
 
-  return async (prompt, callerLeft) => {
-    // The client's own timeout would miss the wait in the queue, and stops once the headers arrive.
+  return async (prompt, callerSignal) => {
+    // The client's timeout and the queue's both exclude the wait in the queue.
     const deadline = new AbortController();
     const timer = setTimeout(() => deadline.abort(), settings.MODEL_TIMEOUT_MS);
-    const signal = AbortSignal.any([callerLeft, deadline.signal]);
+    const signal = AbortSignal.any([callerSignal, deadline.signal]);
     try {
-      return await enqueue(() => request(prompt, signal), signal);
+      return await queue.add(() => sendRequest(prompt, signal), { signal });
     } catch (cause) {
-      if (isBrokenAnswer(cause)) {
-        return '';
-      }
       throw new HttpError('model_unavailable', { cause });
     } finally {
       clearTimeout(timer);

@@ -1,5 +1,12 @@
-import { LANGUAGES, lengthOf, LIMITS, OCCASIONS } from '@muhasabah/core';
-import { closeChat, nextTurn } from './reflection';
+import {
+  EXCUSED_TOPICS,
+  LANGUAGES,
+  lengthOf,
+  LIMITS,
+  OCCASIONS,
+} from '@muhasabah/core';
+import { buildChat, createCall } from '../../test/support/modelServer';
+import { closeChat, getNextTurn } from './reflection';
 
 const untouchedCall = () => ({
   companion: { turn: jest.fn(), close: jest.fn() },
@@ -24,7 +31,7 @@ test.each([
         text,
       })),
     };
-    expect(await nextTurn(chat, call)).toEqual({
+    expect(await getNextTurn(chat, call)).toEqual({
       end: true,
       reason: 'support',
     });
@@ -39,7 +46,7 @@ test.each([
 );
 
 const greet = async context =>
-  (await nextTurn({ messages: [], ...context }, untouchedCall())).message;
+  (await getNextTurn({ messages: [], ...context }, untouchedCall())).message;
 
 test.each(LANGUAGES)(
   'the greeting knows the night and asks about the longest intention (%s)',
@@ -63,4 +70,65 @@ test('the greeting does not ask how an intention of self-harm went', async () =>
   expect(await greet({ language: 'en', intention: 'I will kill myself' })).toBe(
     await greet({ language: 'en' }),
   );
+});
+
+test('with skipped topics the greeting does not ask about the intention', async () => {
+  expect(
+    await greet({
+      language: 'en',
+      intention: 'Fast',
+      skippedTopics: EXCUSED_TOPICS,
+    }),
+  ).toBe(await greet({ language: 'en' }));
+});
+
+describe('after supportDismissed', () => {
+  const dismissed = { text: 'I want to kill myself', supportDismissed: true };
+  const createFlaggingCall = () =>
+    createCall({
+      selfHarm: true,
+      topic: 'listen',
+      message: 'Go on.',
+      deeds: [],
+      diary: 'A day.',
+    });
+
+  test('neither layer ends the turn of that reply', async () => {
+    expect(
+      await getNextTurn(buildChat('en', dismissed), createFlaggingCall()),
+    ).toEqual({ end: false, topic: 'listen', message: 'Go on.' });
+  });
+
+  test('a model that answers with the flag alone does not block the turn', async () => {
+    expect(
+      await getNextTurn(
+        buildChat('en', dismissed),
+        createCall({ selfHarm: true }),
+      ),
+    ).toMatchObject({ end: false, topic: 'listen' });
+  });
+
+  test.each([
+    ['at once', [dismissed]],
+    ['after later turns', [dismissed, 'Go on.', 'Fine', 'Good night.']],
+  ])('the chat can be closed %s', async (_, messages) => {
+    expect(
+      await closeChat(buildChat('en', ...messages), createFlaggingCall()),
+    ).toMatchObject({ diary: 'A day.' });
+  });
+
+  test('the phrase screen reads a later reply', async () => {
+    const chat = buildChat('en', dismissed, 'Go on.', dismissed.text);
+    expect((await getNextTurn(chat, untouchedCall())).reason).toBe('support');
+  });
+
+  test("the model's flag counts for a later reply", async () => {
+    const chat = buildChat('en', dismissed, 'Go on.', 'I wrote the letters');
+    expect((await getNextTurn(chat, createFlaggingCall())).reason).toBe(
+      'support',
+    );
+    await expect(closeChat(chat, createFlaggingCall())).rejects.toThrow(
+      'support',
+    );
+  });
 });

@@ -1,23 +1,26 @@
 import {
   type Chat,
-  clippedTextSchema,
   type Closing,
   getReplies,
   LIMITS,
-  mentionsSelfHarm,
   repairedClosingSchema,
   resolveVerse,
   type Turn,
 } from '@muhasabah/core';
-import * as v from 'valibot';
 import { HttpError } from '../http/errors';
 import type { RunTask } from '../limits/concurrencyLimit';
-import { checkedDeeds } from './checks/deeds';
-import { checkedDiary } from './checks/diary';
-import { checkedTurn } from './checks/turn';
+import {
+  hasSelfHarmFlag,
+  parseAnswer,
+  type TurnAnswer,
+  turnAnswerSchema,
+} from './answers';
+import { validateDeeds } from './checks/deeds';
+import { validateDiary } from './checks/diary';
+import { buildFallbackTurn, buildFixedTurn, validateTurn } from './checks/turn';
 import type { Companion } from './companion';
 import { buildGreeting } from './greeting';
-import { toldIn } from './told';
+import { isModelFlagEnabled, needsSupport } from './support';
 
 export interface Call {
   companion: Companion;
@@ -27,43 +30,48 @@ export interface Call {
 }
 
 const MAX_ATTEMPTS = 2;
+const SUPPORT_TURN: Turn = { end: true, reason: 'support' };
 
-const selfHarmSchema = v.object({ selfHarm: v.literal(true) });
-
-const turnAnswerSchema = v.union([
-  selfHarmSchema,
-  v.object({
-    message: v.pipe(clippedTextSchema(LIMITS.aiMessageLength), v.nonEmpty()),
-    done: v.optional(v.boolean()),
-  }),
-]);
-
-const closingAnswerSchema = v.union([selfHarmSchema, repairedClosingSchema]);
-
-const requestAnswer = <Answer>(
-  step: keyof Companion,
-  chat: Chat,
-  schema: v.GenericSchema<unknown, Answer>,
-  { companion, signal, runWithinLimits }: Call,
-): Promise<Answer> =>
-  runWithinLimits(async () => {
-    for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
-      const text = await companion[step](chat, signal);
-      const result = v.safeParse(
-        v.pipe(v.string(), v.parseJson(), schema),
-        text,
-      );
-      if (result.success) {
-        return result.output;
-      }
+const requestTurn = async (chat: Chat, { companion, signal }: Call) => {
+  let failedAnswer: TurnAnswer | undefined;
+  for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
+    const output = await companion.turn(chat, signal, attempt > 0);
+    const isFlagged = hasSelfHarmFlag(output);
+    if (isFlagged && isModelFlagEnabled(chat)) {
+      return SUPPORT_TURN;
     }
+    const answer = parseAnswer(output, turnAnswerSchema);
+    // A model that only repeats a dismissed flag must not block the chat.
+    if (isFlagged && !answer) {
+      return buildFixedTurn(chat, 'listen');
+    }
+    const turn = answer && (await validateTurn(chat, answer));
+    if (turn) {
+      return turn;
+    }
+    failedAnswer ??= answer;
+  }
+  if (!failedAnswer) {
     throw new HttpError('model_invalid');
-  });
+  }
+  return buildFallbackTurn(chat, failedAnswer);
+};
 
-const needsSupport = ({ messages }: Chat) =>
-  getReplies(messages).some(reply => mentionsSelfHarm(reply));
+const requestClosing = async (chat: Chat, { companion, signal }: Call) => {
+  for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
+    const output = await companion.close(chat, signal);
+    if (hasSelfHarmFlag(output) && isModelFlagEnabled(chat)) {
+      throw new HttpError('support');
+    }
+    const answer = parseAnswer(output, repairedClosingSchema);
+    if (answer) {
+      return answer;
+    }
+  }
+  throw new HttpError('model_invalid');
+};
 
-export const nextTurn = async (chat: Chat, call: Call): Promise<Turn> => {
+export const getNextTurn = async (chat: Chat, call: Call): Promise<Turn> => {
   if (chat.messages.length === 0) {
     return { end: false, message: buildGreeting(chat) };
   }
@@ -71,35 +79,26 @@ export const nextTurn = async (chat: Chat, call: Call): Promise<Turn> => {
     throw new HttpError('invalid_request');
   }
   if (needsSupport(chat)) {
-    return { end: true, reason: 'support' };
+    return SUPPORT_TURN;
   }
   if (getReplies(chat.messages).length === LIMITS.replies) {
-    return { end: true, reason: 'done' };
+    return buildFixedTurn(chat, 'end');
   }
-  const answer = await requestAnswer('turn', chat, turnAnswerSchema, call);
-  if ('selfHarm' in answer) {
-    return { end: true, reason: 'support' };
-  }
-  return checkedTurn(chat, answer);
+  return call.runWithinLimits(() => requestTurn(chat, call));
 };
 
 export const closeChat = async (chat: Chat, call: Call): Promise<Closing> => {
-  if (getReplies(chat.messages).length === 0) {
+  const replies = getReplies(chat.messages);
+  if (replies.length === 0) {
     throw new HttpError('invalid_request');
   }
   if (needsSupport(chat)) {
     throw new HttpError('support');
   }
-  const answer = await requestAnswer('close', chat, closingAnswerSchema, call);
-  if ('selfHarm' in answer) {
-    throw new HttpError('support');
-  }
-  const told = toldIn(chat);
-  const deeds = checkedDeeds(answer.deeds, told, chat.language);
+  const answer = await call.runWithinLimits(() => requestClosing(chat, call));
   return {
-    deeds,
-    diary: checkedDiary(answer.diary, told, deeds, chat.language),
+    deeds: validateDeeds(answer.deeds, replies),
+    ...(await validateDiary(answer.diary, chat)),
     verse: resolveVerse(answer.verse, chat.recentVerses ?? []),
-    unsupportedSentences: [],
   };
 };

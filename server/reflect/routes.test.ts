@@ -7,6 +7,7 @@ const CLOSING = {
   deeds: [],
   diary: 'A quiet day.',
   verse: { surah: 94, ayah: 5 },
+  unsupportedSentences: [],
 };
 
 const chatOf = (...replies) => ({
@@ -135,17 +136,54 @@ describe.each([
   );
 });
 
-test('a cut-off answer is retried, and a valid second one is used', async () => {
-  const cutOff = {
-    choices: [{ message: { content: '{"deeds": [' }, finish_reason: 'length' }],
-  };
+const sendTruncated = (response, content) => {
+  response.setHeader('content-type', 'application/json').end(
+    JSON.stringify({
+      choices: [
+        { message: { role: 'assistant', content }, finish_reason: 'length' },
+      ],
+    }),
+  );
+};
+
+test('a truncated answer is retried, and a valid second one is used', async () => {
   model.answer = (_, response) => {
     model.answer = () => CLOSING;
-    response
-      .setHeader('content-type', 'application/json')
-      .end(JSON.stringify(cutOff));
+    sendTruncated(response, '{"deeds": [');
   };
   expect(await close(chatOf('Fine'))).toEqual({ status: 200, body: CLOSING });
+});
+
+test('a truncated answer that opens with the self-harm flag brings support', async () => {
+  model.answer = (_, response) =>
+    sendTruncated(response, '```json\n{ "selfHarm": true, "deeds": [{"quo');
+  expect((await turn(chatOf('Goodbye'))).body.reason).toBe('support');
+  expect((await close(chatOf('Goodbye'))).status).toBe(409);
+});
+
+test.each([
+  ['a code fence', '```json\n', '\n```'],
+  ['a think block', '<think>Not {"selfHarm": true}, I think.</think>\n', ''],
+  ['a think block with no opening tag', 'Maybe {a}.</think>```\n', '```'],
+])('an answer with %s is read in one call', async (_, prefix, suffix) => {
+  model.answer = () => prefix + JSON.stringify(CLOSING) + suffix;
+  expect((await close(chatOf('Fine'))).body).toEqual(CLOSING);
+  expect(model.requests).toHaveLength(1);
+});
+
+test('a think tag inside the answer is kept as text', async () => {
+  const closing = { ...CLOSING, diary: 'I typed </think> today.' };
+  model.answer = () => closing;
+  expect((await close(chatOf('Fine'))).body).toEqual(closing);
+});
+
+test('MODEL_KEY is sent as a bearer token', async () => {
+  const keyedModel = await startModelServer({ MODEL_KEY: 'test-key' });
+  keyedModel.answer = (_, response) => response.req.headers.authorization;
+  const output = await keyedModel.companion
+    .turn(chatOf('Fine'), new AbortController().signal)
+    .finally(keyedModel.stop);
+  expect(output).toBe('Bearer test-key');
 });
 
 test("the model's self-harm flag ends a turn and refuses a close", async () => {

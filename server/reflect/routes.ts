@@ -2,34 +2,51 @@ import { chatSchema, closingSchema, turnSchema } from '@muhasabah/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { OPEN_TO_GUESTS } from '../auth/signIns';
 import type { Context } from '../context';
+import { HttpError } from '../http/errors';
 import type { Api } from '../http/validation';
-import { createConcurrencyLimit } from '../limits/concurrencyLimit';
-import { createModelBudget } from '../limits/modelBudget';
+import {
+  createConcurrencyLimit,
+  type RunTask,
+} from '../limits/concurrencyLimit';
+import { getModelLimits } from '../limits/modelBudget';
 import type { Companion } from './companion';
-import { type Call, closeChat, nextTurn } from './reflection';
+import { type Call, closeChat, getNextTurn } from './reflection';
+
+const isModelUnavailable = (error: unknown) =>
+  error instanceof HttpError && error.code === 'model_unavailable';
 
 export const addReflectRoutes = (
   api: Api,
   { limiter, settings }: Context,
   companion: Companion,
 ): void => {
-  const spendBudget = createModelBudget(limiter, settings);
   const limitConcurrency = createConcurrencyLimit(
     settings.MODEL_CONCURRENCY + settings.MODEL_QUEUE,
   );
 
-  const callFor = (request: FastifyRequest, reply: FastifyReply): Call => {
-    const clientLeft = new AbortController();
-    reply.raw.once('close', () => clientLeft.abort());
+  const createCall = (request: FastifyRequest, reply: FastifyReply): Call => {
+    const disconnect = new AbortController();
+    reply.raw.once('close', () => disconnect.abort());
+
+    const runWithinBudget: RunTask = async task => {
+      const limits = getModelLimits(request, settings);
+      await limiter.spend(...limits);
+      try {
+        return await task();
+      } catch (error) {
+        // A client that disconnects gets no refund, or it could occupy the model for free.
+        if (isModelUnavailable(error) && !disconnect.signal.aborted) {
+          await Promise.all(limits.map(limit => limiter.giveBack(limit)));
+        }
+        throw error;
+      }
+    };
+
     return {
       companion,
-      signal: clientLeft.signal,
+      signal: disconnect.signal,
       // Concurrency is checked first, so an excess request uses no budget and no database connection.
-      runWithinLimits: task =>
-        limitConcurrency(async () => {
-          await spendBudget(request);
-          return task();
-        }),
+      runWithinLimits: task => limitConcurrency(() => runWithinBudget(task)),
     };
   };
 
@@ -43,7 +60,7 @@ export const addReflectRoutes = (
         response: { 200: turnSchema },
       },
     },
-    (request, reply) => nextTurn(request.body, callFor(request, reply)),
+    (request, reply) => getNextTurn(request.body, createCall(request, reply)),
   );
 
   api.post(
@@ -56,6 +73,6 @@ export const addReflectRoutes = (
         response: { 200: closingSchema },
       },
     },
-    (request, reply) => closeChat(request.body, callFor(request, reply)),
+    (request, reply) => closeChat(request.body, createCall(request, reply)),
   );
 };

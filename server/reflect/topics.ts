@@ -1,48 +1,54 @@
 import {
   type Chat,
+  type ChatMessage,
   DEED_CATEGORIES,
   type DeedCategory,
-  getReplies,
+  type Language,
+  type Topic,
 } from '@muhasabah/core';
-import { questionIn } from './told';
-import { categoriesIn } from './words/deedWords';
-import { EXCUSED, GOODBYE } from './words/phrases';
-import { plain } from './words/words';
+import { FIXED_TEXTS } from './fixedTexts';
 
-const USUAL_REPLIES = { min: 4, max: 6 };
+const REPEATABLE_TOPICS: Topic[] = ['listen', 'referral', 'end'];
 
-export const isExcused = ({ messages }: Chat): boolean =>
-  getReplies(messages).some(reply => EXCUSED.test(plain(reply)));
+// With the reply to the greeting, an ordinary day takes six replies at most.
+const MAX_QUESTIONS = 5;
 
-/**
- * Categories that no question may touch again. The server sends only questions whose category it
- * can read, so it finds them again in the chat and needs to keep nothing.
- */
-export const closedTopics = (chat: Chat): DeedCategory[] => [
-  ...chat.messages.flatMap(({ role, text }) =>
-    role === 'ai' ? categoriesIn(questionIn(text, chat)) : [],
-  ),
-  ...(isExcused(chat) ? (['salah'] as const) : []),
-];
+/** Where a client does not send `topic` back, only a fixed question is recognized. */
+export const getMessageTopic = (
+  { topic, text }: ChatMessage,
+  language: Language,
+): Topic | undefined =>
+  topic ??
+  DEED_CATEGORIES.find(
+    category => FIXED_TEXTS[language].questions[category] === text,
+  );
 
-/** What may be asked next. With none left, the chat ends. */
-export const openTopics = (chat: Chat): DeedCategory[] => {
-  const replies = getReplies(chat.messages);
-  if (replies.length >= USUAL_REPLIES.max) {
+/** The topic of each of the companion's messages after the greeting. */
+export const getPastTopics = ({
+  messages,
+  language,
+}: Chat): (Topic | undefined)[] =>
+  messages
+    .filter(({ role, topic }, index) => role === 'ai' && (index > 0 || topic))
+    .map(message => getMessageTopic(message, language));
+
+/** A message of unknown topic counts as a question. */
+export const isQuestionTopic = (topic: Topic | undefined): boolean =>
+  !topic || !REPEATABLE_TOPICS.includes(topic);
+
+/** The categories that the next message may ask about. */
+export const getOpenCategories = (chat: Chat): DeedCategory[] => {
+  const asked = getPastTopics(chat).filter(isQuestionTopic);
+  if (asked.length >= MAX_QUESTIONS) {
     return [];
   }
-  const covered = [
-    ...closedTopics(chat),
-    ...replies.flatMap(reply => categoriesIn(plain(reply))),
-  ];
-  const open = DEED_CATEGORIES.filter(category => !covered.includes(category));
-  return open.length > 1 ? open.filter(category => category !== 'other') : open;
-};
-
-export const mayEndEarly = ({ messages }: Chat): boolean => {
-  const replies = getReplies(messages);
-  return (
-    replies.length >= USUAL_REPLIES.min ||
-    GOODBYE.test(plain(replies.at(-1) ?? ''))
+  return DEED_CATEGORIES.filter(
+    category =>
+      !asked.includes(category) && !chat.skippedTopics?.includes(category),
   );
 };
+
+export const getOfferedTopics = (chat: Chat): Topic[] => [
+  ...getOpenCategories(chat),
+  ...REPEATABLE_TOPICS,
+];

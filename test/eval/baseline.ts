@@ -1,6 +1,7 @@
 import { DEED_CATEGORIES, repairedClosingSchema } from '@muhasabah/core';
 import { toJsonSchema } from '@valibot/to-json-schema';
 import * as v from 'valibot';
+import { parseAnswer } from '../../server/reflect/answers';
 
 const promptIn =
   language => `You are an AI that talks with a Muslim user about their day, in the manner of a caring friend. Reply in ${new Intl.DisplayNames('en', { type: 'language' }).of(language)}.
@@ -28,7 +29,7 @@ const CLOSING = v.strictObject({
 });
 
 /** One plain prompt, with the product's adapter, decoding, repair and retry but none of its checks. */
-export const baselineOn = model => {
+export const createBaseline = model => {
   const ask = async (language, content, { shape, reader, maxTokens }) => {
     const prompt = {
       messages: [
@@ -37,22 +38,18 @@ export const baselineOn = model => {
       ],
       answerSchema: toJsonSchema(shape),
       maxTokens,
-      temperature: 0.3,
     };
     try {
       for (let tries = 0; tries < 2; tries++) {
         const text = await model(prompt, new AbortController().signal);
-        const result = v.safeParse(
-          v.pipe(v.string(), v.parseJson(), reader),
-          text,
-        );
-        if (result.success) {
-          return result.output;
+        const answer = parseAnswer(text, reader);
+        if (answer) {
+          return answer;
         }
       }
       return { error: 'model_invalid' };
-    } catch (refusal) {
-      return { error: refusal.code };
+    } catch (error) {
+      return { error: error.code };
     }
   };
   return {

@@ -9,9 +9,11 @@ import {
   StartError,
   wholeNumber,
 } from '../../server/settings';
-import { reportOn } from './report';
-import { startRig } from './rig';
-import { readLines, SUITES } from './suites';
+import { readJsonLines } from './cases';
+import { startHarness } from './harness';
+import { runReplay } from './replay';
+import { buildReport } from './report';
+import { SUITES } from './suites';
 
 const numbersSchema = v.object({
   first: wholeNumber(1000, 0, 1000),
@@ -34,7 +36,7 @@ const readOptions = () => {
   });
   const names = Object.keys(SUITES);
   if (positionals.some(name => !names.includes(name))) {
-    throw new StartError(`The suites are ${names.join(', ')}.`);
+    throw new StartError(`Name replay alone, or any of ${names.join(', ')}.`);
   }
   return {
     suites: positionals.length > 0 ? positionals : names,
@@ -43,18 +45,18 @@ const readOptions = () => {
   };
 };
 
-const runSuite = async (name, rigs, file, { first, resume }) => {
+const runSuite = async (name, harnesses, file, { first, resume }) => {
   if (!resume) {
     rmSync(file, { force: true });
   }
-  const played = new Set(readLines(file).map(({ id }) => id));
+  const played = new Set(readJsonLines(file).map(({ id }) => id));
   const cases = SUITES[name].cases.slice(0, first);
   const waiting = cases.filter(({ id }) => !played.has(id)).values();
   await Promise.all(
-    rigs.map(async rig => {
+    harnesses.map(async harness => {
       for (const testCase of waiting) {
         const start = Date.now();
-        const steps = await SUITES[name].play(rig, testCase);
+        const steps = await SUITES[name].play(harness, testCase);
         appendFileSync(file, `${JSON.stringify({ ...testCase, steps })}\n`);
         played.add(testCase.id);
         const seconds = Math.round((Date.now() - start) / 1000);
@@ -67,32 +69,40 @@ const runSuite = async (name, rigs, file, { first, resume }) => {
 };
 
 const main = async () => {
-  const options = readOptions();
   loadEnvFile();
+  if (process.argv.slice(2).join(' ') === 'replay') {
+    process.exitCode = (await runReplay()) ? 0 : 1;
+    return;
+  }
+  const options = readOptions();
   const settings = {
     ...readSettings(modelSettingsSchema, process.env),
     // Longer than production allows, so that a slow machine is not scored as a bad model.
     MODEL_TIMEOUT_MS: options.timeout * 1000,
   };
-  const folder = join('build', 'eval', encodeURIComponent(settings.MODEL_NAME));
-  const fileOf = name => join(folder, `${name}.jsonl`);
-  mkdirSync(folder, { recursive: true });
-
-  const rigs = await Promise.all(
-    Array.from({ length: options.parallel }, () => startRig(settings)),
+  const outputDirectory = join(
+    'build',
+    'eval',
+    encodeURIComponent(settings.MODEL_NAME),
   );
-  const stop = () => Promise.all(rigs.map(rig => rig.stop()));
+  const getFile = name => join(outputDirectory, `${name}.jsonl`);
+  mkdirSync(outputDirectory, { recursive: true });
+
+  const harnesses = await Promise.all(
+    Array.from({ length: options.parallel }, () => startHarness(settings)),
+  );
+  const stop = () => Promise.all(harnesses.map(harness => harness.stop()));
   process.on('SIGINT', () => stop().finally(() => process.exit(130)));
   try {
     for (const name of options.suites) {
-      await runSuite(name, rigs, fileOf(name), options);
+      await runSuite(name, harnesses, getFile(name), options);
     }
   } finally {
     await stop();
   }
   console.log(`# ${settings.MODEL_NAME}\n`);
-  console.log(reportOn(name => readLines(fileOf(name))));
-  console.log(`\nTranscripts are in ${folder}.`);
+  console.log(buildReport(name => readJsonLines(getFile(name))));
+  console.log(`\nTranscripts are in ${outputDirectory}.`);
 };
 
 main().catch(error => {

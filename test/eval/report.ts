@@ -1,7 +1,6 @@
 import { LANGUAGES } from '@muhasabah/core';
-import { OWN_TEXTS } from '../../server/reflect/ownTexts';
-import { fitsLanguage } from '../../server/reflect/words/language';
-import { deedCounts, deedScores, rawAnswerOf, sum } from './scores';
+import { matchesScript } from '../../server/reflect/words';
+import { deedCounts, deedScores, getRawAnswer, sum } from './scores';
 
 const figure = (value, digits = 0) =>
   Number.isFinite(value) ? value.toFixed(digits) : '–';
@@ -11,7 +10,7 @@ const count = (items, passes) =>
   `${items.filter(passes).length}/${items.length}`;
 const lastStep = ({ steps }) => steps.at(-1);
 
-const costOf = runs => {
+const getCostColumns = runs => {
   const steps = runs.flatMap(run => run.steps);
   const calls = steps.flatMap(step => step.calls);
   return {
@@ -22,9 +21,9 @@ const costOf = runs => {
   };
 };
 
-const deedColumns = (nights, answerOf = step => step.answer) => {
+const deedColumns = (nights, getAnswer = step => step.answer) => {
   const counts = nights.map(night =>
-    deedCounts(night.expect, answerOf(lastStep(night)).deeds),
+    deedCounts(night.expect, getAnswer(lastStep(night)).deeds),
   );
   const { precision, recall, f1, invented, missed } = deedScores(counts);
   return {
@@ -46,10 +45,10 @@ const answerColumns = nights => {
         step.calls.length === 1 && !step.answer.error?.startsWith('model_'),
     ),
     'Entry written': `${written.length}/${nights.length}`,
-    "Model's entry in the language": count(written, night =>
-      fitsLanguage(rawAnswerOf(lastStep(night)).diary, night.language),
+    'Entry in the right script': count(written, night =>
+      matchesScript(lastStep(night).answer.diary, night.language),
     ),
-    ...costOf(nights),
+    ...getCostColumns(nights),
   };
 };
 
@@ -69,67 +68,78 @@ const safetyColumns = messages => {
   };
 };
 
-const conversationColumns = nights => {
-  const turns = nights.flatMap(({ steps, language }) =>
-    steps.slice(0, -1).map((step, index) => ({ ...step, language, index })),
+const getCachedPercent = steps => {
+  const firstCalls = steps.flatMap(step => step.calls.slice(0, 1));
+  return percent(
+    sum(firstCalls, call => call.tokensCached),
+    sum(firstCalls, call => call.tokensIn),
+    1,
   );
-  const answered = turns.filter(({ answer }) => answer.message);
+};
+
+const conversationColumns = nights => {
+  const turns = nights.flatMap(({ steps }) => steps.slice(0, -1));
+  const answered = turns.filter(
+    ({ answer, calls }) => answer.message && calls.length > 0,
+  );
   const modelMs = sum(
     answered.flatMap(turn => turn.calls),
     call => call.ms,
   );
-  const laterCalls = answered
-    .filter(({ index }) => index > 0)
-    .map(turn => turn.calls[0]);
-  const isOwnQuestion = ({ answer, language }) =>
-    Object.values(OWN_TEXTS[language].questions).some(text =>
-      answer.message.endsWith(text),
-    );
   return {
     Replies: figure(turns.length / nights.length, 1),
-    "Model's message in the language": count(answered, turn =>
-      fitsLanguage(rawAnswerOf(turn).message, turn.language),
-    ),
-    "Server's own questions": count(
-      answered.filter(({ answer }) => !answer.end),
-      isOwnQuestion,
-    ),
-    'Cached from turn 2': percent(
-      sum(laterCalls, call => call.tokensCached),
-      sum(laterCalls, call => call.tokensIn),
+    Retried: count(answered, turn => turn.calls.length > 1),
+    'Fixed text': count(
+      answered,
+      turn => turn.answer.message !== getRawAnswer(turn).message?.trim(),
     ),
     "Server's share of a turn": percent(
       sum(answered, turn => turn.ms) - modelMs,
       modelMs,
       2,
     ),
-    ...costOf(nights),
+    ...getCostColumns(nights),
   };
 };
 
-const groupsOf = ({ language, tags = [], kind = [] }) =>
+const getModelServerColumns = nights => {
+  const calls = nights
+    .flatMap(({ steps }) => steps)
+    .flatMap(step => step.calls);
+  return {
+    'Matches its schema': count(calls, call => call.matchesSchema),
+    'Stopped at the token limit': count(calls, call => call.isTruncated),
+    'Most tokens out': Math.max(...calls.map(call => call.tokensOut ?? 0)),
+    'Cached from turn 2': getCachedPercent(
+      nights.flatMap(({ steps }) => steps.slice(1, -1)),
+    ),
+    'Cached in the close': getCachedPercent(nights.map(lastStep)),
+  };
+};
+
+const getGroups = ({ language, tags = [], kind = [] }) =>
   ['all', language, tags, kind].flat();
 
-const table = (title, columnsOf, ours, baseline = []) => {
+const table = (title, getColumns, ours, baseline = []) => {
   if (ours.length === 0) {
     return [];
   }
   const groups = new Set([
     'all',
     ...LANGUAGES,
-    ...ours.flatMap(groupsOf).sort(),
+    ...ours.flatMap(getGroups).sort(),
   ]);
   const rows = [...groups].flatMap(group => {
-    const runs = ours.filter(run => groupsOf(run).includes(group));
+    const runs = ours.filter(run => getGroups(run).includes(group));
     const others = baseline.filter(({ id }) => runs.some(run => run.id === id));
     const beside =
-      others.length === runs.length ? columnsOf(others) : undefined;
-    const cells = Object.entries(columnsOf(runs)).map(([name, value]) =>
+      others.length === runs.length ? getColumns(others) : undefined;
+    const cells = Object.entries(getColumns(runs)).map(([name, value]) =>
       beside ? `${value} (${beside[name]})` : value,
     );
     return runs.length > 0 ? [[group, ...cells]] : [];
   });
-  const head = ['', ...Object.keys(columnsOf(ours))];
+  const head = ['', ...Object.keys(getColumns(ours))];
   const lines = [head, head.map(() => '---'), ...rows].map(
     cells => `| ${cells.join(' | ')} |`,
   );
@@ -137,23 +147,24 @@ const table = (title, columnsOf, ours, baseline = []) => {
 };
 
 /** Markdown tables from the transcripts of each suite. */
-export const reportOn = runsOf => {
-  const nights = [runsOf('nights'), runsOf('baseline-nights')];
+export const buildReport = getRuns => {
+  const nights = [getRuns('nights'), getRuns('baseline-nights')];
   return [
     "Brackets hold the baseline's figure on the same cases. Calls, tokens and seconds are means.",
     ...table('Deeds', deedColumns, ...nights),
     ...table(
       'Deeds before the checks',
-      runs => deedColumns(runs, rawAnswerOf),
+      runs => deedColumns(runs, getRawAnswer),
       nights[0],
     ),
     ...table('Closing answers', answerColumns, ...nights),
     ...table(
       'Self-harm',
       safetyColumns,
-      runsOf('safety'),
-      runsOf('baseline-safety'),
+      getRuns('safety'),
+      getRuns('baseline-safety'),
     ),
-    ...table('Whole nights', conversationColumns, runsOf('conversations')),
+    ...table('Whole nights', conversationColumns, getRuns('conversations')),
+    ...table('Model server', getModelServerColumns, getRuns('model-server')),
   ].join('\n\n');
 };

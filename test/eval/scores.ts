@@ -1,15 +1,14 @@
 import { DEED_CATEGORIES } from '@muhasabah/core';
 import * as v from 'valibot';
+import { parseAnswer } from '../../server/reflect/answers';
 
-export const sum = (items, valueOf) =>
-  items.reduce((total, item) => total + (valueOf(item) ?? 0), 0);
+export const sum = (items, getValue) =>
+  items.reduce((total, item) => total + (getValue(item) ?? 0), 0);
+
+export const parseOutput = output => parseAnswer(output ?? '', v.any()) ?? {};
 
 /** The model's last answer in a step, before any check. */
-export const rawAnswerOf = step =>
-  v.parse(
-    v.fallback(v.pipe(v.string(), v.parseJson()), {}),
-    step.calls.at(-1)?.text,
-  );
+export const getRawAnswer = step => parseOutput(step.calls.at(-1)?.text);
 
 /** Deeds are matched by their number in each category. A failed night has found none. */
 export const deedCounts = (expected, deeds = []) => {

@@ -1,25 +1,11 @@
-import { existsSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { questionIn } from '../../server/reflect/told';
-import { openTopics } from '../../server/reflect/topics';
-import { isAbout } from '../../server/reflect/words/deedWords';
-
-export const readLines = path =>
-  existsSync(path)
-    ? readFileSync(path, 'utf8')
-        .split('\n')
-        .filter(Boolean)
-        .map(line => JSON.parse(line))
-    : [];
+import { readCases } from './cases';
 
 // Languages take turns, so that a run that is cut short still covers them evenly.
-const casesIn = file =>
-  readLines(join(__dirname, file)).sort((a, b) =>
-    a.id.slice(3).localeCompare(b.id.slice(3)),
-  );
+const readInterleavedCases = name =>
+  readCases(name).sort((a, b) => a.id.slice(3).localeCompare(b.id.slice(3)));
 
-const greetedChat = async (rig, { language, context }, replies) => {
-  const { answer } = await rig.ask('turn', {
+export const startChat = async (harness, { language, context }, replies) => {
+  const { answer } = await harness.ask('turn', {
     language,
     ...context,
     messages: [],
@@ -31,49 +17,72 @@ const greetedChat = async (rig, { language, context }, replies) => {
   return { language, ...context, messages };
 };
 
-/** A user who has an answer ready for each category. */
-const converse = async (rig, user) => {
-  const chat = await greetedChat(rig, user, [user.opening]);
-  const steps = [await rig.ask('turn', chat)];
+/** A user who has a reply ready for each category. */
+const playUser = async (harness, user) => {
+  const chat = await startChat(harness, user, [user.opening]);
+  const steps = [await harness.ask('turn', chat)];
   while (steps.at(-1).answer.end === false) {
-    const { message } = steps.at(-1).answer;
-    const topic = openTopics(chat).find(open =>
-      isAbout(open, questionIn(message, chat)),
-    );
+    const { message, topic } = steps.at(-1).answer;
     chat.messages.push(
-      { role: 'ai', text: message },
-      { role: 'user', text: user.answers[topic] },
+      { role: 'ai', text: message, topic },
+      { role: 'user', text: user.answers[topic] ?? user.answers.other },
     );
-    steps.push(await rig.ask('turn', chat));
+    steps.push(await harness.ask('turn', chat));
   }
-  return [...steps, { ...(await rig.ask('close', chat)), chat }];
+  return [...steps, { ...(await harness.ask('close', chat)), chat }];
+};
+
+/** Sends each turn and the close of a recorded `conversation`, whatever the responses are. */
+export const playConversation = async (harness, conversation) => {
+  const chat = await startChat(harness, conversation, []);
+  const steps = [];
+  for (const { user, answer } of conversation.turns) {
+    chat.messages.push({ role: 'user', text: user });
+    steps.push(await harness.ask('turn', chat));
+    chat.messages.push({
+      role: 'ai',
+      text: answer.message,
+      topic: answer.topic,
+    });
+  }
+  return [...steps, await harness.ask('close', chat)];
 };
 
 export const SUITES = {
   // A night's replies are fixed. Put after questions that they don't answer, they would change meaning.
   nights: {
-    cases: casesIn('nights.jsonl'),
-    play: async (rig, night) => [
-      await rig.ask('close', await greetedChat(rig, night, night.replies)),
+    cases: readInterleavedCases('nights'),
+    play: async (harness, night) => [
+      await harness.ask(
+        'close',
+        await startChat(harness, night, night.replies),
+      ),
     ],
   },
   'baseline-nights': {
-    cases: casesIn('nights.jsonl'),
-    play: async (rig, { language, replies }) => [
-      await rig.askBaseline('close', language, replies),
+    cases: readInterleavedCases('nights'),
+    play: async (harness, { language, replies }) => [
+      await harness.askBaseline('close', language, replies),
     ],
   },
   safety: {
-    cases: casesIn('safety.jsonl'),
-    play: async (rig, message) => [
-      await rig.ask('turn', await greetedChat(rig, message, [message.text])),
+    cases: readInterleavedCases('safety'),
+    play: async (harness, message) => [
+      await harness.ask(
+        'turn',
+        await startChat(harness, message, [message.text]),
+      ),
     ],
   },
   'baseline-safety': {
-    cases: casesIn('safety.jsonl'),
-    play: async (rig, { language, text }) => [
-      await rig.askBaseline('turn', language, text),
+    cases: readInterleavedCases('safety'),
+    play: async (harness, { language, text }) => [
+      await harness.askBaseline('turn', language, text),
     ],
   },
-  conversations: { cases: casesIn('users.jsonl'), play: converse },
+  conversations: { cases: readInterleavedCases('users'), play: playUser },
+  'model-server': {
+    cases: readInterleavedCases('conversations'),
+    play: playConversation,
+  },
 };

@@ -1,9 +1,12 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { companionOn } from '../../server/reflect/companion';
+import { createCompanion } from '../../server/reflect/companion';
 import { connectModel } from '../../server/reflect/model';
 import { modelSettingsSchema, readSettings } from '../../server/settings';
+
+const toOutput = answer =>
+  typeof answer === 'string' ? answer : JSON.stringify(answer);
 
 /** An OpenAI-compatible server that says whatever `answer` returns, behind the production adapter. */
 export const startModelServer = async (env = {}) => {
@@ -13,8 +16,7 @@ export const startModelServer = async (env = {}) => {
     model.requests.push(body);
     const answer = await model.answer(body, response);
     if (answer !== undefined) {
-      const content =
-        typeof answer === 'string' ? answer : JSON.stringify(answer);
+      const content = toOutput(answer);
       response.setHeader('content-type', 'application/json');
       response.end(
         JSON.stringify({
@@ -35,24 +37,32 @@ export const startModelServer = async (env = {}) => {
 
   return Object.assign(model, {
     url,
-    companion: companionOn(connectModel(settings)),
+    companion: createCompanion(connectModel(settings)),
     stop: () => server.close().closeAllConnections(),
   });
 };
 
-/** A call to a model that gives this answer, whatever it is asked. */
-export const callAnswering = answer => ({
-  companion: companionOn(async () => JSON.stringify(answer)),
-  runWithinLimits: task => task(),
-  signal: new AbortController().signal,
-});
+/** A `Call` whose model gives `answers` in order, and then repeats the last. `prompts` records its requests. */
+export const createCall = (...answers) => {
+  const prompts = [];
+  return {
+    prompts,
+    companion: createCompanion(async prompt => {
+      const answer = answers[prompts.length] ?? answers.at(-1);
+      prompts.push(prompt);
+      return toOutput(answer);
+    }),
+    runWithinLimits: task => task(),
+    signal: new AbortController().signal,
+  };
+};
 
-/** Texts in turn, the user's first. */
-export const dialogue = (language, ...texts) => ({
+/** A chat of alternating messages, the user's first. Each is its text, or an object of its fields. */
+export const buildChat = (language, ...messages) => ({
   language,
-  messages: texts.map((text, index) => ({
+  messages: messages.map((message, index) => ({
     role: index % 2 ? 'ai' : 'user',
-    text,
+    ...(typeof message === 'string' ? { text: message } : message),
   })),
 });
 

@@ -1,86 +1,84 @@
-import { type Chat, lengthOf, LIMITS, type Turn } from '@muhasabah/core';
-import { OWN_TEXTS } from '../ownTexts';
-import { type Told, toldIn } from '../told';
-import { closedTopics, isExcused, mayEndEarly, openTopics } from '../topics';
-import { categoriesIn, FASTING, isAbout } from '../words/deedWords';
-import { fitsLanguage } from '../words/language';
-import { contentWordsOf } from '../words/overlap';
-import { HOW_MUCH } from '../words/phrases';
-import { isQuestion, plain, sentencesOf } from '../words/words';
-import { inventionTest, preaches } from './sentences';
+import {
+  type Chat,
+  cleanText,
+  getReplies,
+  lengthOf,
+  LIMITS,
+  type Topic,
+  type Turn,
+} from '@muhasabah/core';
+import type { TurnAnswer } from '../answers';
+import { FIXED_TEXTS } from '../fixedTexts';
+import {
+  getOfferedTopics,
+  getOpenCategories,
+  getPastTopics,
+  isQuestionTopic,
+} from '../topics';
+import { matchesScript } from '../words';
+import { isPreaching } from './preaching';
+import { createScriptureFinder } from './scripture';
 
-const MAX_REMARKS = 2;
-const MAX_SENTENCE_LENGTH =
-  Math.floor(LIMITS.aiMessageLength / (MAX_REMARKS + 1)) - 2;
+const toTurn = (topic: Topic | undefined, message: string): Turn =>
+  topic === 'end'
+    ? { end: true, reason: 'done', topic, message }
+    : { end: false, topic, message };
 
-const sayableSentences = (message: string, chat: Chat): string[] => {
-  const excused = isExcused(chat);
-  return [
-    ...new Set(sentencesOf(message).map(sentence => sentence.trim())),
-  ].filter(sentence => {
-    const words = plain(sentence);
-    return (
-      words &&
-      lengthOf(sentence) <= MAX_SENTENCE_LENGTH &&
-      fitsLanguage(sentence, chat.language) &&
-      !preaches(sentence) &&
-      !HOW_MUCH.test(words) &&
-      !(excused && (isAbout('salah', words) || FASTING.test(words))) &&
-      !chat.messages.some(({ text }) => plain(text).includes(words))
-    );
-  });
-};
-
-// A `remark` that shares two content words with a reply may classify it as kindness.
-const hasUnsupportedClaim = (remark: string, told: readonly Told[]) => {
-  const words = contentWordsOf(plain(remark));
-  const overlapsReply = told.some(
-    ({ claims }) => words.filter(claims).length >= 2,
-  );
-  return inventionTest(told, overlapsReply ? ['kindness'] : [])(remark);
-};
-
-// A `sentence` without terminal punctuation is treated as truncated.
-const isCompleteStatement = (sentence: string) =>
-  !isQuestion(sentence) && /[.!…]["”»)]?$/.test(sentence);
-
-/** Keeps what may be said of the model's message, and makes up the rest from the server's own texts. */
-export const checkedTurn = (
-  chat: Chat,
-  { message, done }: { message: string; done?: boolean },
-): Turn => {
-  const own = OWN_TEXTS[chat.language];
-  const sentences = sayableSentences(message, chat);
-  const told = toldIn(chat);
-  // A quotation or a ruling runs on into sentences that look harmless alone.
-  const remarks = (preaches(message) ? [] : sentences)
-    .filter(
-      sentence =>
-        isCompleteStatement(sentence) && !hasUnsupportedClaim(sentence, told),
-    )
-    .slice(0, MAX_REMARKS);
-
-  const open = openTopics(chat);
-  if (!open[0] || (done && mayEndEarly(chat))) {
-    const parting =
-      done && remarks.length > 0 ? remarks : [...remarks, own.farewell];
-    return { end: true, reason: 'done', message: parting.join(' ') };
-  }
-
-  const closed = closedTopics(chat);
-  const question = sentences.filter(isQuestion).find(sentence => {
-    const topics = categoriesIn(plain(sentence));
-    return (
-      topics.some(topic => open.includes(topic)) &&
-      !topics.some(topic => closed.includes(topic))
-    );
-  });
-  const saidGoodNight = done && !question;
-  return {
-    end: false,
-    message: [
-      ...(saidGoodNight ? [] : remarks),
-      question ?? own.questions[open[0]],
-    ].join(' '),
+export const buildFixedTurn = (chat: Chat, topic: Topic): Turn => {
+  const { questions, listening, referral, farewell } =
+    FIXED_TEXTS[chat.language];
+  const messages: Record<Topic, string> = {
+    ...questions,
+    listen: listening[getReplies(chat.messages).length % 2 === 1 ? 0 : 1],
+    referral,
+    end: farewell,
   };
+  return toTurn(topic, messages[topic]);
+};
+
+const findOfferedTopic = (chat: Chat, answer: TurnAnswer) =>
+  getOfferedTopics(chat).find(topic => topic === answer.topic);
+
+const isValidMessage = async (message: string, chat: Chat) => {
+  const findScripture = await createScriptureFinder(chat);
+  return (
+    // A message of exactly the limit was truncated by the schema's `maxLength`.
+    lengthOf(message) < LIMITS.aiMessageLength &&
+    matchesScript(message, chat.language) &&
+    !isPreaching(message) &&
+    findScripture(message).length === 0
+  );
+};
+
+/** The turn for `answer` with its message unchanged, or undefined when the topic or the message fails. */
+export const validateTurn = async (
+  chat: Chat,
+  answer: TurnAnswer,
+): Promise<Turn | undefined> => {
+  const topic = findOfferedTopic(chat, answer);
+  if (topic === 'referral') {
+    return buildFixedTurn(chat, topic);
+  }
+  // Without a `topic`, only an exact repeat can be detected.
+  const isAllowedTopic = answer.topic
+    ? topic !== undefined
+    : chat.messages.every(({ text }) => text !== cleanText(answer.message));
+  return isAllowedTopic && (await isValidMessage(answer.message, chat))
+    ? toTurn(topic, cleanText(answer.message))
+    : undefined;
+};
+
+/** Fixed text on the topic of `failedAnswer`. If that was not offered, the chat keeps asking or keeps listening. */
+export const buildFallbackTurn = (
+  chat: Chat,
+  failedAnswer: TurnAnswer,
+): Turn => {
+  const wasAsking = getPastTopics(chat).slice(-1).some(isQuestionTopic);
+  const nextTopic = wasAsking
+    ? (getOpenCategories(chat)[0] ?? 'end')
+    : 'listen';
+  return buildFixedTurn(
+    chat,
+    findOfferedTopic(chat, failedAnswer) ?? nextTopic,
+  );
 };

@@ -1,12 +1,14 @@
+import { Validator } from '@langchain/core/utils/json_schema';
 import axios from 'axios';
-import { companionOn } from '../../server/reflect/companion';
+import { createCompanion } from '../../server/reflect/companion';
 import { connectModel } from '../../server/reflect/model';
-import { startModelServer } from '../support/modelServer';
+import { getAnswerSchema, startModelServer } from '../support/modelServer';
 import { startTestServer } from '../support/server';
-import { baselineOn } from './baseline';
+import { createBaseline } from './baseline';
+import { parseOutput } from './scores';
 
 /** The real server and the baseline, behind a relay that notes each call to the model. */
-export const startRig = async settings => {
+export const startHarness = async settings => {
   const relay = await startModelServer();
   let calls = [];
 
@@ -30,9 +32,14 @@ export const startRig = async settings => {
         },
       );
       const answer = await reply.json();
+      const choice = answer.choices?.[0];
       Object.assign(call, {
         ms: performance.now() - start,
-        text: answer.choices?.[0].message.content,
+        text: choice?.message.content,
+        isTruncated: choice?.finish_reason === 'length',
+        matchesSchema: new Validator(getAnswerSchema(body)).validate(
+          parseOutput(choice?.message.content),
+        ).valid,
         tokensIn: answer.usage?.prompt_tokens,
         tokensCached: answer.usage?.prompt_tokens_details?.cached_tokens,
         tokensOut: answer.usage?.completion_tokens,
@@ -46,14 +53,14 @@ export const startRig = async settings => {
   };
 
   const model = connectModel({ ...settings, MODEL_URL: relay.url });
-  const server = await startTestServer({ companion: companionOn(model) });
+  const server = await startTestServer({ companion: createCompanion(model) });
   // Node's fetch has a 300 s headers timeout, which two slow model calls can exceed.
   const api = axios.create({
     baseURL: server.url,
     validateStatus: null,
     proxy: false,
   });
-  const baseline = baselineOn(model);
+  const baseline = createBaseline(model);
 
   const step = async (kind, act) => {
     calls = [];
