@@ -1,5 +1,5 @@
 import { startTestServer } from '../../test/support/server';
-import { networkOf } from './network';
+import { getNetwork } from './network';
 
 const CHAT = {
   language: 'en',
@@ -9,7 +9,7 @@ const CHAT = {
 let server;
 afterEach(() => server?.stop());
 
-const statusesOf = async (
+const getStatuses = async (
   times,
   address,
   token = undefined,
@@ -23,8 +23,10 @@ const statusesOf = async (
 };
 
 test('an IPv6 subscriber counts as one address', () => {
-  expect(networkOf('2001:db8:1:2::1')).toBe(networkOf('2001:db8:1:2:ffff::9'));
-  expect(networkOf('::ffff:192.0.2.1')).toBe('192.0.2.1');
+  expect(getNetwork('2001:db8:1:2::1')).toBe(
+    getNetwork('2001:db8:1:2:ffff::9'),
+  );
+  expect(getNetwork('::ffff:192.0.2.1')).toBe('192.0.2.1');
 });
 
 test("one address gets a small share of the guests' budget, and accounts have their own", async () => {
@@ -32,19 +34,21 @@ test("one address gets a small share of the guests' budget, and accounts have th
     env: { GUEST_DAILY_CALLS: '40', TRUSTED_PROXIES: '127.0.0.1' },
   });
   for (let guest = 1; guest <= 20; guest++) {
-    expect(await statusesOf(3, `192.0.2.${guest}`)).toEqual([200, 200, 429]);
+    expect(await getStatuses(3, `192.0.2.${guest}`)).toEqual([200, 200, 429]);
   }
-  expect(await statusesOf(1, '192.0.2.21')).toEqual([429]);
+  expect(await getStatuses(1, '192.0.2.21')).toEqual([429]);
   expect(
-    await statusesOf(3, '192.0.2.1', (await server.signIn('member')).token),
+    await getStatuses(3, '192.0.2.1', (await server.signIn('member')).token),
   ).toEqual([200, 200, 200]);
 });
 
 test('a forwarded address is ignored unless its proxy is trusted', async () => {
-  server = await startTestServer({ env: { CALLS_PER_ADDRESS_MINUTE: '1' } });
+  server = await startTestServer({
+    env: { CALLS_PER_ADDRESS_MINUTE: '1', TRUSTED_PROXIES: '10.0.0.1' },
+  });
   expect([
-    ...(await statusesOf(1, '192.0.2.1')),
-    ...(await statusesOf(1, '192.0.2.2')),
+    ...(await getStatuses(1, '192.0.2.1')),
+    ...(await getStatuses(1, '192.0.2.2')),
   ]).toEqual([200, 429]);
 });
 
@@ -52,7 +56,7 @@ test('a report mails its text and nothing else, under a rate limit', async () =>
   server = await startTestServer({ env: { REPORT_EMAIL: 'team@example.com' } });
   const text = 'Bcc: other@example.com\n\n<b>An odd reply</b>';
   expect(
-    await statusesOf(11, '', undefined, '/reflect/report', {
+    await getStatuses(11, '', undefined, '/reflect/report', {
       text,
       messages: CHAT.messages,
     }),

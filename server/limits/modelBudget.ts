@@ -1,7 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 import type { ServerSettings } from '../settings';
 import { DAY, type Limit, MINUTE } from './limiter';
-import { networkOf } from './network';
+import { getNetwork } from './network';
 
 const ADDRESS_RATIO_OF_GUEST_BUDGET = 0.05;
 
@@ -26,7 +26,7 @@ export const getModelLimits = (
   { ip, caller }: FastifyRequest,
   settings: ServerSettings,
 ): Limit[] => {
-  const network = networkOf(ip);
+  const network = getNetwork(ip);
   return [
     {
       subject: `reflect-minute:${network}`,

@@ -1,7 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 import { type Language, LANGUAGES } from '@muhasabah/core';
-import { surahLoaders } from '../../../assets/quran';
 import { splitWords } from '../words';
+
+const SURAH_COUNT = 114;
 
 // The fewest consecutive words that count as a passage. Shorter runs occur in everyday speech.
 const RUN_LENGTHS: Record<Language, number> = {
@@ -31,6 +32,10 @@ const toKey = (word: string) =>
 
 const toKeyText = (keys: string[]) => ` ${keys.join(' ')} `;
 
+// esbuild bundles every file that this pattern matches, so the built server needs no assets.
+const readVerses = (surah: number): Record<Language, string[]> =>
+  require(`../../../assets/quran/${surah}.json`).verses;
+
 const buildIndex = async (): Promise<QuranIndex> => {
   const index: QuranIndex = new Map();
   // Nine tokens in ten are repeats, and normalizing them is most of the work.
@@ -55,8 +60,8 @@ const buildIndex = async (): Promise<QuranIndex> => {
     }
   };
 
-  for (const loadSurah of surahLoaders) {
-    const { verses } = (await loadSurah()).default;
+  for (let surah = 1; surah <= SURAH_COUNT; surah++) {
+    const verses = readVerses(surah);
     for (const language of LANGUAGES) {
       verses[language].forEach(text => addVerse(text, language));
     }
