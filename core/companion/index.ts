@@ -1,2 +1,1 @@
-export * from './declines';
 export * from './verses';
