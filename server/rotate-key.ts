@@ -19,13 +19,18 @@ const settingsSchema = v.object({
 const runRotation = async () => {
   loadEnvFile();
   const settings = readSettings(settingsSchema, process.env);
-  const keyCount = await withConnection(settings.DATABASE_URL, client =>
-    rotateDiaryKey(
-      toDatabase(client),
-      createKeyring(settings.DIARY_KEY),
-      createKeyring(settings.NEW_DIARY_KEY),
-    ),
+  const { keyCount, skippedUserIds } = await withConnection(
+    settings.DATABASE_URL,
+    client =>
+      rotateDiaryKey(
+        toDatabase(client),
+        createKeyring(settings.DIARY_KEY),
+        createKeyring(settings.NEW_DIARY_KEY),
+      ),
   );
+  for (const userId of skippedUserIds) {
+    console.log(`Skipped the damaged key of user ${userId}.`);
+  }
   console.log(
     `Wrapped ${keyCount} account keys. Set DIARY_KEY to NEW_DIARY_KEY and restart every instance.`,
   );

@@ -8,6 +8,7 @@ import {
 import { App } from '../App';
 import { sampleEntries } from '../dev/samples/diary';
 import { storedRows } from '../dev/samples/storedRows';
+import { TestLoginButton } from '../dev/standIns/TestLoginButton';
 import { uploadedEntries } from './support/fakeApi';
 import { createPhone } from './support/phone';
 
@@ -29,7 +30,10 @@ const pressButton = async name =>
 const openTab = async name =>
   fireEventAsync.press(await screen.findByRole('tab', { name }, QUERY_OPTIONS));
 
-const renderApp = phone => renderAsync(<App services={phone.services()} />);
+const renderApp = phone =>
+  renderAsync(
+    <App services={{ ...phone.services(), ProviderButton: TestLoginButton }} />,
+  );
 const createOnboardedPhone = () =>
   createPhone(
     '',

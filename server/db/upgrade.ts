@@ -7,7 +7,7 @@ import { StartError } from '../settings';
 import { type Database, toDatabase, withConnection } from './database';
 import { diaryKey } from './schema';
 
-const MIGRATION_LOCK = 1;
+export const MIGRATION_LOCK = 1;
 
 export const WRONG_KEY_MESSAGE =
   'DIARY_KEY is not the key that this database was encrypted with.';
@@ -17,14 +17,14 @@ const hasTable = async (db: Database, name: string) => {
   return rows[0]?.oid !== null;
 };
 
-/** Throws a `StartError` if the database was encrypted with another key. */
-const verifyDiaryKey = async (db: Database, { fingerprint }: Keyring) => {
-  if (await hasTable(db, 'diary_key')) {
-    const [stored] = await db.select().from(diaryKey);
-    if (stored && stored.fingerprint !== fingerprint) {
-      throw new StartError(WRONG_KEY_MESSAGE);
-    }
-  }
+/** Undefined until an instance has started on this database with a key. */
+export const findFingerprint = async (
+  db: Database,
+): Promise<string | undefined> => {
+  const [stored] = (await hasTable(db, 'diary_key'))
+    ? await db.select().from(diaryKey)
+    : [];
+  return stored?.fingerprint;
 };
 
 /** Brings the database to the current format. Every step can be repeated after a kill. */
@@ -33,7 +33,10 @@ export const upgradeDatabase = (url: string, keyring: Keyring): Promise<void> =>
     // Serializes instances that start together. The lock ends with the connection.
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
     const db = toDatabase(client);
-    await verifyDiaryKey(db, keyring);
+    const fingerprint = await findFingerprint(db);
+    if (fingerprint && fingerprint !== keyring.fingerprint) {
+      throw new StartError(WRONG_KEY_MESSAGE);
+    }
     await migrate(db, {
       migrationsFolder: path.join(__dirname, '../migrations'),
     });

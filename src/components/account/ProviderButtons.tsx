@@ -5,7 +5,6 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { useTask } from '../../hooks/useTask';
 import { PROVIDER_NAMES, verifyProvider } from '../../store/account/signIn';
 import type { NewSignIn } from '../../store/account/slice';
-import { Button } from '../common';
 import { SignInFailure } from './SignInFailure';
 
 interface ProviderButtonsProps {
@@ -15,16 +14,15 @@ interface ProviderButtonsProps {
 export const ProviderButtons = ({ onVerified }: ProviderButtonsProps) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { identityProviders } = useServices();
+  const { identityProviders, ProviderButton } = useServices();
   const { run, isBusy, hasFailed, error } = useTask();
   return (
     <>
       {PROVIDERS.filter(provider => identityProviders[provider]).map(
         provider => (
-          <Button
+          <ProviderButton
             key={provider}
-            variant="secondary"
-            icon={provider}
+            provider={provider}
             label={t('account.continueWith', {
               provider: PROVIDER_NAMES[provider],
             })}

@@ -11,6 +11,14 @@ import { syncDiary } from '../../store/sync/thunks';
 import { DeleteAccountDialog, SignOutDialog } from '../account/accountDialogs';
 import { type Setting, SettingsGroup } from './SettingsGroup';
 
+const PROBLEM_TEXTS = {
+  unknown: 'unknown',
+  future_date: 'futureDate',
+  night_full: 'nightFull',
+  account_full: 'accountFull',
+  too_many_versions: 'tooManyVersions',
+} as const;
+
 const useSyncSettings = (): Setting[] => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -35,7 +43,7 @@ const useSyncSettings = (): Setting[] => {
   }
   const lines = [
     status === 'failed'
-      ? t(`account.problems.${problem}`)
+      ? t(`account.problems.${PROBLEM_TEXTS[problem]}`)
       : t(`account.status.${status}`),
     count > 0 && t('account.unsent', { count }),
   ];

@@ -49,13 +49,13 @@ export const account = {
   addName: 'Add your name',
   problems: {
     unknown: "Couldn't sync. We'll keep trying.",
-    future_date:
+    futureDate:
       "An entry is dated over a year ahead. Correct this phone's date, and it will move to tonight.",
-    night_full:
+    nightFull:
       'One day has more entries than an account can hold. The rest stay on this phone.',
-    account_full:
+    accountFull:
       'Your account is full. New entries stay on this phone, so make a backup.',
-    too_many_versions:
+    tooManyVersions:
       'An entry has too many other versions to sync. Open it and dismiss a few.',
   },
   signOutEncrypted:

@@ -51,13 +51,13 @@ export const account: Translation<typeof english, 'id'> = {
   addName: 'Tambahkan namamu',
   problems: {
     unknown: 'Gagal menyinkronkan. Kami akan terus mencoba.',
-    future_date:
+    futureDate:
       'Ada catatan bertanggal lebih dari setahun ke depan. Betulkan tanggal ponsel ini, dan catatan itu akan pindah ke malam ini.',
-    night_full:
+    nightFull:
       'Catatan pada satu hari melebihi batas akun. Sisanya tetap di ponsel ini.',
-    account_full:
+    accountFull:
       'Akunmu sudah penuh. Catatan baru tetap di ponsel ini, jadi buatlah cadangan.',
-    too_many_versions:
+    tooManyVersions:
       'Satu catatan punya terlalu banyak versi lain untuk disinkronkan. Buka catatan itu dan buang beberapa versi.',
   },
   signOutEncrypted:

@@ -51,13 +51,13 @@ export const account: Translation<typeof english, 'ms'> = {
   addName: 'Tambah nama anda',
   problems: {
     unknown: 'Tidak dapat menyegerak. Kami akan terus mencuba.',
-    future_date:
+    futureDate:
       'Ada catatan bertarikh lebih setahun ke hadapan. Betulkan tarikh telefon ini, dan catatan itu akan dipindahkan ke malam ini.',
-    night_full:
+    nightFull:
       'Catatan pada satu hari melebihi had akaun. Selebihnya kekal dalam telefon ini.',
-    account_full:
+    accountFull:
       'Akaun anda sudah penuh. Catatan baharu kekal dalam telefon ini, jadi buatlah sandaran.',
-    too_many_versions:
+    tooManyVersions:
       'Satu catatan mempunyai terlalu banyak versi lain untuk disegerakkan. Buka catatan itu dan buang beberapa versi.',
   },
   signOutEncrypted:

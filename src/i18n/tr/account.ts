@@ -52,13 +52,13 @@ export const account: Translation<typeof english, 'tr'> = {
   addName: 'Adını ekle',
   problems: {
     unknown: 'Eşitlenemedi. Denemeye devam edeceğiz.',
-    future_date:
+    futureDate:
       'Bir kaydın tarihi bir yıldan fazla ileride. Telefonun tarihini düzeltince kayıt bu geceye taşınır.',
-    night_full:
+    nightFull:
       'Bir günde, hesabın alabileceğinden fazla kayıt var. Kalanlar bu telefonda duruyor.',
-    account_full:
+    accountFull:
       'Hesabın doldu. Yeni kayıtlar bu telefonda kalıyor; bir yedek al.',
-    too_many_versions:
+    tooManyVersions:
       'Bir kaydın eşitlenemeyecek kadar çok sürümü var. Kaydı açıp birkaçını kaldır.',
   },
   signOutEncrypted: 'Günlüğünü yeniden okumak için kurtarma kodun gerekecek.',

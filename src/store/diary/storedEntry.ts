@@ -96,9 +96,3 @@ export const isLive = (entry: Entry): boolean => !entry.deleted;
 
 export const isPending = (entry: StoredEntry): boolean =>
   entry.syncState === 'pending';
-
-/** Of a night's entries, the one that counts: never their sum. */
-export const findMainEntry = <Candidate extends { deviceCopy: boolean }>(
-  entries: readonly Candidate[],
-): Candidate | undefined =>
-  entries.find(entry => !entry.deviceCopy) ?? entries[0];

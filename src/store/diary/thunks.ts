@@ -25,8 +25,6 @@ export const readNightEntries =
       await rows.readEach(getKeysBetween(getState().diary.keys, night, night)),
     );
 
-export { refreshStreak };
-
 export const openDiary =
   (diary: Diary): Thunk =>
   (dispatch, getState) => {
