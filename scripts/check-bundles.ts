@@ -2,8 +2,19 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { checkAutolinking, checkCodegen } from './bundles/nativeLinking';
+import {
+  checkAndroidPermissions,
+  checkIosPrivacy,
+  checkOwnNativeCode,
+  checkPodfile,
+} from './bundles/nativeProjects';
 import { checkRefusal, checkReleaseBundle } from './bundles/releaseBundle';
 import { PLATFORMS } from './bundles/tools';
+
+console.log(`android: ${checkAndroidPermissions()}`);
+console.log(`ios: ${checkIosPrivacy()}`);
+console.log(`ios: ${checkPodfile()}`);
+console.log(checkOwnNativeCode());
 
 const output = fs.mkdtempSync(path.join(os.tmpdir(), 'muhasabah-bundles-'));
 try {

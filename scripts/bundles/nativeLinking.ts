@@ -12,9 +12,10 @@ interface Linking {
   dependencies: Record<string, { platforms: Record<Platform, object | null> }>;
 }
 
-const folderOf = (library: string) => path.join(ROOT, 'node_modules', library);
+export const getLibraryDirectory = (library: string) =>
+  path.join(ROOT, 'node_modules', library);
 
-const nativeLibraries = (platform: Platform) => {
+export const listNativeLibraries = (platform: Platform) => {
   const overrides: Linking = require('../../react-native.config');
   return Object.keys(
     readJson<Package>(ROOT, 'package.json').dependencies,
@@ -22,7 +23,9 @@ const nativeLibraries = (platform: Platform) => {
     library =>
       library !== 'react-native' &&
       overrides.dependencies[library]?.platforms[platform] !== null &&
-      fs.readdirSync(folderOf(library)).some(file => file.endsWith('.podspec')),
+      fs
+        .readdirSync(getLibraryDirectory(library))
+        .some(file => file.endsWith('.podspec')),
   );
 };
 
@@ -30,7 +33,7 @@ export const checkAutolinking = (platform: Platform) => {
   const { dependencies }: Linking = JSON.parse(
     run(process.execPath, [CLI, 'config', `--platform=${platform}`]),
   );
-  const libraries = nativeLibraries(platform);
+  const libraries = listNativeLibraries(platform);
   for (const library of libraries) {
     assert(
       dependencies[library]?.platforms[platform],
@@ -63,7 +66,10 @@ export const checkCodegen = (platform: Platform, output: string) => {
     recursive: true,
     encoding: 'utf8',
   });
-  const specs = [ROOT, ...nativeLibraries(platform).map(folderOf)].flatMap(
+  const specs = [
+    ROOT,
+    ...listNativeLibraries(platform).map(getLibraryDirectory),
+  ].flatMap(
     root => readJson<Package>(root, 'package.json').codegenConfig?.name ?? [],
   );
   for (const spec of specs) {

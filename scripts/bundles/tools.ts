@@ -10,8 +10,11 @@ export const ROOT = path.join(__dirname, '../..');
 export const REACT_NATIVE = path.join(ROOT, 'node_modules/react-native');
 export const CLI = path.join(REACT_NATIVE, 'cli.js');
 
+export const readText = (...file: string[]) =>
+  fs.readFileSync(path.join(...file), 'utf8');
+
 export const readJson = <Content>(...file: string[]): Content =>
-  JSON.parse(fs.readFileSync(path.join(...file), 'utf8'));
+  JSON.parse(readText(...file));
 
 /** Returns what the program printed, or throws it if the program fails. */
 export const run = (
