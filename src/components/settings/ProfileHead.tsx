@@ -24,7 +24,12 @@ export const ProfileHead = () => {
         <Text size="large" weight="bold">
           {profile.displayName || t('account.addName')}
         </Text>
-        <Text size="detail" tone="secondary">
+        <Text
+          size="detail"
+          tone="secondary"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+        >
           {accountLabel ? format.isolateLtr(accountLabel) : t('account.guest')}
         </Text>
       </View>

@@ -10,7 +10,26 @@ export const visitRecoveryScreens = async ({
   pressRow,
 }) => {
   const email = createAddress();
-  await phone.open({ profile, entries: pastNights(3, profile.language) });
+  const entries = pastNights(3, profile.language);
+  await phone.open({ profile, entries });
+  await phone.openTab('diary');
+  await phone.text(entries[0].body.slice(0, 20)).first().click();
+  await phone.press('common.menu');
+  await visit(
+    'delete-entry',
+    () => phone.press('common.delete'),
+    'common.delete',
+  );
+  await visit('undo', () =>
+    expect(phone.button(phone.t('common.undo'))).toBeVisible(),
+  );
+  await phone.press('common.menu');
+  await visit(
+    'recently-deleted',
+    () => phone.press('trash.title'),
+    'common.back',
+  );
+
   await visit('encryption-offer', () => signIn(phone, backend, email));
   await visit('encryption-setup', () => phone.press('encryption.setUp'));
   const recoveryCode = await page.getByTestId('recovery-code').innerText();
