@@ -6,6 +6,7 @@ import {
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import { v4 as createId } from 'uuid';
+import { withSystemDialog } from './appState';
 
 const ROOT_DIRECTORY = `${CachesDirectoryPath}/diary-copies`;
 
@@ -41,11 +42,13 @@ export const shareFiles = async (
     const urls = (await writeFiles(directory)).map(
       name => `file://${directory}/${encodeURIComponent(name)}`,
     );
-    await Share.open({
-      ...(urls.length === 1 ? { url: urls[0] } : { urls }),
-      type: mimeType,
-      failOnCancel: false,
-    });
+    await withSystemDialog(() =>
+      Share.open({
+        ...(urls.length === 1 ? { url: urls[0] } : { urls }),
+        type: mimeType,
+        failOnCancel: false,
+      }),
+    );
     isStillNeeded = Platform.OS === 'android';
   } finally {
     if (isStillNeeded) {

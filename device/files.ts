@@ -9,6 +9,7 @@ import {
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import type { Files } from '../src/services/files';
+import { withSystemDialog } from './appState';
 import {
   clearCachedFiles,
   createCacheDirectory,
@@ -32,7 +33,7 @@ export const createFiles = (): Files => {
       }),
 
     pick: async readFile => {
-      const [uri] = await pickFile();
+      const [uri] = await withSystemDialog(() => pickFile());
       if (!uri) {
         return null;
       }

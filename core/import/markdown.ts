@@ -9,6 +9,8 @@ import {
 // These rules would hide typed text, or leave an indented paragraph's escapes in place.
 const DISABLED_RULES = ['code', 'html_block', 'reference', 'table'];
 
+// Day One's additions to Markdown: ++underline++ and ==highlight==.
+const EXTRA_EMPHASIS = /(?<![\w\\+=])(\+\+|==)(?![\s+=])(.{1,5000}?)(?<!\s)\1/g;
 const CHECKBOX = /^\[([ xX])\](?: |$)/;
 const LINE_BREAK_TAG = /^<(br|\/p|\/div|\/li|\/h\d)\b/i;
 
@@ -60,7 +62,10 @@ export const convertMarkdownToText = (markdown: string): string => {
   const lines: string[] = [];
   let listMarker = '';
   let previousEndLine = 0;
-  for (const token of parser.parse(markdown, {})) {
+  for (const token of parser.parse(
+    markdown.replace(EXTRA_EMPHASIS, '$2'),
+    {},
+  )) {
     if (token.type === 'list_item_open') {
       listMarker += token.info ? `${token.info}${token.markup} ` : BULLET;
     } else if (token.type === 'list_item_close' && listMarker) {

@@ -21,6 +21,8 @@ test.each([
   ['```\n2 * 3\n```', '2 * 3'],
   ['    Indented\\.', 'Indented.'],
   ['[note]: remember', '[note]: remember'],
+  ['++Underlined++ and ==**marked**==', 'Underlined and marked'],
+  ['C++ or C++, a == b == c, \\=\\=x\\=\\=', 'C++ or C++, a == b == c, ==x=='],
   ['2019.', '2019.'],
   ['I <3 you, <name>. 2 < 3 & 5 * 4', 'I <3 you, <name>. 2 < 3 & 5 * 4'],
   ['<u>One</u><br>two &amp; three', 'One\ntwo & three'],

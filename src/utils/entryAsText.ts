@@ -1,54 +1,49 @@
 import {
   type EntryContent,
   getVerse,
+  type Language,
   localDateOf,
   type Profile,
   type SyncedEntry,
 } from '@muhasabah/core';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { translatorFor } from '../i18n';
 import { formatsFor } from '../i18n/formats';
 import { hijriFormatsFor } from '../i18n/hijri';
 import { loadVerse } from './quran';
+import { formatVerse } from './verseText';
 
 const RULE = '─'.repeat(32);
 
 /** Empty if every line is. */
-const formatParagraph = (lines: (string | false)[]): string => {
+const formatParagraph = (lines: (string | false | null)[]): string => {
   const text = lines.filter(Boolean).join('\n');
   return text && `${text}\n\n`;
 };
 
-const formatVerse = async (content: EntryContent, { language }: Profile) => {
-  const verseRef = getVerse(content);
-  if (!verseRef) {
-    return '';
-  }
-  const { t } = translatorFor(language);
-  const { arabic, translation, reference, translator } = await loadVerse(
-    verseRef,
-    language,
-  );
-  return formatParagraph([
-    arabic,
-    translation,
-    reference,
-    translator && t('entry.translatedBy', { translator }),
-  ]);
-};
+// Without the cache, plural lookups take most of an export's time on Hermes.
+const formatCount = weakMapMemoize(
+  (language: Language, key: 'common.points' | 'entry.deeds', count: number) =>
+    translatorFor(language).t(key, { count }),
+);
 
 const formatContent = async (content: EntryContent, profile: Profile) => {
-  const { t } = translatorFor(profile.language);
+  const { language, quietMode } = profile;
+  const { t } = translatorFor(language);
+  const verseRef = getVerse(content);
+  const verse = verseRef && (await loadVerse(verseRef, language));
   const { body, deeds, totalPoints, intention } = content;
   const formatPoints = (count: number) =>
-    profile.quietMode ? '' : ` (${t('common.points', { count })})`;
+    quietMode ? '' : ` (${formatCount(language, 'common.points', count)})`;
   return [
     formatParagraph([body]),
     formatParagraph([
       deeds.length > 0 &&
-        t('entry.deeds', { count: deeds.length }) + formatPoints(totalPoints),
+        formatCount(language, 'entry.deeds', deeds.length) +
+          formatPoints(totalPoints),
       ...deeds.map(deed => `• ${deed.description}${formatPoints(deed.points)}`),
     ]),
-    await formatVerse(content, profile),
+    formatParagraph([verse && formatVerse(verse, language)]),
     formatParagraph([intention && `${t('entry.intention')}: ${intention}`]),
   ].join('');
 };

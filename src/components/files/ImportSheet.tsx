@@ -1,8 +1,9 @@
 import { LIMITS } from '@muhasabah/core';
 import { useTranslation } from 'react-i18next';
 import { type ImportPlan, OMISSIONS } from '../../store/files/import';
-import { Button, Notice, Sheet, Text } from '../common';
+import { Notice, Text } from '../common';
 import { CountList, FileSummary } from './FileSummary';
+import { PreviewSheet } from './PreviewSheet';
 
 interface ImportSheetProps {
   plan: ImportPlan;
@@ -13,7 +14,17 @@ interface ImportSheetProps {
 export const ImportSheet = ({ plan, onConfirm, onClose }: ImportSheetProps) => {
   const { t } = useTranslation();
   return (
-    <Sheet title={t(`backup.import.titles.${plan.kind}`)} onClose={onClose}>
+    <PreviewSheet
+      title={t(`backup.import.titles.${plan.kind}`)}
+      confirmButton={
+        plan.dates && {
+          icon: 'tray-arrow-down',
+          label: t('backup.import.confirm'),
+        }
+      }
+      onConfirm={onConfirm}
+      onClose={onClose}
+    >
       {plan.dates ? (
         <FileSummary
           entryCount={plan.entries.getItemCount()}
@@ -41,13 +52,6 @@ export const ImportSheet = ({ plan, onConfirm, onClose }: ImportSheetProps) => {
             : 'backup.import.textOnly',
         )}
       </Text>
-      {plan.dates && (
-        <Button
-          icon="tray-arrow-down"
-          label={t('backup.import.confirm')}
-          onPress={onConfirm}
-        />
-      )}
-    </Sheet>
+    </PreviewSheet>
   );
 };

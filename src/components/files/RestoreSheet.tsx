@@ -4,9 +4,10 @@ import type { IconName } from '../../constants/icons';
 import { useAppSelector } from '../../hooks/useStore';
 import type { RestoreChoices } from '../../store/files/restore';
 import type { RestorePlan } from '../../store/files/restorePlan';
-import { Button, Notice, Sheet, Text } from '../common';
+import { Notice, Text } from '../common';
 import { type Setting, SettingsGroup } from '../settings/SettingsGroup';
 import { CountList, FileSummary } from './FileSummary';
+import { PreviewSheet } from './PreviewSheet';
 
 interface RestoreSheetProps {
   plan: RestorePlan;
@@ -52,9 +53,23 @@ export const RestoreSheet = ({
       createSwitch('preferences', 'cog-outline', t('backup.preferences')),
   ].filter(setting => setting !== false);
   const hasAdditions = added + updated > 0 || !!plan.observance;
+  const hasOffer = hasAdditions || switches.length > 0;
 
   return (
-    <Sheet title={t('backup.previewTitle')} onClose={onClose}>
+    <PreviewSheet
+      title={t('backup.previewTitle')}
+      confirmButton={
+        hasOffer
+          ? {
+              icon: 'backup-restore',
+              label: t('backup.confirm'),
+              disabled: !hasAdditions && !switches.some(({ isOn }) => isOn),
+            }
+          : null
+      }
+      onConfirm={() => onConfirm(choices)}
+      onClose={onClose}
+    >
       {plan.dates && (
         <FileSummary
           entryCount={added + updated + unchanged + deleted + damaged}
@@ -73,16 +88,7 @@ export const RestoreSheet = ({
         </Text>
       )}
       {switches.length > 0 && <SettingsGroup settings={switches} />}
-      {hasAdditions || switches.length > 0 ? (
-        <Button
-          icon="backup-restore"
-          label={t('backup.confirm')}
-          disabled={!hasAdditions && !switches.some(({ isOn }) => isOn)}
-          onPress={() => onConfirm(choices)}
-        />
-      ) : (
-        <Notice text={t('backup.nothingNew')} />
-      )}
-    </Sheet>
+      {!hasOffer && <Notice text={t('backup.nothingNew')} />}
+    </PreviewSheet>
   );
 };

@@ -41,7 +41,6 @@ export const RestoreCard = ({ onRestored }: RestoreCardProps) => {
   ) =>
     run(async onProgress => {
       setStage('writing');
-      setPlan(null);
       await dispatch(createThunk(onProgress));
       showToast(doneText);
       onRestored?.();

@@ -2,7 +2,7 @@ import type { backup as english } from '../en/backup';
 import type { Translation } from '../translation';
 
 export const backup: Translation<typeof english, 'ar'> = {
-  title: 'النسخ الاحتياطي والاستيراد',
+  title: 'التصدير والاستيراد',
   text: {
     title: 'نص للقراءة',
     detail: 'كل اليوميات بتواريخها وأعمالها وآياتها. لا يصلح للاستعادة.',
@@ -17,7 +17,7 @@ export const backup: Translation<typeof english, 'ar'> = {
   tooLargeToExport:
     'يومياتك أكبر من سعة النسخة الاحتياطية، وهي ١٠٠ ميغابايت. يمكنك تصديرها نصًا.',
   restore: 'استعادة أو استيراد',
-  restoreDetail: 'نسخة احتياطية، أو ملف من Day One أو Journey أو Daylio',
+  restoreDetail: 'نسخة احتياطية، أو ملف من Day\u00A0One أو Journey أو Daylio',
   reading: {
     busy: 'جارٍ قراءة الملف…',
     failed:

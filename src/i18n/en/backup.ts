@@ -15,7 +15,7 @@ export const backup = {
   tooLargeToExport:
     'Your diary is too large for a backup, which holds up to 100 MB. Export it as text instead.',
   restore: 'Restore or import',
-  restoreDetail: 'A backup, or a file from Day One, Journey or Daylio',
+  restoreDetail: 'A backup, or a file from Day\u00A0One, Journey or Daylio',
   reading: {
     busy: 'Reading the file…',
     failed:

@@ -20,7 +20,8 @@ export const backup: Translation<typeof english, 'id'> = {
   tooLargeToExport:
     'Jurnalmu terlalu besar untuk dicadangkan (maksimal 100 MB). Ekspor sebagai teks saja.',
   restore: 'Pulihkan atau impor',
-  restoreDetail: 'Cadangan, atau berkas dari Day One, Journey, atau Daylio',
+  restoreDetail:
+    'Cadangan, atau berkas dari Day\u00A0One, Journey, atau Daylio',
   reading: {
     busy: 'Membaca berkas…',
     failed:

@@ -20,7 +20,8 @@ export const backup: Translation<typeof english, 'ms'> = {
   tooLargeToExport:
     'Diari anda terlalu besar untuk sandaran, yang hadnya 100 MB. Eksport sebagai teks sahaja.',
   restore: 'Pulihkan atau import',
-  restoreDetail: 'Sandaran, atau fail daripada Day One, Journey atau Daylio',
+  restoreDetail:
+    'Sandaran, atau fail daripada Day\u00A0One, Journey atau Daylio',
   reading: {
     busy: 'Membaca fail…',
     failed:

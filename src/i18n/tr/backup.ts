@@ -19,7 +19,7 @@ export const backup: Translation<typeof english, 'tr'> = {
   tooLargeToExport:
     'Günlüğün, 100 MB sınırı olan yedeğe sığmıyor. Metin olarak dışa aktarabilirsin.',
   restore: 'Geri yükle veya içe aktar',
-  restoreDetail: 'Bir yedek ya da Day One, Journey veya Daylio dosyası',
+  restoreDetail: 'Bir yedek ya da Day\u00A0One, Journey veya Daylio dosyası',
   reading: {
     busy: 'Dosya okunuyor…',
     failed:
