@@ -32,7 +32,7 @@ export const readDaylioEntry = (row: DaylioRow): SourceEntry => {
     .filter(Boolean)
     .join('\n\n');
   return {
-    sourceId: getTextFingerprint(body),
+    sourceId: getTextFingerprint(row.title + row.note),
     time: Date.parse(row.localDate) + parseMinuteOfDay(row.time) * 60_000,
     localDate: row.localDate,
     body,

@@ -39,6 +39,9 @@ const findHeader = (text: string): Header => {
     if (hasColumns('year', 'date', 'mood', 'note')) {
       throw new FileError('oldDaylio');
     }
+    if (hasColumns('mood', 'activities')) {
+      throw new FileError('missingColumn');
+    }
   }
   throw new FileError('foreign');
 };

@@ -1,4 +1,5 @@
 import MarkdownIt, { type Token } from 'markdown-it';
+import { cleanText } from '../text';
 import {
   BULLET,
   formatLinkTarget,
@@ -62,10 +63,8 @@ export const convertMarkdownToText = (markdown: string): string => {
   const lines: string[] = [];
   let listMarker = '';
   let previousEndLine = 0;
-  for (const token of parser.parse(
-    markdown.replace(EXTRA_EMPHASIS, '$2'),
-    {},
-  )) {
+  const source = cleanText(markdown).replace(EXTRA_EMPHASIS, '$2');
+  for (const token of parser.parse(source, {})) {
     if (token.type === 'list_item_open') {
       listMarker += token.info ? `${token.info}${token.markup} ` : BULLET;
     } else if (token.type === 'list_item_close' && listMarker) {

@@ -23,6 +23,7 @@ test.each([
   ['[note]: remember', '[note]: remember'],
   ['++Underlined++ and ==**marked**==', 'Underlined and marked'],
   ['C++ or C++, a == b == c, \\=\\=x\\=\\=', 'C++ or C++, a == b == c, ==x=='],
+  ['Padded\0', 'Padded'],
   ['2019.', '2019.'],
   ['I <3 you, <name>. 2 < 3 & 5 * 4', 'I <3 you, <name>. 2 < 3 & 5 * 4'],
   ['<u>One</u><br>two &amp; three', 'One\ntwo & three'],

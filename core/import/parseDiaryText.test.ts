@@ -153,6 +153,10 @@ describe('Daylio', () => {
     expectProblem(text, { problem: 'badRow', location: { row: 4 } });
   });
 
+  test('a file with no note column is refused', () => {
+    expectProblem(CSV.replace(',note\n', '\n'), { problem: 'missingColumn' });
+  });
+
   test('the layout of 2018 is refused', () => {
     expectProblem(
       'year,date,weekday,time,mood,activities,note\n2018,June 22,Friday,20:39,bad,"",""',

@@ -87,6 +87,8 @@ export const backup: Translation<typeof english, 'ar'> = {
     newer: 'هذه النسخة من إصدار أحدث، فيلزم تحديث التطبيق أولًا.',
     oldDaylio:
       'هذا الملف من إصدار قديم من Daylio وليس فيه تواريخ كاملة، فيلزم تحديث Daylio ثم التصدير مجددًا.',
+    missingColumn:
+      'ينقص هذا الملف عمود «full_date» أو «note». يمكنك التصدير من Daylio مجددًا.',
     badRow:
       'الصف {{row, number}} ناقص، أو فيه علامة اقتباس أو خلية زائدة. يمكنك تصحيحه أو التصدير من Daylio مجددًا.',
     badDate:

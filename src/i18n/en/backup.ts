@@ -82,6 +82,8 @@ export const backup = {
     newer: 'This backup is from a newer version. Update the app first.',
     oldDaylio:
       'This file is from an old Daylio and has no full dates. Update Daylio and export again.',
+    missingColumn:
+      'This Daylio file is missing its “full_date” or “note” column. Export from Daylio again.',
     badRow:
       'Row {{row, number}} is cut off, or has a stray quote mark or an extra cell. Correct it, or export from Daylio again.',
     badDate:

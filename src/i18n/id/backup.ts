@@ -89,6 +89,8 @@ export const backup: Translation<typeof english, 'id'> = {
     newer: 'Cadangan ini dari versi yang lebih baru. Perbarui aplikasi dulu.',
     oldDaylio:
       'Berkas ini dari Daylio versi lama dan tidak memuat tanggal lengkap. Perbarui Daylio, lalu ekspor ulang.',
+    missingColumn:
+      'Berkas Daylio ini tidak punya kolom “full_date” atau “note”. Ekspor ulang dari Daylio.',
     badRow:
       'Baris {{row, number}} terpotong, atau kelebihan tanda kutip atau sel. Perbaiki, atau ekspor ulang dari Daylio.',
     badDate:

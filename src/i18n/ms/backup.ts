@@ -88,6 +88,8 @@ export const backup: Translation<typeof english, 'ms'> = {
       'Sandaran ini daripada versi yang lebih baharu. Kemas kini aplikasi dahulu.',
     oldDaylio:
       'Fail ini daripada Daylio versi lama dan tiada tarikh penuh. Kemas kini Daylio, kemudian eksport semula.',
+    missingColumn:
+      'Fail Daylio ini tiada lajur “full_date” atau “note”. Eksport semula daripada Daylio.',
     badRow:
       'Baris {{row, number}} terpotong, atau ada tanda petik atau sel berlebihan. Betulkannya, atau eksport semula daripada Daylio.',
     badDate:

@@ -86,6 +86,8 @@ export const backup: Translation<typeof english, 'tr'> = {
     newer: 'Bu yedek daha yeni bir sürümden. Önce uygulamayı güncelle.',
     oldDaylio:
       "Bu dosya eski bir Daylio sürümünden ve tam tarih içermiyor. Daylio'yu güncelleyip yeniden dışa aktar.",
+    missingColumn:
+      "Bu dosyada “full_date” ya da “note” sütunu eksik. Daylio'dan yeniden dışa aktar.",
     badRow:
       "{{row, number}}. satır eksik ya da fazladan bir tırnak veya hücre içeriyor. Düzelt ya da Daylio'dan yeniden dışa aktar.",
     badDate:

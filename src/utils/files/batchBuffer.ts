@@ -5,6 +5,8 @@ const BATCH_ITEMS = 50;
 const BATCH_LENGTH = 48_000;
 // Entries grow when they are migrated or imported.
 const MAX_BYTES = 1.5 * FILE_LIMITS.textBytes;
+// More than fit in a backup of the maximum size.
+const MAX_ITEMS = 500_000;
 
 /** Holds JSON values as UTF-8, which takes a fraction of the memory of objects, in small batches. */
 export const createBatchBuffer = <Item>() => {
@@ -37,6 +39,9 @@ export const createBatchBuffer = <Item>() => {
       itemCount += 1;
       if (pendingItems.length >= BATCH_ITEMS || pendingLength >= BATCH_LENGTH) {
         flushBatch();
+      }
+      if (itemCount > MAX_ITEMS) {
+        throw new FileError('tooManyEntries');
       }
       if (byteCount > MAX_BYTES) {
         throw new FileError('tooLarge');
