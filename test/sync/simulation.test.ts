@@ -1,4 +1,4 @@
-import pg from 'pg';
+import { withConnection } from '../../server/db/database';
 import { startFlakyNetwork } from '../support/flakyNetwork';
 import { startTestServer } from '../support/server';
 import { simulateSync } from './simulation/simulate';
@@ -9,22 +9,23 @@ const SEEDS = Array.from(
   (_, index) => FIRST_SEED + index,
 );
 
-let server, networks, client;
+let server, networks;
 beforeAll(async () => {
   server = await startTestServer();
   networks = await Promise.all(
     [1, 2, 3].map(() => startFlakyNetwork(server.url)),
   );
-  client = new pg.Client(server.settings.DATABASE_URL);
-  await client.connect();
 });
 afterAll(async () => {
   networks.forEach(network => network.stop());
-  await client.end();
   await server.stop();
 });
 
-const query = async (sql, values) => (await client.query(sql, values)).rows;
+const runSeed = (seed, isEncrypted) =>
+  withConnection(server.settings.DATABASE_URL, client => {
+    const query = async (sql, values) => (await client.query(sql, values)).rows;
+    return simulateSync({ seed, isEncrypted, server, query, networks });
+  });
 
 describe.each([
   ['in plain mode', false],
@@ -32,6 +33,6 @@ describe.each([
 ])('%s', (_, isEncrypted) => {
   test.each(SEEDS)(
     'seed %i: three phones converge, lose no text and leak none',
-    seed => simulateSync({ seed, isEncrypted, server, query, networks }),
+    seed => runSeed(seed, isEncrypted),
   );
 });
