@@ -47,6 +47,17 @@ test.each([
   },
 );
 
+test.each([
+  'Aku memberi makan anak-anak yatim dan orang-orang miskin.',
+  'الحمد لله على كل شيء.',
+  'لم أكن أعلم أن الأمر كان من قبل أن أصل.',
+])(
+  'a stock phrase that the Quran also has is not scripture (%s)',
+  async diary => {
+    expect((await closeWith(diary)).diary).toBe(diary);
+  },
+);
+
 test('the replies replace an entry that is all scripture', async () => {
   expect((await closeWith('With hardship comes ease.')).diary).toBe(REPLY);
 });

@@ -15,8 +15,13 @@ const RUN_LENGTHS: Record<Language, number> = {
 // A verse below its language's run length counts when it is whole and has this many words.
 const MIN_RUN_LENGTH = 4;
 
+// "The orphans and the poor" recurs in many verses, and "كان من قبل أن" is all particles. Neither is a passage.
+const STOCK_PHRASE_VERSE_COUNT = 4;
+const MAX_PARTICLE_LENGTH = 3;
+
 interface IndexedVerse {
   keyText: string;
+  wordCount: number;
   runLength: number;
 }
 
@@ -30,6 +35,10 @@ export type QuranIndex = Map<string, IndexedVerse[]>;
 const toKey = (word: string) =>
   word === 'god' ? 'allah' : word.replace(/[اويء]/g, '').replace(/ل+/g, 'ل');
 
+// An Arabic particle can have an empty key, and a plural such as "orang-orang" counts as one word.
+const isIndexedKey = (key: string, keyIndex: number, keys: string[]) =>
+  key !== '' && key !== keys[keyIndex - 1];
+
 const toKeyText = (keys: string[]) => ` ${keys.join(' ')} `;
 
 // esbuild bundles every file that this pattern matches, so the built server needs no assets.
@@ -42,18 +51,22 @@ const buildIndex = async (): Promise<QuranIndex> => {
   const keysByToken = new Map<string, string[]>();
   const getTokenKeys = (token: string) => {
     if (!keysByToken.has(token)) {
-      keysByToken.set(token, splitWords(token).map(toKey).filter(Boolean));
+      keysByToken.set(token, splitWords(token).map(toKey));
     }
     return keysByToken.get(token)!;
   };
 
   const addVerse = (text: string, language: Language) => {
-    const keys = text.split(' ').flatMap(getTokenKeys);
+    const keys = text.split(' ').flatMap(getTokenKeys).filter(isIndexedKey);
+    if (keys.length < MIN_RUN_LENGTH) {
+      return;
+    }
     const verse = {
       keyText: toKeyText(keys),
+      wordCount: keys.length,
       runLength: Math.min(RUN_LENGTHS[language], keys.length),
     };
-    for (const key of keys) {
+    for (const key of new Set(keys)) {
       const verses = index.get(key) ?? [];
       verses.push(verse);
       index.set(key, verses);
@@ -77,25 +90,46 @@ let indexPromise: Promise<QuranIndex> | undefined;
 export const loadQuranIndex = (): Promise<QuranIndex> =>
   (indexPromise ??= buildIndex());
 
-/** The runs of words in `text` that occur in a verse, normalized. */
-export const findQuranRuns = (text: string, index: QuranIndex): string[] => {
-  const words = splitWords(text).filter(toKey);
-  const keys = words.map(toKey);
-  const runs: string[] = [];
-  for (let start = 0; start + MIN_RUN_LENGTH <= keys.length; start++) {
-    const [rarestWordVerses = []] = keys
-      .slice(start, start + MIN_RUN_LENGTH)
-      .map(key => index.get(key) ?? [])
-      .sort((a, b) => a.length - b.length);
-    const match = rarestWordVerses.find(
-      ({ keyText, runLength }) =>
-        runLength >= MIN_RUN_LENGTH &&
-        start + runLength <= keys.length &&
-        keyText.includes(toKeyText(keys.slice(start, start + runLength))),
-    );
-    if (match) {
-      runs.push(words.slice(start, start + match.runLength).join(' '));
-    }
+/** The word count of the passage that `keys` open with, or 0. */
+const measureOpeningRun = (keys: string[], index: QuranIndex): number => {
+  const getRunText = (length: number) => toKeyText(keys.slice(0, length));
+  const prefix = getRunText(MIN_RUN_LENGTH);
+  const [rarestWordVerses = []] = keys
+    .slice(0, MIN_RUN_LENGTH)
+    .map(key => index.get(key) ?? [])
+    .sort((a, b) => a.length - b.length);
+  const matches = rarestWordVerses.filter(
+    ({ keyText, runLength }) =>
+      runLength <= keys.length &&
+      keyText.includes(prefix) &&
+      keyText.includes(getRunText(runLength)),
+  );
+
+  const wholeVerse = matches.find(
+    ({ keyText, wordCount }) => keyText === getRunText(wordCount),
+  );
+  if (wholeVerse) {
+    return wholeVerse.wordCount;
   }
-  return runs;
+  const run = keys.slice(0, matches[0]?.runLength ?? 0);
+  const isStockPhrase =
+    matches.length >= STOCK_PHRASE_VERSE_COUNT ||
+    run.every(key => key.length <= MAX_PARTICLE_LENGTH);
+  return isStockPhrase ? 0 : run.length;
+};
+
+/** The runs of words in `text` that come from a verse, normalized. */
+export const findQuranRuns = (text: string, index: QuranIndex): string[] => {
+  const words = splitWords(text);
+  const allKeys = words.map(toKey);
+  const keys = allKeys.filter(isIndexedKey);
+  const wordIndexes = allKeys.flatMap((key, wordIndex) =>
+    isIndexedKey(key, wordIndex, allKeys) ? wordIndex : [],
+  );
+  return wordIndexes
+    .map((start, keyIndex) => {
+      const length = measureOpeningRun(keys.slice(keyIndex), index);
+      return words.slice(start, wordIndexes[keyIndex + length]).join(' ');
+    })
+    .filter(Boolean);
 };

@@ -16,7 +16,7 @@ const FORMULAS = [
   'لا إله إلا الله',
   'لا حول ولا قوة إلا بالله',
   'إن شاء الله',
-  'في الدنيا والآخرة',
+  'ما تيسر من القرآن',
   'inna lillahi wa inna ilaihi rajiun',
   'hasbunallahu wa nimal wakil',
   'la hawla wa la quwwata illa billah',
@@ -24,7 +24,9 @@ const FORMULAS = [
   'subhanallahi wa bihamdihi',
   'to Allah we belong and to Him we will return',
   'praise be to Allah, Lord of the worlds',
+  'in the morning and in the evening',
   'sesungguhnya kami adalah kepunyaan Allah dan kepada Allah jualah kami kembali',
+  'berbuat baik kepada kedua ibu bapa',
   'segala puji bagi Allah, Tuhan semesta alam',
   "biz Allah'ın kullarıyız ve biz O'na döneceğiz",
 ];
@@ -37,16 +39,19 @@ const VERSE_REFERENCE = /\p{N}+:\p{N}+(?=[)\]])/gu;
 // Below 1, because a model corrects spelling when it repeats the user's words.
 const MIN_OVERLAP_RATIO = 0.5;
 
-/** True when a stretch of `sourceWords` of the same length resembles the normalized `passage`. */
-const isCopiedFrom = (sourceWords: string[], passage: string) => {
-  const wordCount = passage.split(' ').length;
-  return sourceWords.some(
-    (_, start) =>
-      getOverlapRatio(
-        passage,
-        sourceWords.slice(start, start + wordCount).join(' '),
-      ) >= MIN_OVERLAP_RATIO,
-  );
+/** True when one stretch of `source` resembles `passage`. A long source as a whole overlaps with most text. */
+const isCopiedFrom = (source: string, passage: string) => {
+  const resembles = (text: string) =>
+    getOverlapRatio(passage, text) >= MIN_OVERLAP_RATIO;
+  if (!resembles(source)) {
+    return false;
+  }
+  for (let start = 0; start < source.length; start += passage.length) {
+    if (resembles(source.slice(start, start + 2 * passage.length))) {
+      return true;
+    }
+  }
+  return false;
 };
 
 /** Returns the passages of scripture in `text`, normalized. */
@@ -59,7 +64,7 @@ export const createScriptureFinder = async ({
 }: Chat): Promise<FindScripture> => {
   const quranIndex = await loadQuranIndex();
   const allowedTexts = [...getReplies(messages), intention, ...FORMULAS].map(
-    splitWords,
+    normalizeText,
   );
   return text => {
     const quotations = (text.match(QUOTATION) ?? []).filter(
@@ -71,7 +76,7 @@ export const createScriptureFinder = async ({
       ...findQuranRuns(text, quranIndex),
     ].map(normalizeText);
     return passages.filter(
-      passage => !allowedTexts.some(words => isCopiedFrom(words, passage)),
+      passage => !allowedTexts.some(source => isCopiedFrom(source, passage)),
     );
   };
 };

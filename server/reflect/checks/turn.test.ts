@@ -140,6 +140,7 @@ test.each([
   ['verse', 'id', 'Sesungguhnya sesudah kesulitan itu ada kemudahan.'],
   ['verse', 'ar', 'لا تحزن، إن مع العسر يسرا.'],
   ['verse', 'ar', 'يا أيها الذين آمنوا استعينوا بالصبر والصلاة'],
+  ['verse', 'ar', 'اصبر، إن الله مع الصابرين.'],
   ['verse', 'tr', "Kalpler ancak Allah'ı anmakla huzur bulur."],
   ['script', 'ar', 'Did you read any Quran?'],
   ['length', 'en', 'a'.repeat(500)],
