@@ -12,7 +12,7 @@ import { upgradeDatabase } from './db/upgrade';
 import { createKeyring, type Keyring } from './encryption/keyring';
 import { addEncryptionRoutes } from './encryption/routes';
 import { addEntryRoutes } from './entries/routes';
-import { setErrorHandlers } from './http/errors';
+import { sendError, setErrorHandlers } from './http/errors';
 import { setCommonHeaders } from './http/headers';
 import { describeApi } from './http/openapi';
 import { warnAboutUntrustedProxies } from './http/proxyWarning';
@@ -60,6 +60,7 @@ export const buildServer = async ({
     },
     connectionTimeout: SOCKET_TIMEOUT_MS,
     trustProxy: settings.TRUSTED_PROXIES,
+    frameworkErrors: sendError,
     logController: new RequestLogController(),
     logger: {
       ...log,

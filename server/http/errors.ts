@@ -3,7 +3,7 @@ import {
   type ErrorCode,
   type ErrorReason,
 } from '@muhasabah/core';
-import type { FastifyBaseLogger, FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyBaseLogger, FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 /** An error whose `code` and `reason` the API sends to its caller. */
 export class HttpError extends Error {
@@ -60,13 +60,19 @@ export const reportError = (
   return code;
 };
 
+export const sendError = (
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply => {
+  const code = reportError(request.log, error);
+  const reason = error instanceof HttpError ? error.reason : undefined;
+  return reply.code(ERROR_STATUS[code]).send({ error: code, reason });
+};
+
 export const setErrorHandlers = (app: FastifyInstance): void => {
   app.setNotFoundHandler(() => {
     throw new HttpError('not_found');
   });
-  app.setErrorHandler<FastifyError>((error, request, reply) => {
-    const code = reportError(request.log, error);
-    const reason = error instanceof HttpError ? error.reason : undefined;
-    return reply.code(ERROR_STATUS[code]).send({ error: code, reason });
-  });
+  app.setErrorHandler(sendError);
 };

@@ -2,47 +2,24 @@ import { once } from 'node:events';
 import { connect } from 'node:net';
 import { setTimeout as pause } from 'node:timers/promises';
 import { sampleEntries } from '../../dev/samples/diary';
-import { startMailbox } from '../../dev/server/mailbox';
-import {
-  buildServerBundle,
-  productionEnv,
-  startBuiltServer,
-} from '../support/builtServer';
-import { startModelServer } from '../support/modelServer';
-import { codeIn, scratchDatabase, signInByEmail } from '../support/server';
+import { spawnBuiltServer } from '../support/builtServer';
+import { setUpDeployment } from '../support/deployment';
+import { codeIn, signInByEmail } from '../support/server';
 
 const CHAT = {
   language: 'en',
   messages: [{ role: 'user', text: 'A good day' }],
 };
 
-let database, mailbox, model, env, instances;
+const deployment = setUpDeployment();
+const { startInstance } = deployment;
 
-const startTwo = async (more = {}) => {
-  instances = await Promise.all(
-    [1, 2].map(() => startBuiltServer({ ...env, ...more })),
-  );
-  return instances;
-};
-
-beforeAll(async () => {
-  buildServerBundle();
-  [mailbox, model] = await Promise.all([startMailbox(), startModelServer()]);
-});
-beforeEach(async () => {
-  instances = [];
-  database = await scratchDatabase();
-  env = productionEnv({ database, mailbox, model });
-});
-afterEach(async () => {
-  await Promise.all(instances.map(instance => instance.stop()));
-  await database.drop();
-});
-afterAll(() => Promise.all([mailbox.stop(), model.stop()]));
+const startTwoInstances = (env = {}) =>
+  Promise.all([startInstance(env), startInstance(env)]);
 
 test.each([
   ['DATABASE_URL', () => ''],
-  ['DATABASE_URL', () => `${env.DATABASE_URL}_missing`],
+  ['DATABASE_URL', () => `${deployment.env.DATABASE_URL}_missing`],
   ['AUTH_SECRET', () => 'short'],
   ['PORT', () => 'eighty'],
   ['SMTP_URL', () => 'mail.example.com'],
@@ -53,16 +30,16 @@ test.each([
 ])(
   'a wrong %s stops the start with one line that names it',
   async (name, value) => {
-    await expect(startBuiltServer({ ...env, [name]: value() })).rejects.toThrow(
+    await expect(startInstance({ [name]: value() })).rejects.toThrow(
       new RegExp(`^${name}[^\n]+\n$`),
     );
   },
 );
 
 test('two instances that migrate at once share codes, limits, budgets and tokens', async () => {
-  const [one, two] = await startTwo({ GUEST_DAILY_CALLS: '1' });
+  const [one, two] = await startTwoInstances({ GUEST_DAILY_CALLS: '1' });
   const email = 'shared@example.com';
-  model.answer = () => ({ message: 'How were your prayers?' });
+  deployment.model.answer = () => ({ message: 'How were your prayers?' });
   const statuses = async (...call) => [
     (await one.call(...call)).status,
     (await two.call(...call)).status,
@@ -75,7 +52,7 @@ test('two instances that migrate at once share codes, limits, budgets and tokens
   const { token } = (
     await two.call('POST', '/auth/email/verify', {
       email,
-      code: codeIn(mailbox, email),
+      code: codeIn(deployment.mailbox, email),
     })
   ).body;
   expect(await statuses('POST', '/auth/sign-out', {}, token)).toEqual([
@@ -84,12 +61,12 @@ test('two instances that migrate at once share codes, limits, budgets and tokens
 });
 
 test('with one instance killed and the database cut under 200 clients, every write survives', async () => {
-  const [one, two] = await startTwo();
+  const [one, two] = await startTwoInstances();
   const tokens = await Promise.all(
     Array.from(
       { length: 200 },
       async (_, index) =>
-        (await signInByEmail(one.call, mailbox, `client${index}@example.com`))
+        (await signInByEmail(one.call, deployment.mailbox, `client${index}@example.com`))
           .token,
     ),
   );
@@ -97,14 +74,14 @@ test('with one instance killed and the database cut under 200 clients, every wri
   let [acknowledged, failed] = [0, 0];
   const faults = {
     200: () => one.stop('SIGKILL'),
-    400: database.cutConnections,
-    700: database.cutConnections,
+    400: deployment.database.cutConnections,
+    700: deployment.database.cutConnections,
   };
 
   // An acknowledged write is never sent again, so one that was lost would show below.
   const deliver = async (token, entry, firstChoice) => {
     for (let tries = firstChoice; tries < 100; tries++) {
-      const answer = await instances[tries % 2]
+      const answer = await [one, two][tries % 2]
         .call('PUT', `/entries/${entry.id}`, entry, token)
         .catch(() => null);
       if (answer?.status === 200) {
@@ -131,9 +108,9 @@ test('with one instance killed and the database cut under 200 clients, every wri
 }, 180_000);
 
 test('shutdown finishes the requests in flight', async () => {
-  const [one] = await startTwo();
+  const [one] = await startTwoInstances();
   let exitCode;
-  model.answer = async () => {
+  deployment.model.answer = async () => {
     exitCode = one.stop();
     await pause(500);
     return { message: 'How were your prayers?' };
@@ -143,8 +120,7 @@ test('shutdown finishes the requests in flight', async () => {
 });
 
 test('a half-sent request delays the shutdown only until its deadline', async () => {
-  const server = await startBuiltServer({ ...env, SHUTDOWN_TIMEOUT_MS: '300' });
-  instances = [server];
+  const server = await startInstance({ SHUTDOWN_TIMEOUT_MS: '300' });
   const socket = connect(new URL(server.url).port, '127.0.0.1');
   socket.on('error', () => {});
   socket.write(
@@ -153,3 +129,12 @@ test('a half-sent request delays the shutdown only until its deadline', async ()
   await once(socket, 'data');
   expect(await server.stop()).toBe(1);
 }, 20_000);
+
+test('Apple sign-in without a revocation key starts with a warning', async () => {
+  const server = spawnBuiltServer({ ...deployment.env, APPLE_CLIENT_IDS: 'com.example' });
+  let log = '';
+  server.stdout.on('data', chunk => (log += chunk));
+  await fetch(`${await server.listening}/health`);
+  await server.stop();
+  expect(log).toContain('APPLE_PRIVATE_KEY are not set');
+});

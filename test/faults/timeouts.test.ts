@@ -58,10 +58,7 @@ test('a statement that waits for a lock is cancelled in PostgreSQL too', () =>
   withConnection(database.url, async client => {
     await client.query('begin; lock table entries');
     expect(await putEntry()).toBe(500);
-    const { rows } = await client.query(
-      "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-    );
-    expect(rows).toEqual([]);
+    expect(await database.countLockWaits()).toBe(0);
   }));
 
 test.each([

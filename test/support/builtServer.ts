@@ -1,14 +1,27 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readdirSync, renameSync, rmdirSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { DEV_DIARY_KEY } from '../../dev/server/devServer';
 import { callerOf } from './server';
 
-const MAIN = path.join(__dirname, '../../server/dist/main.js');
+const DIST = path.join(__dirname, '../../server/dist');
+const MAIN = path.join(DIST, 'main.js');
 
-export const buildServerBundle = () =>
-  execFileSync('npm', ['run', 'build:server'], { stdio: 'pipe' });
+/** Replaces each file atomically, because another test worker may be starting it. */
+export const buildServerBundle = () => {
+  const outputDirectory = path.join(DIST, String(process.pid));
+  execFileSync(
+    'npm',
+    ['run', 'build', '--workspace=server', '--', `--outdir=${outputDirectory}`],
+    { stdio: 'pipe' },
+  );
+  for (const name of readdirSync(outputDirectory)) {
+    renameSync(path.join(outputDirectory, name), path.join(DIST, name));
+  }
+  rmdirSync(outputDirectory);
+};
 
 export const productionEnv = ({ database, mailbox, model }) => ({
   DATABASE_URL: database.url,
@@ -21,25 +34,30 @@ export const productionEnv = ({ database, mailbox, model }) => ({
   MODEL_NAME: 'test',
 });
 
-/** Runs the production bundle as its own process. Rejects with its output if it does not start. */
-export const startBuiltServer = async (env, main = MAIN) => {
+/** Runs the production bundle as its own process. `listening` rejects with its stderr if it exits first. */
+export const spawnBuiltServer = (env, main = MAIN) => {
   // Away from the checkout, so that a developer's .env is not read.
   const child = spawn(process.execPath, [main], { env, cwd: tmpdir() });
   const exited = once(child, 'close').then(([code]) => code);
-  let complaint = '';
-  child.stderr.on('data', chunk => (complaint += chunk));
+  let stderr = '';
+  child.stderr.on('data', chunk => (stderr += chunk));
 
-  const url = await new Promise((resolve, reject) => {
-    child.stdout.once('data', line => resolve(/http:[^"\s]+/.exec(line)[0]));
-    exited.then(() => reject(new Error(complaint)));
-  });
   return {
-    url,
     pid: child.pid,
-    call: callerOf(url),
+    stdout: child.stdout,
+    listening: new Promise((resolve, reject) => {
+      child.stdout.once('data', line => resolve(/http:[^"\s]+/.exec(line)[0]));
+      exited.then(() => reject(new Error(stderr)));
+    }),
     stop: (signal = 'SIGTERM') => {
       child.kill(signal);
       return exited;
     },
   };
+};
+
+export const startBuiltServer = async (env, main = MAIN) => {
+  const server = spawnBuiltServer(env, main);
+  const url = await server.listening;
+  return { ...server, url, call: callerOf(url) };
 };

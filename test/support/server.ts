@@ -51,6 +51,25 @@ export const scratchDatabase = async () => {
           'select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = current_database() and pid <> pg_backend_pid()',
         ),
       ),
+    countLockWaits: async () => {
+      const rows = await query(
+        "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+      );
+      return rows.length;
+    },
+    /** Every row of every table, as JSON. Binary values are read as UTF-8, so that plain text in them shows. */
+    dump: async () => {
+      const tables = await query(
+        "select tablename from pg_tables where schemaname = 'public' order by 1",
+      );
+      const contents = {};
+      for (const { tablename } of tables) {
+        contents[tablename] = await query(`table ${tablename}`);
+      }
+      return JSON.stringify(contents, (_, value) =>
+        value?.type === 'Buffer' ? Buffer.from(value.data).toString() : value,
+      );
+    },
     drop: () => dropDatabase(name),
   };
 };
@@ -73,12 +92,13 @@ export const startTestServer = async ({
     log: { level: 'info', stream },
   });
   const call = callerOf(server.url);
-  const { query, cutConnections } = database;
+  const { query, cutConnections, dump } = database;
   return {
     ...server,
     cutConnections,
     call,
     query,
+    dump,
     log: () => logLines.join(''),
     codeFor: email => codeIn(server.mailbox, email),
     signInByEmail: email => signInByEmail(call, server.mailbox, email),
@@ -90,17 +110,6 @@ export const startTestServer = async ({
       return (
         await call('POST', '/auth/social', { provider: 'apple', identityToken })
       ).body;
-    },
-    /** Every row of every table, as JSON. */
-    dump: async () => {
-      const tables = await query(
-        "select tablename from pg_tables where schemaname = 'public'",
-      );
-      const contents = tables.map(async ({ tablename }) => [
-        tablename,
-        await query(`table ${tablename}`),
-      ]);
-      return JSON.stringify(Object.fromEntries(await Promise.all(contents)));
     },
     stop: async () => {
       await server.stop();
