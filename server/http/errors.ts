@@ -3,7 +3,13 @@ import {
   type ErrorCode,
   type ErrorReason,
 } from '@muhasabah/core';
-import type { FastifyBaseLogger, FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type {
+  FastifyBaseLogger,
+  FastifyError,
+  FastifyInstance,
+  FastifyReply,
+  FastifyRequest,
+} from 'fastify';
 
 /** An error whose `code` and `reason` the API sends to its caller. */
 export class HttpError extends Error {

@@ -46,7 +46,9 @@ const createVersionedEntry = content => ({
   favouriteUpdatedAt: ENTRY.updatedAt,
   versionId: createId('1'),
   replacedVersions: [createId('2')],
-  otherVersions: [{ ...content, id: createId('3'), updatedAt: ENTRY.updatedAt }],
+  otherVersions: [
+    { ...content, id: createId('3'), updatedAt: ENTRY.updatedAt },
+  ],
 });
 const VERSIONED_ENTRY = createVersionedEntry(getContent(ENTRY));
 
@@ -141,11 +143,21 @@ const EMAIL = `${SECRET}@example.com`;
 test.each([
   ['POST', '/auth/email/request', { email: EMAIL, language: 'ar' }, 100],
   ['POST', '/auth/email/verify', { email: EMAIL, code: '123456' }, 100],
-  ['POST', '/auth/social', { provider: 'apple', identityToken: SECRET, nonce: SECRET }, 100],
+  [
+    'POST',
+    '/auth/social',
+    { provider: 'apple', identityToken: SECRET, nonce: SECRET },
+    100,
+  ],
   ['POST', '/reflect/report', { text: SECRET }, 50],
   ['POST', '/reflect/turn', CHAT, 200],
   ['POST', '/reflect/close', CHAT, 200],
-  ['PUT', `/entries/${ENTRY.id}`, { ...ENTRY, baseUpdatedAt: ENTRY.updatedAt, dismissedVersions: [ENTRY.id] }, 700],
+  [
+    'PUT',
+    `/entries/${ENTRY.id}`,
+    { ...ENTRY, baseUpdatedAt: ENTRY.updatedAt, dismissedVersions: [ENTRY.id] },
+    700,
+  ],
 ])('damaged bodies for %s %s cause no server error', fuzzRoute);
 
 test('damaged merges cause no server error', async () => {
@@ -158,7 +170,10 @@ test('damaged merges cause no server error', async () => {
 test('damaged end-to-end merges cause no server error', async () => {
   await server.call('PUT', `/account/encryption/${KEY_ID}`, undefined, token);
   const path = `/entries/merge?keyId=${KEY_ID}`;
-  const merge = { entries: [createVersionedEntry(CIPHERTEXT)], preferences: CIPHERTEXT };
+  const merge = {
+    entries: [createVersionedEntry(CIPHERTEXT)],
+    preferences: CIPHERTEXT,
+  };
   expect((await server.call('POST', path, merge, token)).status).toBe(200);
   await fuzzRoute('POST', path, merge, 300);
 });
@@ -178,30 +193,44 @@ test.each([
   ['PUT', '/account/encryption/VALUE', undefined],
   ['DELETE', '/account/encryption/VALUE', undefined],
   ['POST', '/entries/merge?keyId=VALUE', { entries: [] }],
-])('an invalid value in %s %s gets an error code', async (method, path, body) => {
-  for (const value of INVALID_URL_VALUES) {
-    const response = await server.call(method, path.replace('VALUE', value), body, token);
-    expect(['invalid_request', 'not_found']).toContain(response.body.error);
-  }
-});
+])(
+  'an invalid value in %s %s gets an error code',
+  async (method, path, body) => {
+    for (const value of INVALID_URL_VALUES) {
+      const response = await server.call(
+        method,
+        path.replace('VALUE', value),
+        body,
+        token,
+      );
+      expect(['invalid_request', 'not_found']).toContain(response.body.error);
+    }
+  },
+);
 
 test.each([
   ['GET', '/privacy?language=VALUE', undefined],
   ['POST', '/account/delete', 'email=VALUE'],
   ['POST', '/account/delete', 'email=VALUE&email=VALUE'],
   ['POST', '/account/delete', `email=${EMAIL}&code=VALUE`],
-])('an invalid value in %s %s, with body %s, gets a page', async (method, path, form) => {
-  for (const value of INVALID_URL_VALUES) {
-    const response = await fetch(server.url + path.replace('VALUE', value), {
-      method,
-      headers: { 'content-type': 'application/x-www-form-urlencoded', 'accept-language': value },
-      body: form?.replaceAll('VALUE', value),
-    });
-    expect(response.status).toBeLessThan(500);
-    expect(await response.text()).toMatch(/^<!doctype html>/);
-  }
-  expect(server.log()).not.toContain(SECRET);
-});
+])(
+  'an invalid value in %s %s, with body %s, gets a page',
+  async (method, path, form) => {
+    for (const value of INVALID_URL_VALUES) {
+      const response = await fetch(server.url + path.replace('VALUE', value), {
+        method,
+        headers: {
+          'content-type': 'application/x-www-form-urlencoded',
+          'accept-language': value,
+        },
+        body: form?.replaceAll('VALUE', value),
+      });
+      expect(response.status).toBeLessThan(500);
+      expect(await response.text()).toMatch(/^<!doctype html>/);
+    }
+    expect(server.log()).not.toContain(SECRET);
+  },
+);
 
 test('an invalid time or date is refused, or else comes back from a pull as it was stored', async () => {
   for (const [index, value] of INVALID_VALUES.entries()) {

@@ -66,8 +66,13 @@ test('with one instance killed and the database cut under 200 clients, every wri
     Array.from(
       { length: 200 },
       async (_, index) =>
-        (await signInByEmail(one.call, deployment.mailbox, `client${index}@example.com`))
-          .token,
+        (
+          await signInByEmail(
+            one.call,
+            deployment.mailbox,
+            `client${index}@example.com`,
+          )
+        ).token,
     ),
   );
   const entries = sampleEntries({ count: 6, lastNight: '2027-01-06' });
@@ -131,7 +136,10 @@ test('a half-sent request delays the shutdown only until its deadline', async ()
 }, 20_000);
 
 test('Apple sign-in without a revocation key starts with a warning', async () => {
-  const server = spawnBuiltServer({ ...deployment.env, APPLE_CLIENT_IDS: 'com.example' });
+  const server = spawnBuiltServer({
+    ...deployment.env,
+    APPLE_CLIENT_IDS: 'com.example',
+  });
   let log = '';
   server.stdout.on('data', chunk => (log += chunk));
   await fetch(`${await server.listening}/health`);

@@ -50,24 +50,32 @@ test('a repeated rotation succeeds and changes nothing', async () => {
 test.each([
   ['DIARY_KEY', createKey()],
   ['NEW_DIARY_KEY', 'short'],
-])('a wrong %s stops the rotation with one line and changes nothing', async (name, value) => {
-  const dump = await database.dump();
-  expect(rotateKey({ [name]: value })).toMatchObject({
-    status: 1,
-    stderr: expect.stringMatching(`^${name} .+\n$`),
-  });
-  expect(await database.dump()).toBe(dump);
-});
+])(
+  'a wrong %s stops the rotation with one line and changes nothing',
+  async (name, value) => {
+    const dump = await database.dump();
+    expect(rotateKey({ [name]: value })).toMatchObject({
+      status: 1,
+      stderr: expect.stringMatching(`^${name} .+\n$`),
+    });
+    expect(await database.dump()).toBe(dump);
+  },
+);
 
 test('an instance with the old key fails every read and write, and changes no diary', async () => {
   const newAccount = await createAccount();
   const [stored] = await pullEntries(oldInstance, FORMAT_1.token);
-  const edit = { ...stored, body: 'Edited', updatedAt: new Date().toISOString() };
+  const edit = {
+    ...stored,
+    body: 'Edited',
+    updatedAt: new Date().toISOString(),
+  };
   rotateKey();
   const dump = await database.dump();
 
   expect([
-    (await oldInstance.call('GET', '/entries', undefined, FORMAT_1.token)).status,
+    (await oldInstance.call('GET', '/entries', undefined, FORMAT_1.token))
+      .status,
     await putEntry(oldInstance, edit, FORMAT_1.token),
     await putEntry(oldInstance, ENTRY, newAccount.token),
   ]).toEqual([500, 500, 500]);
@@ -77,7 +85,10 @@ test('an instance with the old key fails every read and write, and changes no di
 test("one account's damaged key does not prevent the rotation of the others", async () => {
   const { token, userId } = await createAccount();
   await putEntry(oldInstance, ENTRY, token);
-  await database.query('update users set wrapped_key = $1 where id = $2', [randomBytes(60), userId]);
+  await database.query('update users set wrapped_key = $1 where id = $2', [
+    randomBytes(60),
+    userId,
+  ]);
   const entries = await pullEntries(oldInstance, FORMAT_1.token);
 
   const { stdout, stderr } = rotateKey();

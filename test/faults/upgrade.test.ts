@@ -74,7 +74,9 @@ test('two instances that upgrade at once both serve every entry', async () => {
 test('an upgrade killed during its SQL migration loses nothing', async () => {
   // Migration 0002 alters `sign_ins`, after 0001 has truncated `entries`.
   await killInstanceAtLock('lock table sign_ins');
-  expect(await pullBodies(await startInstance())).toEqual(toBodiesById(FORMAT_1.entries));
+  expect(await pullBodies(await startInstance())).toEqual(
+    toBodiesById(FORMAT_1.entries),
+  );
 });
 
 test('an upgrade killed while it encrypts resumes', async () => {
@@ -95,15 +97,18 @@ test('an upgrade killed while it encrypts resumes', async () => {
 
 const expectRefusedKey = async DIARY_KEY => {
   const dump = await database.dump();
-  await expect(startInstance({ DIARY_KEY })).rejects.toThrow(/^DIARY_KEY .+\n$/);
+  await expect(startInstance({ DIARY_KEY })).rejects.toThrow(
+    /^DIARY_KEY .+\n$/,
+  );
   expect(await database.dump()).toBe(dump);
 };
 
 test.each([
   ['missing', ''],
   ['hexadecimal', randomBytes(32).toString('hex')],
-])('a %s DIARY_KEY stops the upgrade with one line and changes nothing', (_, key) =>
-  expectRefusedKey(key),
+])(
+  'a %s DIARY_KEY stops the upgrade with one line and changes nothing',
+  (_, key) => expectRefusedKey(key),
 );
 
 test('a wrong DIARY_KEY stops the start with one line and changes nothing', async () => {

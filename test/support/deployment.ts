@@ -1,7 +1,11 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { startMailbox } from '../../dev/server/mailbox';
-import { buildServerBundle, productionEnv, startBuiltServer } from './builtServer';
+import {
+  buildServerBundle,
+  productionEnv,
+  startBuiltServer,
+} from './builtServer';
 import { startModelServer } from './modelServer';
 import { scratchDatabase } from './server';
 
@@ -21,7 +25,12 @@ export const pullEntries = async (server, token) => {
   const pulled = [];
   let page = { cursor: '', more: true };
   while (page.more) {
-    const response = await server.call('GET', `/entries?since=${page.cursor}`, undefined, token);
+    const response = await server.call(
+      'GET',
+      `/entries?since=${page.cursor}`,
+      undefined,
+      token,
+    );
     page = response.body;
     pulled.push(...page.entries);
   }
@@ -53,6 +62,8 @@ export const setUpDeployment = () => {
     await Promise.all(instances.map(instance => instance.stop()));
     await deployment.database.drop();
   });
-  afterAll(() => Promise.all([deployment.mailbox.stop(), deployment.model.stop()]));
+  afterAll(() =>
+    Promise.all([deployment.mailbox.stop(), deployment.model.stop()]),
+  );
   return deployment;
 };
