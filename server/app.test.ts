@@ -22,6 +22,7 @@ test('the OpenAPI description comes from the shared schemas', async () => {
     'deeds',
     'diary',
     'verse',
+    'unsupportedSentences',
   ]);
 });
 

@@ -42,8 +42,6 @@ export const getErrorTrace = (error: unknown): ErrorTrace => {
   };
 };
 
-export const traceOf = getErrorTrace;
-
 const getErrorCode = (error: FastifyError): ErrorCode => {
   if (error instanceof HttpError) {
     return error.code;

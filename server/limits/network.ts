@@ -7,5 +7,3 @@ export const getNetwork = (ip: string): string => {
   }
   return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
 };
-
-export const networkOf = getNetwork;
