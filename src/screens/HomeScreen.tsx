@@ -22,9 +22,6 @@ export const HomeScreen = () => {
   const { night, offersLastNight, chooseNight } = useHomeNight();
   const intention = useIntention(tonight);
   const { eidGreeting } = useNightName(today);
-  const { key } = useNightName(night);
-  const isEid =
-    !!eidGreeting || key === 'eveOfEidAlFitr' || key === 'eveOfEidAlAdha';
   const greeting = eidGreeting ?? t('home.greeting');
 
   return (
@@ -39,16 +36,15 @@ export const HomeScreen = () => {
     >
       <TonightCard
         night={night}
-        isEid={isEid}
         nightSwitch={
           offersLastNight && (
             <NightSwitch chosenNight={night} onChoose={chooseNight} />
           )
         }
       />
+      <YourRamadanCard />
       <AccountNotices />
       <JoinNotice night={night} />
-      <YourRamadanCard />
       <UnfinishedCard />
       <IntentionCard title={t('home.intention')} intention={intention} />
       <StreakCard currentNight={night} />

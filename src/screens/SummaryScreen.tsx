@@ -41,6 +41,7 @@ export const SummaryScreen = () => {
       header={
         <NightHeader
           night={draft.localDate}
+          showsNightName
           title={
             draft.localDate === tonight ? t('entry.summaryTitle') : undefined
           }

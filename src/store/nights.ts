@@ -1,5 +1,6 @@
 import {
   addDays,
+  EVENING_STARTS_AT_HOUR,
   getLiveStreak,
   getNightState,
   type LocalDate,
@@ -14,6 +15,11 @@ export const selectNightState = ({ diary }: RootState, night: LocalDate) =>
       key => diary.loaded[key] ?? [],
     ),
   );
+
+export const selectHasEveningBegun = (
+  { device }: RootState,
+  night: LocalDate,
+): boolean => night < device.today || device.hour >= EVENING_STARTS_AT_HOUR;
 
 /** `needsLastNight` holds while last night is the only gap after an earlier run. */
 export const selectStreakStatus = ({ streak, diary, device }: RootState) => {

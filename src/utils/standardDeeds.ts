@@ -1,12 +1,18 @@
 import {
   BASE_POINTS,
+  type CalendarSettings,
   DAILY_PRAYERS,
   type DeedCategory,
+  findEid,
   type FoundDeed,
+  getHijriDate,
+  getNightInfo,
   type Language,
   LANGUAGES,
+  type LocalDate,
   type Practice,
   PRACTICES,
+  RAMADAN,
 } from '@muhasabah/core';
 import { CATALOGUES } from '../i18n';
 
@@ -39,6 +45,31 @@ export const createStandardDeed = (
     description: isPractice(name) ? practices[name] : categories[name],
     points: BASE_POINTS[category],
   };
+};
+
+/** The chips for `night`, other than the five prayers. */
+export const getOfferedNames = (
+  settings: CalendarSettings,
+  night: LocalDate,
+  owesFasts: boolean,
+): StandardDeed[] => {
+  const isRamadanDay = getHijriDate(settings, night).month === RAMADAN;
+  const isRamadanNight = getNightInfo(settings, night).ramadanNight !== null;
+  const isEid = findEid(settings, night) !== null;
+
+  const names: (StandardDeed | false)[] = [
+    'quran',
+    !isEid && 'fast',
+    isRamadanNight && 'tarawih',
+    owesFasts && !isRamadanDay && !isEid && 'makeUpFast',
+    'dhikr',
+    'sadaqah',
+    'kindness',
+    'witr',
+    'tahajjud',
+    'duha',
+  ];
+  return names.filter(name => name !== false);
 };
 
 const toTextKey = ({ category, description }: FoundDeed) =>

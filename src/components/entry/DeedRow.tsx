@@ -30,22 +30,24 @@ export const DeedRow = ({
       >
         <IconTile icon={icon} tone={isRemoved ? 'secondary' : tone} />
       </View>
-      <View style={styles.details}>
-        <View style={styles.texts}>
-          <UserText
-            text={deed.description}
-            tone={isRemoved ? 'secondary' : 'text'}
-            style={isRemoved && styles.removed}
-          />
-          {!!deed.quote && (
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <View style={styles.texts}>
             <UserText
-              text={t('entry.quote', { text: deed.quote })}
-              size="caption"
-              tone="secondary"
+              text={deed.description}
+              tone={isRemoved ? 'secondary' : 'text'}
+              style={isRemoved && styles.removed}
             />
-          )}
+          </View>
+          {!isRemoved && <AddedPoints points={deed.points} />}
         </View>
-        {!isRemoved && <AddedPoints points={deed.points} />}
+        {!!deed.quote && (
+          <UserText
+            text={t('entry.quote', { text: deed.quote })}
+            size="caption"
+            tone="secondary"
+          />
+        )}
       </View>
     </>
   );
@@ -76,8 +78,7 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingVertical: SPACE.xs,
   },
-  details: {
-    flex: 1,
+  titleLine: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,

@@ -44,6 +44,7 @@ export const DraftEditor = ({ draft }: { draft: Draft }) => {
       header={
         <NightHeader
           night={draft.localDate}
+          showsNightName
           onChangeNight={canChangeNight ? () => setPanel('night') : undefined}
         >
           <IconButton

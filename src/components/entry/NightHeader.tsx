@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useHijri } from '../../hooks/useHijri';
+import { useNightName } from '../../hooks/useNightName';
 import { Header } from '../common';
 
 interface NightHeaderProps extends PropsWithChildren {
@@ -10,6 +11,8 @@ interface NightHeaderProps extends PropsWithChildren {
   /** The night's date by default. */
   title?: string;
   isDeviceCopy?: boolean;
+  /** Replaces the Hijri date with the name of a sacred night. */
+  showsNightName?: boolean;
   onChangeNight?: () => void;
 }
 
@@ -17,15 +20,18 @@ export const NightHeader = ({
   night,
   title,
   isDeviceCopy,
+  showsNightName,
   onChangeNight,
   children,
 }: NightHeaderProps) => {
   const { t } = useTranslation();
   const date = useAppearance().format.date(night);
+  const hijriDate = useHijri().full(night);
+  const { name } = useNightName(night);
   return (
     <Header
       title={title ?? (isDeviceCopy ? t('diary.deviceCopy', { date }) : date)}
-      subtitle={useHijri().full(night)}
+      subtitle={showsNightName && name ? name : hijriDate}
       titleHint={t('entry.changeNight')}
       onTitlePress={onChangeNight}
     >

@@ -1,10 +1,11 @@
-import { EVENING_STARTS_AT_HOUR, type LocalDate } from '@muhasabah/core';
+import type { LocalDate } from '@muhasabah/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useHijri } from '../../hooks/useHijri';
 import { useNightName } from '../../hooks/useNightName';
 import { useAppSelector } from '../../hooks/useStore';
+import { selectHasEveningBegun } from '../../store/nights';
 import { Text } from '../common';
 
 const MAX_TEXT_SCALE = 1.5;
@@ -14,13 +15,13 @@ export const NightTitle = ({ night }: { night: LocalDate }) => {
   const { format } = useAppearance();
   const hijri = useHijri();
   const { titleParts, key, ramadanNight } = useNightName(night);
-  const { today, tonight, hour } = useAppSelector(state => state.device);
+  const { today, tonight } = useAppSelector(state => state.device);
+  const hasBegun = useAppSelector(state => selectHasEveningBegun(state, night));
 
   // Between midnight and 04:00 the dates are today's, and the last line names the night's.
   const date = night === tonight ? today : night;
   const name = titleParts.at(-1);
-  const isAhead =
-    night === today && hour < EVENING_STARTS_AT_HOUR && !!(key ?? ramadanNight);
+  const isAhead = !hasBegun && !!(key ?? ramadanNight);
   const overline = format.joinParts([
     isAhead && t('home.thisEvening'),
     ...titleParts.slice(0, -1),
@@ -42,7 +43,7 @@ export const NightTitle = ({ night }: { night: LocalDate }) => {
       </Text>
       {date !== night && (
         <Text {...lineProps} size="detail" weight="medium" tone="onSkySoft">
-          {t('home.afterMidnight', { date: format.weekdayAndDate(night) })}
+          {t('home.afterMidnight', { weekday: format.longWeekday(night) })}
         </Text>
       )}
     </View>

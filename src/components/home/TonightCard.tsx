@@ -3,7 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useNight } from '../../hooks/useNight';
+import { useNightName } from '../../hooks/useNightName';
 import { useAppSelector } from '../../hooks/useStore';
+import { selectHasEveningBegun } from '../../store/nights';
 import { selectIsExcused } from '../../store/observance';
 import { SkyCard, Star } from '../common';
 import { EidLanterns } from '../ramadan/EidLanterns';
@@ -14,18 +16,22 @@ import { PointsSheet } from './PointsSheet';
 
 interface TonightCardProps {
   night: LocalDate;
-  isEid: boolean;
   /** Shown beside the ring. */
   nightSwitch?: ReactNode;
 }
 
-export const TonightCard = ({
-  night,
-  isEid,
-  nightSwitch,
-}: TonightCardProps) => {
+/** From the evening before Eid until the end of its own night. */
+const useIsEid = (night: LocalDate): boolean => {
+  const { key, eidGreeting } = useNightName(night);
+  const hasBegun = useAppSelector(state => selectHasEveningBegun(state, night));
+  const isEve = key === 'eveOfEidAlFitr' || key === 'eveOfEidAlAdha';
+  return eidGreeting !== null || (isEve && hasBegun);
+};
+
+export const TonightCard = ({ night, nightSwitch }: TonightCardProps) => {
   const { quietMode, dailyGoal } = useAppSelector(state => state.profile);
   const isExcused = useAppSelector(state => selectIsExcused(state, night));
+  const isEid = useIsEid(night);
   const { totalPoints } = useNight(night);
   const [showsPoints, setShowsPoints] = useState(false);
 

@@ -2,23 +2,23 @@ import type { Plan } from '@muhasabah/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { usePlans } from '../../hooks/usePlans';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectEntitlement } from '../../store/entitlement';
 import {
   Button,
-  Card,
   ChoiceCard,
   ChoiceGroup,
   EmptyState,
   Header,
   Loading,
   Notice,
-  Row,
   Screen,
   showToast,
   SkyBanner,
+  Text,
 } from '../common';
 import { FreeSessions } from './FreeSessions';
 import { useFreePlan } from './useFreePlan';
@@ -58,25 +58,26 @@ export const PlanChooser = () => {
     <Screen
       header={<Header title={t('plans.screen')} />}
       footer={
-        offers.value && (
-          <>
-            {hasFailed && <Notice variant="error" text={t('plans.failed')} />}
-            {foundNothing && <Notice text={t('plans.nothingToRestore')} />}
-            <Button
-              label={t('plans.buy')}
-              busy={isBusy}
-              disabled={isOwned}
-              onPress={() => purchase(chosen)}
-            />
+        <>
+          {hasFailed && <Notice variant="error" text={t('plans.failed')} />}
+          {foundNothing && <Notice text={t('plans.nothingToRestore')} />}
+          <Button
+            label={t('plans.buy')}
+            busy={isBusy}
+            disabled={isOwned || !offers.value}
+            onPress={() => purchase(chosen)}
+          />
+          {allowsWriting && !entitlement.isPro && (
             <Button
               variant="text"
               size="small"
-              label={t('plans.restore')}
+              icon="feather"
+              label={t('home.writeTonight')}
               disabled={isBusy}
-              onPress={restore}
+              onPress={writeByHand}
             />
-          </>
-        )
+          )}
+        </>
       }
     >
       <SkyBanner title={t('plans.title')} text={t('plans.text')} />
@@ -102,18 +103,18 @@ export const PlanChooser = () => {
           ))}
         </ChoiceGroup>
       )}
-      {allowsWriting && !entitlement.isPro && (
-        <Card variant="rows">
-          <Row
-            icon="feather"
-            tone="teal"
-            title={t('home.writeTonight')}
-            detail={t('home.writeTonightText')}
-            onPress={writeByHand}
-          />
-        </Card>
-      )}
-      <Notice text={statusText} />
+      <View>
+        <Text size="detail" tone="secondary" centered>
+          {statusText}
+        </Text>
+        <Button
+          variant="text"
+          size="small"
+          label={t('plans.restore')}
+          disabled={isBusy}
+          onPress={restore}
+        />
+      </View>
     </Screen>
   );
 };

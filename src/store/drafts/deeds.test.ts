@@ -1,5 +1,5 @@
 import { DAILY_PRAYERS } from '@muhasabah/core';
-import { createStandardDeed } from '../../utils/standardDeeds';
+import { createStandardDeed, getOfferedNames } from '../../utils/standardDeeds';
 import { getRecentDeeds } from '../diary/recent';
 import { hasDeed, toggleDeeds } from './deeds';
 import { getKeptDeeds } from './rules';
@@ -71,4 +71,22 @@ test('recent deeds are distinct, have no standard chip, and come most frequent f
     'Called Mum',
     'Fed the cat',
   ]);
+});
+
+test.each([
+  ['an ordinary night', '2027-01-07', false, ['fast']],
+  [
+    'an ordinary night with fasts owed',
+    '2027-01-07',
+    true,
+    ['fast', 'makeUpFast'],
+  ],
+  ['the eve of Ramadan', '2027-02-07', false, ['fast', 'tarawih']],
+  ['Ramadan with fasts owed', '2027-02-20', true, ['fast', 'tarawih']],
+  ['the eve of Eid', '2027-03-09', true, ['fast']],
+  ['Eid', '2027-03-10', true, []],
+])('the fast and tarawih chips of %s', (_, night, owesFasts, expected) => {
+  const settings = { countryCode: 'MY', hijriCorrection: 0 };
+  const names = getOfferedNames(settings, night, owesFasts);
+  expect(names.filter(name => /fast|tarawih/i.test(name))).toEqual(expected);
 });

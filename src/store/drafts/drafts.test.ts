@@ -1,4 +1,4 @@
-import { getVerse, NO_VERSE } from '@muhasabah/core';
+import { getVerse, listVerses, NO_VERSE } from '@muhasabah/core';
 import { sampleEntries } from '../../../dev/samples/diary';
 import { storedRows } from '../../../dev/samples/storedRows';
 import { createPhone } from '../../../test/support/phone';
@@ -6,6 +6,7 @@ import { startByHand } from './byHand';
 import { toDraft } from './rules';
 import { draftChanged, draftOpened } from './slice';
 import { closeDraft } from './unsaved';
+import { findNextVerse } from './verses';
 
 const [SAMPLE] = sampleEntries({ count: 1, lastNight: '2027-01-06' });
 
@@ -52,4 +53,12 @@ test('editing an imported entry adds no verse', async () => {
   await phone.saveAs(SAMPLE.id, 'Edited.');
   const [entry] = await phone.diary();
   expect([entry.body, getVerse(entry)]).toEqual(['Edited.', null]);
+});
+
+test("the word for the day chooses the verse's theme", async () => {
+  const phone = await createPhone('').launch();
+  const verse = await phone.dispatch(
+    findNextVerse(getVerse(SAMPLE), 'worried', []),
+  );
+  expect(listVerses([], ['worry'])).toContainEqual(verse);
 });
