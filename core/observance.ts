@@ -97,15 +97,17 @@ export const mergeObservances = (a: Observance, b: Observance): Observance => ({
   ),
 });
 
-/** One date for each fast, oldest first. A day's entries count once, and not beside a manual record. */
-const getMakeUpDates = (fasts: readonly MakeUpFast[]): LocalDate[] => {
-  const getDates = (source: MakeUpFast['source']) =>
-    fasts.filter(fast => fast.source === source).map(fast => fast.localDate);
-  const manualDates = getDates('manual');
-  const entryDates = [...new Set(getDates('entry'))].filter(
-    date => !manualDates.includes(date),
-  );
-  return [...manualDates, ...entryDates].sort();
+/** The latest date up to `night` without a make-up fast. A day holds one fast, so a second record is for an earlier day. */
+export const findFreeMakeUpDate = (
+  fasts: readonly MakeUpFast[],
+  night: LocalDate,
+): LocalDate => {
+  const usedDates = new Set(fasts.map(fast => fast.localDate));
+  let date = night;
+  while (usedDates.has(date)) {
+    date = addDays(date, -1);
+  }
+  return date;
 };
 
 /** A make-up fast counts only towards a Ramadan before it. */
@@ -117,8 +119,9 @@ export const countFastsOwed = ({
   const ramadanDates = missedFasts
     .map(({ year }) => hijriToGregorian('SA', { year, month: RAMADAN, day: 3 }))
     .sort();
+  const makeUpDates = new Set(makeUpFasts.map(fast => fast.localDate).sort());
   let madeUpCount = 0;
-  for (const date of getMakeUpDates(makeUpFasts)) {
+  for (const date of makeUpDates) {
     const oldestOwed = ramadanDates[madeUpCount];
     if (oldestOwed && oldestOwed <= date) {
       madeUpCount += 1;

@@ -17,7 +17,7 @@ export const getOccasions = (
 ): Occasion[] => {
   const settings = { countryCode, hijriCorrections, showsAllSacredDates };
   const { key, ramadanNight } = getNightInfo(settings, night);
-  const found = [
+  const found: (Occasion | false | null)[] = [
     getWeekday(night) === FRIDAY && 'friday',
     ramadanNight !== null && 'ramadan',
     (ramadanNight ?? 0) >= FIRST_OF_LAST_TEN_NIGHTS && 'lastTenNights',

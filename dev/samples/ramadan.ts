@@ -12,7 +12,7 @@ export const createSampleRamadan = (language: Language): Entry[] =>
         ...(index % 4 > 0 ? (['tarawih'] as const) : []),
       ];
       const deeds = [
-        ...entry.deeds,
+        ...entry.deeds.filter(({ practice }) => practice !== 'fast'),
         ...practices.map(practice => ({
           id: createId(),
           ...createStandardDeed(practice, language),

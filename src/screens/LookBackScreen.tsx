@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MonthHeatMap, NightHeatMap } from '../components/charts/HeatMap';
 import { PeriodPager } from '../components/charts/PeriodPager';
-import { ReportCards } from '../components/charts/ReportCards';
+import { ReportCards, ReportFigures } from '../components/charts/ReportCards';
 import {
   Chip,
   ChipGroup,
@@ -34,6 +34,7 @@ export const LookBackScreen = () => {
     [date, kind, profile],
   );
   const { report, hasFailed, retry } = useReport(period);
+  const showsReport = report !== undefined && !profile.quietMode;
 
   const ramadanYear = getLatestRamadanYear(
     profile,
@@ -76,6 +77,7 @@ export const LookBackScreen = () => {
         ) : (
           <NightHeatMap period={period} report={report} />
         )}
+        {showsReport && <ReportFigures report={report} />}
       </PeriodPager>
       {hasRamadan && <RamadanLink hijriYear={ramadanYear} />}
       {hasFailed && (
@@ -86,7 +88,7 @@ export const LookBackScreen = () => {
         />
       )}
       {!report && !hasFailed && <Loading />}
-      {report && !profile.quietMode && <ReportCards report={report} />}
+      {showsReport && <ReportCards report={report} />}
     </Screen>
   );
 };

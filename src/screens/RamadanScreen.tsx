@@ -1,5 +1,5 @@
 import { getRamadanRange, summarizeRamadan } from '@muhasabah/core';
-import { useMemo } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header, Loading, Notice, Screen } from '../components/common';
 import { MakeUpFastsCard } from '../components/ramadan/MakeUpFastsCard';
@@ -7,6 +7,7 @@ import { OwnWordsCard } from '../components/ramadan/OwnWordsCard';
 import { RamadanBanner } from '../components/ramadan/RamadanBanner';
 import { RamadanNightsCard } from '../components/ramadan/RamadanNightsCard';
 import { useEntriesBetween } from '../hooks/useEntries';
+import { useLoaded } from '../hooks/useLoaded';
 import { useProfile } from '../hooks/useProfile';
 import type { ScreenProps } from '../navigation/routes';
 import { chooseRamadanQuotes } from '../utils/ramadanQuotes';
@@ -17,9 +18,8 @@ export const RamadanScreen = ({ route }: ScreenProps<'Ramadan'>) => {
   const { hijriYear } = route.params;
   const range = getRamadanRange(profile, hijriYear);
   const { entries, isLoading } = useEntriesBetween(range.from, range.to);
-  const quotes = useMemo(
-    () => (isLoading ? [] : chooseRamadanQuotes(profile, entries)),
-    [entries, isLoading, profile],
+  const { value: quotes = [] } = useLoaded(
+    useCallback(async () => (isLoading ? [] : chooseRamadanQuotes(profile, entries)), [entries, isLoading, profile]),
   );
 
   return (

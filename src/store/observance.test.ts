@@ -100,10 +100,16 @@ describe('the fasts owed', () => {
     expect(countOwed()).toBe(3);
   });
 
-  test('count an entry and a manual record of the same day once', async () => {
+  test('count a manual record and a later entry of the same day once', async () => {
     addMakeUpFast();
     await writeMakeUpFast();
     expect(countOwed()).toBe(2);
+  });
+
+  test("count a manual record after the day's entry as another fast", async () => {
+    await writeMakeUpFast();
+    addMakeUpFast();
+    expect(countOwed()).toBe(1);
   });
 
   test('ignore make-up fasts from before their Ramadan', () => {

@@ -2,6 +2,7 @@ import {
   countFastsOwed,
   endExcusedPeriods,
   type Entry,
+  findFreeMakeUpDate,
   isExcused,
   isSameFast,
   type LocalDate,
@@ -77,7 +78,8 @@ export const observanceSlice = createSlice({
       { makeUpFasts },
       { payload }: PayloadAction<Omit<MakeUpFast, 'source'>>,
     ) => {
-      makeUpFasts.push({ ...payload, source: 'manual' });
+      const localDate = findFreeMakeUpDate(makeUpFasts, payload.localDate);
+      makeUpFasts.push({ id: payload.id, source: 'manual', localDate });
     },
     makeUpFastRemoved: (observance, { payload: id }: PayloadAction<string>) =>
       removeMakeUpFast(observance, id),

@@ -1,15 +1,14 @@
 import { createCalendarSettings } from '../../test/support/calendarSettings';
 import { chooseRamadanQuotes } from './ramadanQuotes';
 
-const chooseTexts = (...entries) =>
-  chooseRamadanQuotes(
+const chooseTexts = async (...entries) =>
+  (await chooseRamadanQuotes(
     createCalendarSettings('MY'),
     entries.map(entry => ({ localDate: '2027-02-10', ...entry })),
-  ).map(quote => quote.text);
+  )).map(quote => quote.text);
 
-test('prefers starred entries, Laylatul Qadr and hand-written ones, and lists them by date', () => {
-  expect(
-    chooseTexts(
+test('prefers starred entries, Laylatul Qadr and hand-written ones, and lists them by date', async () => {
+  expect(await chooseTexts(
       { body: 'A long entry that the AI wrote.', sessionId: 'a' },
       { body: 'The 27th.', sessionId: 'b', localDate: '2027-03-05' },
       {
@@ -23,15 +22,13 @@ test('prefers starred entries, Laylatul Qadr and hand-written ones, and lists th
   ).toEqual(['By hand.', 'Starred.', 'The 27th.']);
 });
 
-test('skips empty and repeated texts', () => {
-  expect(
-    chooseTexts({ body: '' }, { body: 'Fasted.' }, { body: 'Fasted.' }),
+test('skips empty and repeated texts', async () => {
+  expect(await chooseTexts({ body: '' }, { body: 'Fasted.' }, { body: 'Fasted.' }),
   ).toEqual(['Fasted.']);
 });
 
-test('does not quote words about self-harm', () => {
-  expect(
-    chooseTexts({ body: 'I want to kill myself.', favourite: true }),
+test('does not quote words about self-harm', async () => {
+  expect(await chooseTexts({ body: 'I want to kill myself.', favourite: true }),
   ).toEqual([]);
 });
 
@@ -47,6 +44,6 @@ test.each([
     'كلمات '.repeat(50),
     `${'كلمات '.repeat(25)}كلمات…`,
   ],
-])('a quote ends with %s', (_, body, text) => {
-  expect(chooseTexts({ body })).toEqual([text]);
+])('a quote ends with %s', async (_, body, text) => {
+  expect(await chooseTexts({ body })).toEqual([text]);
 });

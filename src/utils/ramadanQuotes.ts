@@ -3,12 +3,12 @@ import {
   daysBetween,
   type Entry,
   getNightInfo,
-  mentionsSelfHarm,
   truncateText,
 } from '@muhasabah/core';
+import { detectSelfHarm } from './detectSelfHarm';
 
 const QUOTE_COUNT = 3;
-const MAX_QUOTE_LENGTH = 160;
+const MAX_QUOTE_LENGTH = 120;
 
 export interface Quote {
   entry: Entry;
@@ -37,11 +37,11 @@ const getPriority = (settings: CalendarSettings, entry: Entry): number => {
   return entry.sessionId ? 0 : 1;
 };
 
-/** A few openings of `entries`, word for word and oldest first. None mentions self-harm. */
-export const chooseRamadanQuotes = (
+/** A few openings of `entries`, word for word and oldest first. An entry that mentions self-harm is skipped. */
+export const chooseRamadanQuotes = async (
   settings: CalendarSettings,
   entries: readonly Entry[],
-): Quote[] => {
+): Promise<Quote[]> => {
   const candidates = entries
     .map(entry => ({ entry, priority: getPriority(settings, entry) }))
     .sort(
@@ -53,7 +53,7 @@ export const chooseRamadanQuotes = (
   for (const { entry } of candidates) {
     const text = getOpening(entry.body);
     const isDuplicate = quotes.some(quote => quote.text === text);
-    if (text && !isDuplicate && !mentionsSelfHarm(text)) {
+    if (text && !isDuplicate && !(await detectSelfHarm(entry.body))) {
       quotes.push({ entry, text });
     }
     if (quotes.length === QUOTE_COUNT) {

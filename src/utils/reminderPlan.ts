@@ -1,6 +1,7 @@
 import {
   addDays,
   type CalendarSettings,
+  EVENING_STARTS_AT_HOUR,
   findAnnouncedDay,
   getNight,
   getNightInfo,
@@ -26,8 +27,6 @@ export interface ReminderOptions {
 
 // iOS keeps at most 64 pending notifications for an app.
 const REMINDER_COUNT = 60;
-
-const EVENING_STARTS_AT_HOUR = 18;
 
 /** The sacred night that has begun by `hour` of `night`, and the sacred night or day that comes next. */
 const describeSacredDates = (

@@ -113,7 +113,7 @@ const useStyles = themedStyles(colors => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  written: { borderColor: colors.brand },
+  written: { borderColor: `${colors.brand}80` },
   today: { backgroundColor: colors.brand },
   hijriDay: { marginTop: -3 },
   marks: { flexDirection: 'row', justifyContent: 'center', gap: 2, height: 3 },

@@ -2,6 +2,7 @@ import {
   getHijriDate,
   getHijriMonthRange,
   isSameFast,
+  listDates,
   type LocalDate,
   RAMADAN,
 } from '@muhasabah/core';
@@ -121,11 +122,15 @@ export const MissedFastsSheet = ({
 }: MissedFastsSheetProps) => {
   const { t } = useTranslation();
   const { format } = useAppearance();
+  const styles = useStyles();
   const hijri = useHijri();
   const range = getHijriMonthRange(useProfile().profile, {
     year: hijriYear,
     month: RAMADAN,
   });
+  const hasExcusedDay = useAppSelector(state =>
+    listDates(range).some(date => selectIsExcused(state, date)),
+  );
   return (
     <Sheet title={t('ramadan.makeUp.title')} onClose={onClose}>
       <View>
@@ -137,6 +142,12 @@ export const MissedFastsSheet = ({
           ])}
         </Text>
         <RangeGrid range={range} renderDay={date => <FastCell date={date} />} />
+        {hasExcusedDay && (
+          <View aria-hidden style={styles.legend}>
+            <Icon name="leaf" tone="teal" size={12} />
+            <Text size="caption" tone="secondary">{t('ramadan.excused')}</Text>
+          </View>
+        )}
       </View>
       <MakeUpControls />
       <PrivateRecordNote />
@@ -154,6 +165,7 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.inset,
   },
   missed: { backgroundColor: colors.brand },
+  legend: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-end', gap: SPACE.xs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   button: { flexGrow: 1 },
 }));

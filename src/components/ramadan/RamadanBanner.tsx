@@ -40,7 +40,7 @@ export const RamadanBanner = ({ hijriYear }: { hijriYear: number }) => {
       };
 
   return (
-    <SkyCard>
+    <SkyCard variant={isEid ? 'eid' : 'night'}>
       {isEid && <EidLanterns />}
       <View style={styles.texts}>
         <Text

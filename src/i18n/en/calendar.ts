@@ -54,7 +54,7 @@ export const calendar = {
   showAllDetail: 'Also those not commonly observed in your country',
   correction: {
     title: 'Hijri date correction',
-    note: 'If you follow a local sighting or another body, choose the date that {{date}} has by day. It applies only in {{country}}, and earlier months keep their dates.',
+    note: 'If you follow a local sighting or another body, choose the Hijri date for the daytime of {{date}}. It applies only in {{country}}, and earlier months keep their dates.',
     fromSunset: 'From sunset: {{date}}',
     none: 'No correction',
     ahead_one: '{{count, number}} day ahead',
