@@ -50,7 +50,7 @@ test('a half-typed reply survives a kill, and the session can be discarded', asy
 
   await phone.press('home.resume');
   await expect(phone.field('Write a reply')).toHaveValue('And then I');
-  await phone.press('common.back');
+  await phone.press('common.menu');
   await phone.press('chat.discard');
   await phone.press('common.discard');
   await expect(phone.button('Start reflection')).toBeVisible();
@@ -126,4 +126,19 @@ test('a chat of an earlier night is headed by its date', async ({ phone }) => {
   await phone.row('Unfinished reflection').click();
   await expect(phone.field('Write a reply')).toBeVisible();
   await expect(phone.text('Thursday 7 January')).toBeVisible();
+});
+
+test('the reply counter shows only from the ninth reply', async ({
+  phone,
+  model,
+}) => {
+  model.answer = () => ({ topic: 'listen', message: 'I am listening.' });
+  await phone.open();
+  await phone.press('home.start');
+  for (let replyCount = 0; replyCount < 8; replyCount++) {
+    await phone.say('It was hard.');
+  }
+  await expect(phone.text('of 12')).toHaveCount(0);
+  await phone.say('It was hard.');
+  await expect(phone.text('Reply 9 of 12')).toBeVisible();
 });

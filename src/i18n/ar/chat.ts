@@ -28,7 +28,8 @@ export const chat: Translation<typeof english, 'ar'> = {
   finishByHand: 'إكمال الكتابة بنفسي',
   nightCompleted:
     'اكتملت محاسبة هذه الليلة من قبل، ويمكنك إضافة هذه الكلمات بنفسك.',
-  allowanceUsed: 'نفدت الجلسات المجانية للشهر. كلماتك محفوظة.',
+  allowanceUsed:
+    'نفدت الجلسات المجانية للشهر، مع احتساب أي يومية لم تُحفظ بعد. كلماتك باقية.',
   seePlans: 'عرض الخطط',
   chooseMessage: 'أي رسالة؟',
   starters: {

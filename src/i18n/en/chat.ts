@@ -26,7 +26,8 @@ export const chat = {
   finishByHand: 'Finish by hand',
   nightCompleted:
     'This night already has its reflection. You can add these words by hand.',
-  allowanceUsed: "The month's free sessions are used up. Your words are kept.",
+  allowanceUsed:
+    "The month's free sessions are used up, counting any entry not yet saved. Your words are kept.",
   seePlans: 'See plans',
   chooseMessage: 'Which message?',
   starters: {

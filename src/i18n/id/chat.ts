@@ -30,7 +30,7 @@ export const chat: Translation<typeof english, 'id'> = {
   nightCompleted:
     'Muhasabah untuk malam tersebut sudah selesai. Kamu bisa menambahkan tulisan ini sendiri.',
   allowanceUsed:
-    'Sesi gratis bulan tersebut sudah habis. Tulisanmu tetap tersimpan.',
+    'Sesi gratis bulan tersebut sudah habis, termasuk catatan yang belum disimpan. Tulisanmu tidak hilang.',
   seePlans: 'Lihat paket',
   chooseMessage: 'Pesan yang mana?',
   starters: {

@@ -30,7 +30,7 @@ export const chat: Translation<typeof english, 'ms'> = {
   nightCompleted:
     'Muhasabah untuk malam tersebut sudah selesai. Anda boleh menambah tulisan ini sendiri.',
   allowanceUsed:
-    'Sesi percuma bulan berkenaan sudah habis. Tulisan anda masih ada.',
+    'Sesi percuma bulan berkenaan sudah habis, termasuk catatan yang belum disimpan. Tulisan anda masih ada.',
   seePlans: 'Lihat pelan',
   chooseMessage: 'Mesej yang mana?',
   starters: {

@@ -28,7 +28,8 @@ export const chat: Translation<typeof english, 'tr'> = {
   finishByHand: 'Kendim tamamlayayım',
   nightCompleted:
     'Bu gecenin muhasebesi zaten tamamlandı. Yazdıklarını kendin ekleyebilirsin.',
-  allowanceUsed: 'Ayın ücretsiz sohbet hakları bitti. Yazdıkların duruyor.',
+  allowanceUsed:
+    'Kaydedilmemiş günlükler de sayılınca ayın ücretsiz sohbet hakları bitti. Yazdıkların duruyor.',
   seePlans: 'Planları gör',
   chooseMessage: 'Hangi mesaj?',
   starters: {

@@ -144,6 +144,13 @@ describe('a chat of an earlier night', () => {
     expect(phone.state().aiCall.failure).toBe('allowance_used');
   });
 
+  test("holds the month's last session while its Summary is unsaved", async () => {
+    await phone.dispatch(finishSession());
+    phone.dispatch(accountSessionsCounted({ month: '2027-01', sessions: 4 }));
+    await openChat(TONIGHT);
+    expect(phone.state().aiCall.failure).toBe('allowance_used');
+  });
+
   test('is added once when its account returns', async () => {
     const { reflection } = phone.state();
     phone = await createPhone(server.url).launch();
