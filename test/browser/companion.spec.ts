@@ -52,6 +52,16 @@ test('chips start a sentence or decline a question', async ({
   await expect(phone.text('Some days are quiet.')).toBeVisible();
 });
 
+test('the All five and Yes chips earn their deeds', async ({ phone }) => {
+  await phone.open();
+  await phone.press('home.start');
+  await phone.say('It was fine.');
+  await phone.press('chat.answers.allFive');
+  await phone.press('chat.answers.yes');
+  await phone.press('chat.finish');
+  await expect(phone.text('60 points')).toBeVisible();
+});
+
 test('with no connection, self-harm in any language shows the help line and the emergency number', async ({
   phone,
   page,

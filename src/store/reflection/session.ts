@@ -61,6 +61,19 @@ export const createMessage = (message: ChatMessage, now: Date): Message => ({
   createdAt: now.toISOString(),
 });
 
+/** The typed words as a message, or undefined if they are empty or too long. */
+export const createReply = ({ typedReply, dismissedText }: Session, now: Date) =>
+  textProblem(typedReply, LIMITS.replyLength)
+    ? undefined
+    : createMessage(
+        {
+          role: 'user',
+          text: typedReply,
+          ...(typedReply === dismissedText && { supportDismissed: true }),
+        },
+        now,
+      );
+
 export const getSessions = ({ session, setAside }: ReflectionState) =>
   session ? [session, ...setAside] : setAside;
 

@@ -1,22 +1,17 @@
 import {
-  type Closing,
   getAllowanceMonth,
   getNight,
-  getReplies,
-  LIMITS,
   type LocalDate,
-  textProblem,
-  type Turn,
 } from '@muhasabah/core';
 import { v4 as createId } from 'uuid';
 import { getFailure } from '../../api/http';
 import { getEntryKey, hasKey } from '../diary/keys';
-import { draftDropped, draftOpened } from '../drafts/slice';
-import { createSummaryDraft } from '../drafts/summary';
+import { draftDropped } from '../drafts/slice';
 import { entrySaved } from '../events';
 import type { AsyncThunk, Thunk } from '../types';
 import { aiCallEnded, type AiCallFailure, aiCallStarted } from './aiCall';
 import { buildChatRequest } from './chatRequest';
+import { receiveClosing, receiveTurn } from './responses';
 import { screenReplies } from './screening';
 import {
   selectCanReply,
@@ -26,7 +21,7 @@ import {
 import {
   awaitsAi,
   canFinish,
-  createMessage,
+  createReply,
   getSessions,
   type Session,
 } from './session';
@@ -40,49 +35,12 @@ import {
   sessionStarted,
   supportDismissed,
   supportOffered,
-  turnArrived,
 } from './slice';
-
-const createReply = ({ typedReply, dismissedText }: Session, now: Date) =>
-  textProblem(typedReply, LIMITS.replyLength)
-    ? undefined
-    : createMessage(
-        {
-          role: 'user',
-          text: typedReply,
-          ...(typedReply === dismissedText && { supportDismissed: true }),
-        },
-        now,
-      );
 
 export const cancelAiCall = (): Thunk => (dispatch, _, tools) => {
   tools.aiCall?.abort();
   dispatch(aiCallEnded(null));
 };
-
-const receiveTurn =
-  (turn: Turn): Thunk =>
-  (dispatch, _, { services }) => {
-    if (turn.end && turn.reason === 'support') {
-      dispatch(supportOffered());
-      return;
-    }
-    const { message: text, topic } = turn;
-    const message = text
-      ? createMessage({ role: 'ai', text, topic }, services.now())
-      : undefined;
-    dispatch(turnArrived({ message, hasEnded: turn.end }));
-  };
-
-const receiveClosing =
-  (session: Session, closing: Closing): Thunk =>
-  dispatch => {
-    const { id: sessionId, entryId, localDate, monthKey, messages } = session;
-    const identity = { id: entryId, sessionId, localDate, monthKey };
-    dispatch(
-      draftOpened(createSummaryDraft(identity, closing, getReplies(messages))),
-    );
-  };
 
 /** Asks the AI for whatever the session lacks. A retry or a resume is the same call, so it adds no message. */
 export const continueSession =
