@@ -10,6 +10,7 @@ import {
 import { Platform, Share } from 'react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
 import type { PageLayout, Sharing } from '../src/services/sharing';
+import { withSystemDialog } from './appState';
 import { shareFiles } from './cachedFiles';
 
 // The library prints on the load event, which waits only for fonts that a layout has requested.
@@ -42,7 +43,7 @@ export const createSharing = (): Sharing => {
   const launchCleanup = removeTemporaryPdfs();
   return {
     shareText: async message => {
-      await Share.share({ message });
+      await withSystemDialog(() => Share.share({ message }));
     },
 
     sharePdfs: (documents, layout) =>

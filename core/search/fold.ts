@@ -20,8 +20,10 @@ const VARIANTS: Record<string, string> = {
 const MARKS = /[\p{M}\p{Cf}\u0640]/gu;
 const APOSTROPHES_AND_HYPHENS = /['`´ʻʾʿ\-\u2010\u2011]/g;
 
-// The frequent characters that fold to themselves.
-const FOLDED_RUN = /[\n ,.a-z\u0627\u0628\u062A-\u063A\u0641-\u0648\u064A]*/y;
+// ASCII and the Arabic letters that fold to themselves.
+const FOLDED_RUN = /[\0-~\u0627\u0628\u062A-\u063A\u0641-\u0648\u064A]*/y;
+// The exceptions in lower-case ASCII.
+const ASCII_JOINERS = ["'", '`', '-'];
 
 const skipFoldedRun = (text: string, index: number): number => {
   FOLDED_RUN.lastIndex = index;
@@ -39,17 +41,22 @@ const createTextFolder = (foldCharacter: (character: string) => string) => {
     return folded;
   };
 
+  // On Hermes, one native pass over every occurrence beats a callback for each.
+  const foldEveryOccurrence = (text: string, character: string): string => {
+    const folded = getFolded(character);
+    return folded === character ? text : text.replaceAll(character, folded);
+  };
+
   return (text: string): string => {
     let result = text.toLowerCase();
+    for (const character of ASCII_JOINERS) {
+      result = foldEveryOccurrence(result, character);
+    }
     let index = skipFoldedRun(result, 0);
     while (index < result.length) {
       const character = String.fromCodePoint(result.codePointAt(index)!);
-      const folded = getFolded(character);
-      if (folded !== character) {
-        // On Hermes, one native pass over every occurrence beats a callback for each.
-        result = result.split(character).join(folded);
-      }
-      index = skipFoldedRun(result, index + folded.length);
+      result = foldEveryOccurrence(result, character);
+      index = skipFoldedRun(result, index + getFolded(character).length);
     }
     return result;
   };

@@ -56,9 +56,11 @@ describe.each(
       ['solat', 'Sholat Subuh', 'Sholat'],
       ['sholat', 'Salat Subuh', 'Salat'],
       ['salat', 'Selepas solatku', 'solat'],
-      ['dhikr', 'Saya berzikir', 'zikir'],
+      ['dhikr', 'Saya berzikir', 'berzikir'],
       ['dzikir', 'Evening dhikr', 'dhikr'],
       ['berdzikir', 'Saya berzikir', 'berzikir'],
+      ['quran', "Kur'an'ı okudum", "Kur'an"],
+      ['salah', 'Solat Subuh', 'Solat'],
       ['asr', 'Solat Asar, lalu pulang', 'Asar'],
       ['inshallah', 'Esok, insya Allah', 'insya Allah'],
     ],
@@ -71,6 +73,9 @@ describe.each(
 });
 
 test.each([
+  ['quran', 'Kurang tidur, baca koran'],
+  ['solat', 'Ada masalah, saya salah'],
+  ['rakaat', 'Kerja masyarakat'],
   ['asr', 'Pergi ke pasar'],
   ['isha', 'Lampu isyarat'],
   ['doa', 'Dua ekor kucing'],

@@ -1,15 +1,10 @@
+import { MAX_AFFIX_LENGTH, PREFIX, SUFFIX } from './affixes';
 import { toSearchText } from './fold';
 import { parseQuery, type SearchTerm, type TermForm } from './query';
 
-// What is written onto the front of a word: the article, a conjunction or a preposition.
-const WORD_PREFIX = /^(?:al|[وف]?(?:[بك]?ال|لل|[بكل])?)$/;
-const MAX_PREFIX_LENGTH = 4;
-
 // Search text has no capitals or accents, and only Latin and Arabic forms need word boundaries.
-const isWordCharacter = (character = ''): boolean =>
-  (character >= 'a' && character <= 'z') ||
-  (character >= '0' && character <= '9') ||
-  (character >= 'ء' && character <= 'ي');
+const LEADING_LETTERS = /^[a-zء-ي]*/;
+const TRAILING_LETTERS = /[a-zء-ي]*$/;
 
 /** The start of the match of `form` at `index`, with its prefix. -1 if `form` cannot stand there. */
 const getMatchStart = (text: string, form: TermForm, index: number): number => {
@@ -17,17 +12,14 @@ const getMatchStart = (text: string, form: TermForm, index: number): number => {
     return index;
   }
   const end = index + form.text.length;
-  if (form.position === 'wholeWord' && isWordCharacter(text[end])) {
-    return -1;
-  }
-  let start = index;
-  while (
-    index - start <= MAX_PREFIX_LENGTH &&
-    isWordCharacter(text[start - 1])
-  ) {
-    start--;
-  }
-  return WORD_PREFIX.test(text.slice(start, index)) ? start : -1;
+  const before = text.substring(index - MAX_AFFIX_LENGTH - 1, index);
+  const after = text.substring(end, end + MAX_AFFIX_LENGTH + 1);
+  const [prefix] = TRAILING_LETTERS.exec(before)!;
+  const isValid =
+    PREFIX.test(prefix) &&
+    (form.position === 'wordStart' ||
+      SUFFIX.test(LEADING_LETTERS.exec(after)![0]));
+  return isValid ? index - prefix.length : -1;
 };
 
 const findForm = (text: string, form: TermForm, fromIndex: number): number => {
@@ -38,15 +30,31 @@ const findForm = (text: string, form: TermForm, fromIndex: number): number => {
   return index;
 };
 
-/** `searchText` must come from `toSearchText`. */
-export const hasTerm = (searchText: string, term: SearchTerm): boolean =>
-  term.some(form => findForm(searchText, form, 0) >= 0);
-
-export const hasWholeTerm = (searchText: string, term: SearchTerm): boolean =>
-  hasTerm(
-    searchText,
-    term.map(({ text }) => ({ text, position: 'wholeWord' })),
+/** Three letters that every form has, or an empty string. */
+const findCommonPart = (term: SearchTerm): string => {
+  const { text } = term[0]!;
+  const parts = Array.from({ length: text.length - 2 }, (_, index) =>
+    text.slice(index, index + 3),
   );
+  return parts.find(part => term.every(form => form.text.includes(part))) ?? '';
+};
+
+/** `searchText` must come from `toSearchText`. */
+export const hasTerm = (searchText: string, term: SearchTerm): boolean => {
+  for (const form of term) {
+    if (findForm(searchText, form, 0) >= 0) {
+      return true;
+    }
+  }
+  return false;
+};
+
+/** `hasTerm` for many texts. One scan rejects most of them, however many forms `term` has. */
+export const createTermMatcher = (term: SearchTerm) => {
+  const commonPart = findCommonPart(term);
+  return (searchText: string): boolean =>
+    searchText.includes(commonPart) && hasTerm(searchText, term);
+};
 
 /** True when `text` has every word of `query`, in any order. */
 export const matchesSearch = (query: string, text: string): boolean => {

@@ -1,7 +1,8 @@
+import { PREFIX, SUFFIX } from './affixes';
 import { foldText, toSearchText } from './fold';
 import { SPELLING_GROUPS } from './spellings';
 
-/** One way to write a query word, and where in a word of the text it may stand. */
+/** One way to write a query word, and where in a word it may stand, affixes aside. */
 export interface TermForm {
   text: string;
   position: 'anywhere' | 'wordStart' | 'wholeWord';
@@ -15,30 +16,41 @@ const PUNCTUATION = /\p{P}/u;
 const LATIN_ARTICLE = /^(?:al|el|a(?:dh|sh|sy|th|[dnrstz]))-/;
 // With the conjunction and the preposition that can be written before it.
 const ARABIC_ARTICLE = /^[وف]?(?:[بك]?ال|لل)/;
-// A shorter spelling occurs inside unrelated words, as "asar" does in "pasar".
-const MIN_INFIX_LENGTH = 5;
+// A shorter spelling occurs inside unrelated words, as "kuran" does in "kurang".
+const MIN_INFIX_LENGTH = 7;
 
 const trimPunctuation = (word: string): string => {
   const isKept = word.split('').map(character => !PUNCTUATION.test(character));
   return word.slice(isKept.indexOf(true), isKept.lastIndexOf(true) + 1);
 };
 
-const getSpellingForms = (word: string): TermForm[] => {
-  const exactGroup = SPELLING_GROUPS.find(group => group.includes(word));
-  if (exactGroup) {
-    return exactGroup.map(text => ({
-      text,
-      position: text.length < MIN_INFIX_LENGTH ? 'wholeWord' : 'anywhere',
-    }));
-  }
-  // Keeps the affixes of `word`, so that "berzikir" finds "berdzikir".
-  return SPELLING_GROUPS.flatMap(group => {
-    const [root] = group
-      .filter(text => text.length >= MIN_INFIX_LENGTH && word.includes(text))
-      .sort((a, b) => b.length - a.length);
-    return root ? group.map(text => word.replace(root, text)) : [];
-  }).map(text => ({ text, position: 'anywhere' }));
+const hasRoot = (word: string, root: string): boolean => {
+  const index = word.indexOf(root);
+  return (
+    index >= 0 &&
+    PREFIX.test(word.slice(0, index)) &&
+    SUFFIX.test(word.slice(index + root.length))
+  );
 };
+
+/** Keeps the affixes of `word`, so that "berzikir" finds "berdzikir". */
+const getSpellings = (word: string): string[] => {
+  for (const group of SPELLING_GROUPS) {
+    const root = group.includes(word)
+      ? word
+      : group.find(text => hasRoot(word, text));
+    if (root) {
+      return group.map(text => word.replace(root, text));
+    }
+  }
+  return [];
+};
+
+const getSpellingForms = (word: string): TermForm[] =>
+  getSpellings(word).map(text => ({
+    text,
+    position: text.length < MIN_INFIX_LENGTH ? 'wholeWord' : 'anywhere',
+  }));
 
 // What looks like an article can belong to the word: "والدتي" must not find "جدتي".
 const getStemForms = (stem: string): TermForm[] =>

@@ -1,19 +1,21 @@
 /**
  * The usual spellings of one word a line, as `toSearchText` writes them, and never translations.
- * A query word uses the first line that has it.
+ * A query word uses the first line that has it. That keeps a spelling that is also an everyday Malay
+ * word ("salah" is wrong, "koran" a newspaper, "dua" two) out of the results for the others.
  */
 export const SPELLING_GROUPS = [
-  'salat, salah, salaah, salaat, solat, solah, sholat, shalat',
-  'dhikr, zikir, dzikir, zikr, dhikir, thikr',
+  'salat, solat, sholat, shalat',
+  'salah, salaah, salaat, solah, salat, solat, sholat',
+  'dhikr, zikir, dzikir, zikr, thikr',
   'adhkar, azkar, athkar, adzkar',
-  'quran, kuran, koran, quraan, alquran',
+  'quran, kuran, quraan, alquran',
+  'koran, quran, kuran',
   'sadaqah, sadaqa, sadaka, sedekah, shadaqah, shodaqoh, sodaqoh, sodakoh',
   'infaq, infak',
   'zakat, zakah, zekat',
   'waqf, wakaf, waqaf',
-  // "dua" is also Malay for "two", so "doa" must not find it.
   'doa, duaa',
-  'dua, duaa, duas, doa, berdoa',
+  'dua, duaa, doa',
   'fajr, fajar, fajir',
   'subuh, shubuh, subh, suboh',
   'dhuhr, zuhr, duhr, zohor, zuhur, dzuhur, dhuhur, zhuhur',
@@ -58,7 +60,7 @@ export const SPELLING_GROUPS = [
   'muharram, muharam, muharrem',
   'rajab, rejab',
   'shaban, shaaban, syaaban, syaban, syakban',
-  'ramadan, ramadhan, ramazan, ramzan, romadhon',
+  'ramadan, ramadhan, ramazan, ramzan',
   'shawwal, shawal, syawal, syawwal, sevval',
   'dhulqadah, dhulqidah, zulkaedah, zulkaidah, dzulqadah, dzulqaidah, zilkade',
   'dhulhijjah, zulhijah, zulhijjah, dzulhijjah, zilhicce',

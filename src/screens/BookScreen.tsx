@@ -20,7 +20,7 @@ import { useAppSelector } from '../hooks/useStore';
 import { MAX_VOLUME_ENTRIES } from '../store/book/thunks';
 import { getDiaryYears } from '../store/book/years';
 import { type EntryKey, getKeysBetween } from '../store/diary/keys';
-import { formatRange } from '../utils/book/pages';
+import { formatRange } from '../utils/periods';
 
 const BookForm = ({ keys }: { keys: EntryKey[] }) => {
   const { t } = useTranslation();
@@ -56,10 +56,10 @@ const BookForm = ({ keys }: { keys: EntryKey[] }) => {
           {t('book.entries', { count: entryCount })}
         </Text>
         <Text size="detail" tone="onSky" centered>
-          {formatRange(format.date, from, to)}
+          {formatRange(period, format.date)}
         </Text>
         <Text size="caption" tone="skyGold" centered>
-          {formatRange(hijri.full, from, to)}
+          {formatRange(period, hijri.full)}
         </Text>
       </SkyCard>
       <PeriodPicker keys={keys} period={period} onChange={setPeriod} />

@@ -35,6 +35,18 @@ test('the Diary scrolls to its first entry, past a run of deleted ones', async (
   }).toPass({ intervals: [50] });
 });
 
+test('a row names its sacred night and marks a conflict', async ({ phone }) => {
+  await openDiary(
+    phone,
+    createEntries([
+      { localDate: '2027-01-05', body: 'Soup', otherVersions: pastNights(1) },
+    ]),
+  );
+  await expect(phone.row('Soup')).toContainText(
+    /Isra Mi'raj.*Has another version/,
+  );
+});
+
 test('any month is three taps away', async ({ phone, page }) => {
   const dates = ['2027-01-06', '2021-05-01', '2021-04-30', '2017-02-03'];
   await openDiary(

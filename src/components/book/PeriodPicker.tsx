@@ -1,4 +1,4 @@
-import type { LocalDate } from '@muhasabah/core';
+import type { DateRange, LocalDate } from '@muhasabah/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,10 +10,8 @@ import type { EntryKey } from '../../store/diary/keys';
 import { Card, Chip, ChipGroup, Row } from '../common';
 import { DateSheet } from './DateSheet';
 
-export interface BookPeriod {
+export interface BookPeriod extends DateRange {
   kind: YearKind | 'dates';
-  from: LocalDate;
-  to: LocalDate;
 }
 
 const KINDS = ['gregorianYear', 'hijriYear', 'dates'] as const;

@@ -81,6 +81,7 @@ export const EntryList = ({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         onEndReached={loadMore}
+        onEndReachedThreshold={0.5}
         contentContainerStyle={styles.list}
         ListEmptyComponent={
           <View style={styles.empty}>

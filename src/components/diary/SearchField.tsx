@@ -18,6 +18,7 @@ export const SearchField = ({ query, onChange }: SearchFieldProps) => {
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
+        maxFontSizeMultiplier={1.5}
         maxLength={MAX_QUERY_LENGTH}
         label={t('diary.searchHint')}
         placeholder={t('diary.searchHint')}

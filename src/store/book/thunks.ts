@@ -1,4 +1,4 @@
-import { type LocalDate, type MonthKey, monthOf } from '@muhasabah/core';
+import { type DateRange, type MonthKey, monthOf } from '@muhasabah/core';
 import {
   renderDocument,
   renderEntry,
@@ -18,9 +18,7 @@ import { isLive, type StoredEntry } from '../diary/storedEntry';
 import { EMPTY_SEARCH, searchDiary } from '../search/thunks';
 import type { AsyncThunk } from '../types';
 
-export interface BookOptions {
-  from: LocalDate;
-  to: LocalDate;
+export interface BookOptions extends DateRange {
   starredOnly: boolean;
   includesDeeds: boolean;
 }
@@ -84,22 +82,22 @@ export const shareBook =
 
     const volumes = splitIntoVolumes(bookKeys);
     const documents = volumes.map((keys, index) => {
-      const titlePage = {
+      const range = {
         from: index === 0 ? from : getKeyDate(keys[0]!),
         to: index === volumes.length - 1 ? to : getKeyDate(keys.at(-1)!),
-        volume: volumes.length > 1 ? index + 1 : null,
       };
+      const volume = volumes.length > 1 ? index + 1 : null;
       const onHtmlProgress: Progress = progress =>
         onProgress((index + progress * HTML_PROGRESS_RATIO) / volumes.length);
       return {
-        name: `muhasabah-book-${titlePage.from}-${titlePage.to}`,
+        name: `muhasabah-book-${range.from}-${range.to}`,
         renderHtml: async () => {
           const pages = await dispatch(
             renderEntries(keys, includesDeeds, onHtmlProgress),
           );
           return renderDocument(
             css,
-            renderTitlePage(titlePage, profile) + pages,
+            renderTitlePage({ range, volume }, profile) + pages,
             profile,
           );
         },

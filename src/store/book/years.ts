@@ -1,5 +1,6 @@
 import {
   type CalendarSettings,
+  type DateRange,
   getHijriDate,
   getHijriMonthRange,
   type LocalDate,
@@ -9,10 +10,8 @@ import { groupKeysByPeriod } from '../diary/periodKeys';
 
 export type YearKind = 'gregorianYear' | 'hijriYear';
 
-export interface DiaryYear {
+export interface DiaryYear extends DateRange {
   year: number;
-  from: LocalDate;
-  to: LocalDate;
 }
 
 const getGregorianYear = (date: LocalDate): DiaryYear => {

@@ -18,7 +18,8 @@ export const groupKeysByPeriod = (
     const firstDate = getFirstDate(newestDate);
     const periodKeys = getKeysBetween(keys, firstDate, newestDate);
     periods.push({ firstDate, keys: periodKeys });
-    index += periodKeys.length;
+    // A damaged key can fall outside its own period.
+    index += Math.max(periodKeys.length, 1);
   }
   return periods;
 };

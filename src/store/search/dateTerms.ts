@@ -2,7 +2,6 @@ import {
   type DateRange,
   getHijriDate,
   getHijriMonthRange,
-  hasWholeTerm,
   type Language,
   type LocalDate,
   type Profile,
@@ -23,41 +22,39 @@ const GREGORIAN_MONTHS: Record<Language, string> = {
 };
 
 /** For each month, its names in `language`, English and Arabic, each as separate words and as one. */
-const getMonthTexts = (
+const getMonthWords = (
   getNames: (language: Language) => string[],
   language: Language,
-): string[] => {
+): string[][] => {
   const nameLists = [getNames(language), getNames('en'), getNames('ar')];
-  return Array.from({ length: 12 }, (_, index) =>
-    toSearchText(
-      nameLists
-        .map(names => names[index]!.split(/[ -]/))
-        .flatMap(words => [...words, words.join('')])
-        .join(' '),
-    ),
-  );
+  return Array.from({ length: 12 }, (_, index) => {
+    const words = nameLists
+      .map(names => names[index]!.replace('-', ' ').split(' '))
+      .flatMap(parts => [...parts, parts.join('')]);
+    return toSearchText(words.join(' ')).split(' ');
+  });
 };
 
-const getGregorianMonthTexts = weakMapMemoize((language: Language) =>
-  getMonthTexts(other => GREGORIAN_MONTHS[other].split(', '), language),
+const getGregorianMonthWords = weakMapMemoize((language: Language) =>
+  getMonthWords(other => GREGORIAN_MONTHS[other].split(', '), language),
 );
 
-const getHijriMonthTexts = weakMapMemoize((language: Language) =>
-  getMonthTexts(
+const getHijriMonthWords = weakMapMemoize((language: Language) =>
+  getMonthWords(
     other => Object.values(CATALOGUES[other].calendar.months),
     language,
   ),
 );
 
 interface Calendar {
-  monthTexts: string[];
+  monthWords: string[][];
   getYear(date: LocalDate): number;
   getMonthRange(year: number, month: number): DateRange;
 }
 
 const getCalendars = (profile: Profile): Calendar[] => [
   {
-    monthTexts: getGregorianMonthTexts(profile.language),
+    monthWords: getGregorianMonthWords(profile.language),
     getYear: date => Number(date.slice(0, 4)),
     getMonthRange: (year, month) => {
       const monthKey = `${year}-${String(month).padStart(2, '0')}`;
@@ -65,7 +62,7 @@ const getCalendars = (profile: Profile): Calendar[] => [
     },
   },
   {
-    monthTexts: getHijriMonthTexts(profile.language),
+    monthWords: getHijriMonthWords(profile.language),
     getYear: date => getHijriDate(profile, date).year,
     getMonthRange: (year, month) =>
       getHijriMonthRange(profile, { year, month }),
@@ -76,13 +73,13 @@ const getCalendars = (profile: Profile): Calendar[] => [
 const findRanges = (
   term: SearchTerm,
   keys: EntryKey[],
-  { monthTexts, getYear, getMonthRange }: Calendar,
+  { monthWords, getYear, getMonthRange }: Calendar,
 ): DateRange[] => {
   if (keys.length === 0) {
     return [];
   }
-  const months = monthTexts.flatMap((text, index) =>
-    hasWholeTerm(text, term) ? [index + 1] : [],
+  const months = monthWords.flatMap((words, index) =>
+    term.some(form => words.includes(form.text)) ? [index + 1] : [],
   );
   const firstYear = getYear(getKeyDate(keys.at(-1)!));
   const lastYear = getYear(getKeyDate(keys[0]!));

@@ -5,32 +5,43 @@ import {
   toSearchText,
 } from '@muhasabah/core';
 import { mapBatches, type Progress } from '../../utils/steps';
-import { getReadableEntries } from '../diary/entryRows';
-import { type EntryKey, getEntryKey } from '../diary/keys';
+import type { EntryKey } from '../diary/keys';
 import { damagedRowsFound } from '../diary/slice';
 import { parseEntryRow } from '../diary/storedEntry';
 import type { AsyncThunk } from '../types';
 import type { IndexedEntries } from './searchIndex';
+import { toVerseId } from './verseTerms';
+
+const toIndexedEntry = (
+  key: EntryKey,
+  entry: SyncedEntry,
+  searchText: string,
+) =>
+  entry.deleted
+    ? null
+    : {
+        key,
+        searchText,
+        favourite: entry.favourite,
+        categories: entry.deeds.map(deed => deed.category),
+        verseId: toVerseId(getVerse(entry)),
+      };
 
 // Validation removes this character from every text.
 const SEPARATOR = '\0';
 
 // Folding a batch as one text is three times as fast for Arabic and Turkish.
-const addEntries = (index: IndexedEntries, entries: SyncedEntry[]) => {
-  const searchTexts = toSearchText(
-    entries.map(getSearchableText).join(SEPARATOR),
-  ).split(SEPARATOR);
-  entries.forEach((entry, entryIndex) =>
+const addEntries = (
+  index: IndexedEntries,
+  keys: EntryKey[],
+  entries: SyncedEntry[],
+) => {
+  const batchText = entries.map(getSearchableText).join(SEPARATOR);
+  const searchTexts = toSearchText(batchText).split(SEPARATOR);
+  keys.forEach((key, keyIndex) =>
     index.set(
-      getEntryKey(entry),
-      entry.deleted
-        ? null
-        : {
-            searchText: searchTexts[entryIndex]!,
-            favourite: entry.favourite,
-            categories: entry.deeds.map(deed => deed.category),
-            verse: getVerse(entry),
-          },
+      key,
+      toIndexedEntry(key, entries[keyIndex]!, searchTexts[keyIndex]!),
     ),
   );
 };
@@ -40,12 +51,13 @@ const indexBatch =
   (index: IndexedEntries, keys: EntryKey[]): AsyncThunk =>
   async (dispatch, _, { rows }) => {
     try {
-      const rawRows = (await rows.readRaw(keys)).filter(row => row !== null);
-      addEntries(index, rawRows.map(parseEntryRow) as SyncedEntry[]);
+      const rawRows = await rows.readRaw(keys);
+      const entries = rawRows.map(row => parseEntryRow(row ?? ''));
+      addEntries(index, keys, entries as SyncedEntry[]);
     } catch {
-      const result = await rows.readEach(keys);
-      addEntries(index, getReadableEntries(result));
-      dispatch(damagedRowsFound(result.damagedKeys));
+      const { entries, damagedKeys } = await rows.readEach(keys);
+      addEntries(index, Object.keys(entries), Object.values(entries));
+      dispatch(damagedRowsFound(damagedKeys));
     }
   };
 

@@ -1,14 +1,16 @@
-import type { DeedCategory, VerseRef } from '@muhasabah/core';
+import type { DeedCategory } from '@muhasabah/core';
 import type { Middleware } from '@reduxjs/toolkit';
 import { type EntryKey, getEntryKey } from '../diary/keys';
 import { diaryOpened, entriesWritten } from '../diary/slice';
 import { accountLeft } from '../events';
 
 export interface IndexedEntry {
+  key: EntryKey;
   searchText: string;
   favourite: boolean;
   categories: DeedCategory[];
-  verse: VerseRef | null;
+  /** See `toVerseId`. */
+  verseId: number | null;
 }
 
 /** Null for a deleted entry. A key is absent until a search has read its row. */

@@ -1,17 +1,18 @@
 import {
+  createTermMatcher,
   type DeedCategory,
-  hasTerm,
+  type Language,
   parseQuery,
   type SearchTerm,
-  type VerseRef,
 } from '@muhasabah/core';
+import { createProgressReporter } from '../../utils/files/progress';
 import { type Progress, toChunks } from '../../utils/steps';
 import type { EntryKey } from '../diary/keys';
 import type { AsyncThunk } from '../types';
 import { findKeysByDate } from './dateTerms';
 import { indexEntries } from './indexEntries';
 import type { IndexedEntry } from './searchIndex';
-import { findVerseTerms } from './verseTerms';
+import { findVerseTerms, toVerseRef } from './verseTerms';
 
 export interface Search {
   query: string;
@@ -29,58 +30,80 @@ export const EMPTY_SEARCH: Search = {
 export const isEmptySearch = (search: Search): boolean =>
   !search.query.trim() && !search.starredOnly && !search.category;
 
-const CHUNK_SIZE = 100;
-const MAX_TASK_MS = 20;
+const CHUNK_SIZE = 200;
 
-const passesFilters = (entry: IndexedEntry, search: Search) =>
-  (!search.starredOnly || entry.favourite) &&
-  (!search.category || entry.categories.includes(search.category));
+const applyFilters = (
+  entries: (IndexedEntry | null | undefined)[],
+  { starredOnly, category }: Search,
+) =>
+  entries.filter(
+    (entry): entry is IndexedEntry =>
+      !!entry &&
+      (!starredOnly || entry.favourite) &&
+      (!category || entry.categories.includes(category)),
+  );
 
-const getVerseId = (verse: VerseRef | null) =>
-  verse && verse.surah * 1000 + verse.ayah;
+/** For each of `terms`, the verses of `entries` that it matches. */
+const findVerseIds = async (
+  terms: SearchTerm[],
+  entries: IndexedEntry[],
+  language: Language,
+  yieldIfDue: () => Promise<void>,
+) => {
+  const termVerseIds = new Map(
+    terms.map(term => [term, new Set<number | null>()]),
+  );
+  for (const verseId of new Set(entries.map(entry => entry.verseId))) {
+    if (verseId !== null && terms.length > 0) {
+      const verseTerms = await findVerseTerms(
+        terms,
+        toVerseRef(verseId),
+        language,
+      );
+      verseTerms.forEach(term => termVerseIds.get(term)!.add(verseId));
+      await yieldIfDue();
+    }
+  }
+  return termVerseIds;
+};
 
 /** The keys of the entries, newest first, that have each word of the query in their text, verse or date. */
 export const searchDiary =
   (search: Search, onProgress: Progress = () => {}): AsyncThunk<EntryKey[]> =>
   async (dispatch, getState) => {
     const { diary, profile } = getState();
+    // Matching reads nothing from the disk, so it has to end its own tasks.
+    const reportProgress = createProgressReporter(onProgress);
+    const yieldIfDue = () => reportProgress(1);
     const index = await dispatch(indexEntries(diary.keys, onProgress));
-    let taskStartTime = Date.now();
-    const terms = parseQuery(search.query);
-    const dateKeys = terms.map(term =>
-      findKeysByDate(term, diary.keys, profile),
+    await yieldIfDue();
+    let entries = applyFilters(
+      diary.keys.map(key => index.get(key)),
+      search,
     );
-    const verseTerms = new Map<number | null, SearchTerm[]>();
-    const hasAllTerms = (key: EntryKey, entry: IndexedEntry) =>
-      terms.every(
-        (term, termIndex) =>
-          dateKeys[termIndex]!.has(key) ||
-          verseTerms.get(getVerseId(entry.verse))?.includes(term) ||
-          hasTerm(entry.searchText, term),
-      );
+    await yieldIfDue();
 
-    const foundKeys: EntryKey[] = [];
-    for (const keys of toChunks(diary.keys, CHUNK_SIZE)) {
-      for (const key of keys) {
-        const entry = index.get(key);
-        if (!entry || !passesFilters(entry, search)) {
-          continue;
-        }
-        const { verse } = entry;
-        if (verse && terms.length > 0 && !verseTerms.has(getVerseId(verse))) {
-          verseTerms.set(
-            getVerseId(verse),
-            await findVerseTerms(terms, verse, profile.language),
-          );
-        }
-        if (hasAllTerms(key, entry)) {
-          foundKeys.push(key);
-        }
+    const terms = parseQuery(search.query);
+    const termVerseIds = await findVerseIds(
+      terms,
+      entries,
+      profile.language,
+      yieldIfDue,
+    );
+
+    for (const [term, verseIds] of termVerseIds) {
+      const dateKeys = findKeysByDate(term, diary.keys, profile);
+      const isInText = createTermMatcher(term);
+      const isMatch = (entry: IndexedEntry) =>
+        dateKeys.has(entry.key) ||
+        verseIds.has(entry.verseId) ||
+        isInText(entry.searchText);
+      const matches: IndexedEntry[] = [];
+      for (const chunk of toChunks(entries, CHUNK_SIZE)) {
+        matches.push(...chunk.filter(isMatch));
+        await yieldIfDue();
       }
-      if (Date.now() - taskStartTime > MAX_TASK_MS) {
-        await new Promise<void>(resolve => setTimeout(resolve, 0));
-        taskStartTime = Date.now();
-      }
+      entries = matches;
     }
-    return foundKeys;
+    return entries.map(entry => entry.key);
   };

@@ -10,6 +10,15 @@ import { getSurahName, loadVerse } from '../../utils/quran';
 
 const WORDS_FOR_SURAH = ['surah', 'sura', 'surat', 'suresi', 'سوره'];
 
+/** One number for a verse, so that entries can be compared by it. */
+export const toVerseId = (verse: VerseRef | null): number | null =>
+  verse && verse.surah * 1000 + verse.ayah;
+
+export const toVerseRef = (verseId: number): VerseRef => ({
+  surah: Math.floor(verseId / 1000),
+  ayah: verseId % 1000,
+});
+
 interface SearchableVerse {
   /** Such as `94:5`. */
   numbers: string;

@@ -1,9 +1,9 @@
 import {
+  type DateRange,
   type Entry,
+  getMonthRange,
   getTextDirection,
   getVerse,
-  lastDayOfMonth,
-  type LocalDate,
   type MonthKey,
   type Profile,
 } from '@muhasabah/core';
@@ -12,6 +12,7 @@ import { formatsFor } from '../../i18n/formats';
 import { hijriFormatsFor } from '../../i18n/hijri';
 import { directionOfLanguage } from '../../i18n/languages';
 import { getNightName } from '../../i18n/nightNames';
+import { formatRange } from '../periods';
 import {
   loadVerse,
   TRANSLATORS,
@@ -22,7 +23,8 @@ import {
 // A longer entry may break across pages, since moving it whole would leave half a page empty.
 const MAX_UNBROKEN_LENGTH = 900;
 
-const STAR = `<svg viewBox="-50 -50 100 100"><path d="M-33-33h66v66h-66zM0-46.7 46.7 0 0 46.7-46.7 0z"/><circle r="16"/><circle r="4"/></svg>`;
+const SQUARES = 'M-33-33h66v66h-66zM0-46.7 46.7 0 0 46.7-46.7 0z';
+const STAR = `<svg viewBox="-50 -50 100 100"><path d="${SQUARES}" fill="none"/><path d="${SQUARES}" transform="scale(.32)"/></svg>`;
 
 /** `attributes` is trusted. `text` is escaped, and empty text gives no element. */
 const renderText = (tag: string, attributes: string, text: string | null) =>
@@ -70,37 +72,26 @@ ${verse ? renderVerse(await loadVerse(verse, profile.language)) : ''}
 </article>`;
 };
 
-export const formatRange = (
-  formatDate: (date: LocalDate) => string,
-  from: LocalDate,
-  to: LocalDate,
-) => [...new Set([formatDate(from), formatDate(to)])].join(' – ');
-
 export const renderMonthHeading = (
   month: MonthKey,
   profile: Profile,
 ): string => {
-  const firstDate = `${month}-01`;
-  const hijriMonths = formatRange(
-    hijriFormatsFor(profile).monthAndYear,
-    firstDate,
-    lastDayOfMonth(month),
-  );
+  const range = getMonthRange(month);
+  const hijriMonths = formatRange(range, hijriFormatsFor(profile).monthAndYear);
   return `<header class="month">${STAR}
-${renderText('h2', '', formatsFor(profile.language).monthAndYear(firstDate))}
+${renderText('h2', '', formatsFor(profile.language).monthAndYear(range.from))}
 ${renderText('p', 'class="gold"', hijriMonths)}
 </header>`;
 };
 
 export interface TitlePage {
-  from: LocalDate;
-  to: LocalDate;
+  range: DateRange;
   /** Null for a book of one volume. */
   volume: number | null;
 }
 
 export const renderTitlePage = (
-  { from, to, volume }: TitlePage,
+  { range, volume }: TitlePage,
   profile: Profile,
 ): string => {
   const { t } = translatorFor(profile.language);
@@ -108,8 +99,8 @@ export const renderTitlePage = (
   return `<table class="title-page"><tr><td>${STAR}
 ${renderText('h1', '', t('common.appName'))}
 <div class="author">${renderUserText('p', profile.displayName)}</div>
-${renderText('p', '', formatRange(formatsFor(profile.language).date, from, to))}
-${renderText('p', 'class="gold"', formatRange(hijriFormatsFor(profile).full, from, to))}
+${renderText('p', '', formatRange(range, formatsFor(profile.language).date))}
+${renderText('p', 'class="gold"', formatRange(range, hijriFormatsFor(profile).full))}
 ${volume ? renderText('p', '', t('book.volume', { volume })) : ''}
 </td></tr><tr><td class="credits quiet">
 ${renderText('p', '', t('book.quranCredit'))}

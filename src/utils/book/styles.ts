@@ -15,7 +15,7 @@ export const renderFontFace = (fontName: string, url: string): string =>
 
 const colors = PALETTES.light;
 
-// iOS prints no backgrounds and scales lengths by up to a tenth, so the design is made of lines,
+// iOS omits backgrounds and prints lengths 7% larger, so the design is made of lines,
 // and the title page is shorter than the paper. It also ignores the page number's rule.
 export const renderStyles = ({ width, height, margin }: PageLayout): string => `
 @page {
@@ -30,11 +30,11 @@ body { font: 11pt/1.8 ${FONTS.regular}, sans-serif; color: ${colors.text}; overf
 body, h1, h2, h3, p, blockquote { margin: 0 }
 h1, h2, h3 { font-family: ${FONTS.bold}, sans-serif; font-weight: normal; line-height: 1.4; color: ${colors.skyTop} }
 p { orphans: 2; widows: 2 }
-svg { fill: none; stroke: ${colors.gold} }
+svg { fill: ${colors.gold}; stroke: ${colors.gold} }
 .quiet { font-size: 9pt; color: ${colors.secondary} }
 .gold { color: ${colors.gold} }
 
-.title-page { width: 100%; height: ${(height - 2 * margin) * 0.9}pt; table-layout: fixed; border: 4pt double ${colors.skyGold}; text-align: center }
+.title-page { width: 84%; height: ${Math.round((height - 2 * margin) * 0.82)}pt; margin: ${Math.round((height - 2 * margin) * 0.09)}pt auto 0; table-layout: fixed; border: 4pt double ${colors.skyGold}; text-align: center }
 .title-page td { padding: 24pt }
 .title-page svg { width: 96pt; height: 96pt }
 .title-page h1 { margin-top: 20pt; font-size: 30pt }
