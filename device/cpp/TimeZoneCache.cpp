@@ -8,7 +8,7 @@
 
 namespace facebook::react {
 
-// Hermes caches the UTC offset for the life of its runtime, and React Native never resets it.
+// Hermes caches the UTC offset of the dates that it has seen, and React Native never resets it.
 class TimeZoneCache : public NativeTimeZoneCacheCxxSpec<TimeZoneCache> {
  public:
   explicit TimeZoneCache(std::shared_ptr<CallInvoker> jsInvoker)

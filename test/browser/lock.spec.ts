@@ -1,4 +1,5 @@
-import { expect, test } from './fixtures';
+import { STATE_ROW } from '../../src/store/persistence/readState';
+import { expect, pastNights, test } from './fixtures';
 import { describeLanguages, findControl } from './languages';
 
 describeLanguages(({ words, openApp }) => {
@@ -38,4 +39,17 @@ describeLanguages(({ words, openApp }) => {
     await phone.relaunch();
     await expect.poll(shownLines).toEqual(lockScreen);
   });
+});
+
+test('a damaged state row does not lock out a phone with no screen lock', async ({ phone, page }) => {
+  await phone.install({ entries: pastNights(1) });
+  await page.evaluate(key => window.appStorage.setItem(key, '{'), STATE_ROW);
+  await phone.choose('The screen lock', 'is not set');
+  await phone.relaunch();
+
+  await phone.openTab('settings');
+  const lockSwitch = findControl(phone, 'switch', 'lock.name');
+  await expect(lockSwitch).toBeChecked();
+  await lockSwitch.click();
+  await expect(lockSwitch).not.toBeChecked();
 });

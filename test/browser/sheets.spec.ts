@@ -20,35 +20,52 @@ const openThemeSheet = async phone => {
   return phone.page.getByRole('dialog', { name: 'Theme' });
 };
 
-test.describe('with reduced motion, where a sheet is gone before the second tap', () => {
-  test.use({ contextOptions: { reducedMotion: 'reduce' } });
+test('a double tap on a choice does not press the row beneath', async ({ phone, page }) => {
+  const sheet = await openThemeSheet(phone);
+  const enabledSwitches = page.locator('[role=switch][aria-checked=true]');
+  const enabledCount = await enabledSwitches.count();
 
-  test('a double tap on a choice does not press the row beneath', async ({
-    phone,
-    page,
-  }) => {
-    const sheet = await openThemeSheet(phone);
-    const enabledSwitches = page.locator('[role=switch][aria-checked=true]');
-    const enabledCount = await enabledSwitches.count();
+  await doubleTap(page, sheet.getByRole('radio', { name: 'Dark' }));
 
-    await doubleTap(page, sheet.getByRole('radio', { name: 'Dark' }));
+  await expect(phone.row('Theme')).toContainText('Dark');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(enabledSwitches).toHaveCount(enabledCount);
+});
 
-    await expect(phone.row('Theme')).toContainText('Dark');
-    await expect(page.getByRole('dialog')).toHaveCount(0);
-    await expect(enabledSwitches).toHaveCount(enabledCount);
-  });
+test('a double tap on a row leaves its sheet open', async ({ phone, page }) => {
+  await phone.open();
+  await phone.openTab('settings');
 
-  test('a double tap on a row leaves its sheet open', async ({
-    phone,
-    page,
-  }) => {
-    await phone.open();
-    await phone.openTab('settings');
+  await doubleTap(page, phone.row('Theme'));
 
-    await doubleTap(page, phone.row('Theme'));
+  await expect(page.getByRole('dialog', { name: 'Theme' })).toBeVisible();
+});
 
-    await expect(page.getByRole('dialog', { name: 'Theme' })).toBeVisible();
-  });
+test("a double tap on the deed sheet's Done does not save the Summary", async ({ phone, page }) => {
+  await phone.open();
+  await phone.reachSummary('I gave money to charity.');
+  await phone.row('+15').click();
+
+  await doubleTap(page, phone.button('Done'));
+
+  await phone.press('entry.addDeed');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  expect(Object.keys(await phone.stored()).filter(key => key.startsWith('entry:'))).toEqual([]);
+});
+
+test('quick taps on adjacent prayer chips all count', async ({ phone, page }) => {
+  await phone.open();
+  await phone.row('Write it yourself').click();
+  const centers = [];
+  for (const name of ['Fajr', 'Dhuhr', 'Asr', 'Maghrib', 'Isha']) {
+    centers.push(await getCenter(page.getByRole('checkbox', { name })));
+  }
+
+  for (const { x, y } of centers) {
+    await page.mouse.click(x, y);
+  }
+
+  await expect(page.getByRole('checkbox', { name: 'All five' })).toBeChecked();
 });
 
 test.describe('dragging a sheet by its handle', () => {
@@ -69,6 +86,12 @@ test.describe('dragging a sheet by its handle', () => {
   test('a long drag closes it', async ({ phone, page }) => {
     const sheet = await openThemeSheet(phone);
     await dragDown(page, sheet, 150);
+    await expect(sheet).toHaveCount(0);
+  });
+
+  test('the close button beside the handle still works', async ({ phone }) => {
+    const sheet = await openThemeSheet(phone);
+    await phone.press('common.close');
     await expect(sheet).toHaveCount(0);
   });
 

@@ -23,6 +23,7 @@ export const useSheetMotion = (onClose: Callback) => {
   const height = useSharedValue(useWindowDimensions().height);
   const prefersReducedMotion = useReducedMotion();
   const [closing, setClosing] = useState<{ onClosed?: Callback } | null>(null);
+  const [closeCount, setCloseCount] = useState(0);
 
   const finishClosing = (onClosed?: Callback) => {
     onClose();
@@ -31,10 +32,16 @@ export const useSheetMotion = (onClose: Callback) => {
     } else {
       onClosed?.();
     }
-    // The sheet returns if `onClose` left it mounted.
     setClosing(null);
-    progress.set(withTiming(1, OPENING_ANIMATION));
+    setCloseCount(count => count + 1);
   };
+
+  // The sheet returns if `onClose` left it mounted, for example to ask about unsaved text.
+  useEffect(() => {
+    if (closeCount > 0) {
+      progress.set(withTiming(1, OPENING_ANIMATION));
+    }
+  }, [closeCount, progress]);
 
   const close = (onClosed?: Callback) => {
     if (prefersReducedMotion) {
