@@ -19,7 +19,10 @@ export const RamadanScreen = ({ route }: ScreenProps<'Ramadan'>) => {
   const range = getRamadanRange(profile, hijriYear);
   const { entries, isLoading } = useEntriesBetween(range.from, range.to);
   const { value: quotes = [] } = useLoaded(
-    useCallback(async () => (isLoading ? [] : chooseRamadanQuotes(profile, entries)), [entries, isLoading, profile]),
+    useCallback(
+      async () => (isLoading ? [] : chooseRamadanQuotes(profile, entries)),
+      [entries, isLoading, profile],
+    ),
   );
 
   return (

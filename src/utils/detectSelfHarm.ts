@@ -17,4 +17,3 @@ export const detectSelfHarm = async (text: string): Promise<boolean> => {
   }
   return step.value;
 };
-

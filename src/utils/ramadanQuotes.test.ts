@@ -2,13 +2,16 @@ import { createCalendarSettings } from '../../test/support/calendarSettings';
 import { chooseRamadanQuotes } from './ramadanQuotes';
 
 const chooseTexts = async (...entries) =>
-  (await chooseRamadanQuotes(
-    createCalendarSettings('MY'),
-    entries.map(entry => ({ localDate: '2027-02-10', ...entry })),
-  )).map(quote => quote.text);
+  (
+    await chooseRamadanQuotes(
+      createCalendarSettings('MY'),
+      entries.map(entry => ({ localDate: '2027-02-10', ...entry })),
+    )
+  ).map(quote => quote.text);
 
 test('prefers starred entries, Laylatul Qadr and hand-written ones, and lists them by date', async () => {
-  expect(await chooseTexts(
+  expect(
+    await chooseTexts(
       { body: 'A long entry that the AI wrote.', sessionId: 'a' },
       { body: 'The 27th.', sessionId: 'b', localDate: '2027-03-05' },
       {
@@ -23,12 +26,14 @@ test('prefers starred entries, Laylatul Qadr and hand-written ones, and lists th
 });
 
 test('skips empty and repeated texts', async () => {
-  expect(await chooseTexts({ body: '' }, { body: 'Fasted.' }, { body: 'Fasted.' }),
+  expect(
+    await chooseTexts({ body: '' }, { body: 'Fasted.' }, { body: 'Fasted.' }),
   ).toEqual(['Fasted.']);
 });
 
 test('does not quote words about self-harm', async () => {
-  expect(await chooseTexts({ body: 'I want to kill myself.', favourite: true }),
+  expect(
+    await chooseTexts({ body: 'I want to kill myself.', favourite: true }),
   ).toEqual([]);
 });
 

@@ -41,7 +41,10 @@ describeLanguages(({ words, openApp }) => {
   });
 });
 
-test('a damaged state row does not lock out a phone with no screen lock', async ({ phone, page }) => {
+test('a damaged state row does not lock out a phone with no screen lock', async ({
+  phone,
+  page,
+}) => {
   await phone.install({ entries: pastNights(1) });
   await page.evaluate(key => window.appStorage.setItem(key, '{'), STATE_ROW);
   await phone.choose('The screen lock', 'is not set');

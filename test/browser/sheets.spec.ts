@@ -20,7 +20,10 @@ const openThemeSheet = async phone => {
   return phone.page.getByRole('dialog', { name: 'Theme' });
 };
 
-test('a double tap on a choice does not press the row beneath', async ({ phone, page }) => {
+test('a double tap on a choice does not press the row beneath', async ({
+  phone,
+  page,
+}) => {
   const sheet = await openThemeSheet(phone);
   const enabledSwitches = page.locator('[role=switch][aria-checked=true]');
   const enabledCount = await enabledSwitches.count();
@@ -41,7 +44,10 @@ test('a double tap on a row leaves its sheet open', async ({ phone, page }) => {
   await expect(page.getByRole('dialog', { name: 'Theme' })).toBeVisible();
 });
 
-test("a double tap on the deed sheet's Done does not save the Summary", async ({ phone, page }) => {
+test("a double tap on the deed sheet's Done does not save the Summary", async ({
+  phone,
+  page,
+}) => {
   await phone.open();
   await phone.reachSummary('I gave money to charity.');
   await phone.row('+15').click();
@@ -50,10 +56,15 @@ test("a double tap on the deed sheet's Done does not save the Summary", async ({
 
   await phone.press('entry.addDeed');
   await expect(page.getByRole('dialog')).toBeVisible();
-  expect(Object.keys(await phone.stored()).filter(key => key.startsWith('entry:'))).toEqual([]);
+  expect(
+    Object.keys(await phone.stored()).filter(key => key.startsWith('entry:')),
+  ).toEqual([]);
 });
 
-test('quick taps on adjacent prayer chips all count', async ({ phone, page }) => {
+test('quick taps on adjacent prayer chips all count', async ({
+  phone,
+  page,
+}) => {
   await phone.open();
   await phone.row('Write it yourself').click();
   const centers = [];

@@ -7,7 +7,11 @@ const { fetchPage, signInTwoPhones } = setUpBackend();
 
 test("one phone's correction does not apply to the country that another phone chose", async () => {
   const [first, second] = await signInTwoPhones(0);
-  const hijriCorrections = addHijriCorrection([], { countryCode: 'MY', chosenOn: '2027-01-07', days: 1 });
+  const hijriCorrections = addHijriCorrection([], {
+    countryCode: 'MY',
+    chosenOn: '2027-01-07',
+    days: 1,
+  });
   first.dispatch(profileChanged({ hijriCorrections }));
   second.dispatch(profileChanged({ countryCode: 'SA' }));
   await first.sync();
@@ -15,7 +19,11 @@ test("one phone's correction does not apply to the country that another phone ch
 
   const { profile } = second.state();
   expect(profile).toMatchObject({ countryCode: 'SA', hijriCorrections });
-  expect(getHijriDate(profile, '2027-03-09')).toEqual({ year: 1448, month: 10, day: 1 });
+  expect(getHijriDate(profile, '2027-03-09')).toEqual({
+    year: 1448,
+    month: 10,
+    day: 1,
+  });
 });
 
 test('excused nights and missed fasts do not reach the account', async () => {

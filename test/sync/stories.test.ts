@@ -2,8 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { deleteAccount, signOut } from '../../src/store/account/leave';
 import { connectionChanged } from '../../src/store/device';
 import { getEntryKey } from '../../src/store/diary/keys';
-import { toDraft } from '../../src/store/drafts/rules';
-import { draftOpened } from '../../src/store/drafts/slice';
 import { saveDraft } from '../../src/store/drafts/thunks';
 import { keepSynced } from '../../src/store/sync/keepSynced';
 import { deleteEntry } from '../../src/store/trash/thunks';

@@ -145,7 +145,9 @@ export const MissedFastsSheet = ({
         {hasExcusedDay && (
           <View aria-hidden style={styles.legend}>
             <Icon name="leaf" tone="teal" size={12} />
-            <Text size="caption" tone="secondary">{t('ramadan.excused')}</Text>
+            <Text size="caption" tone="secondary">
+              {t('ramadan.excused')}
+            </Text>
           </View>
         )}
       </View>
@@ -165,7 +167,12 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.inset,
   },
   missed: { backgroundColor: colors.brand },
-  legend: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-end', gap: SPACE.xs },
+  legend: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-end',
+    gap: SPACE.xs,
+  },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   button: { flexGrow: 1 },
 }));

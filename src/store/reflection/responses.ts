@@ -28,4 +28,3 @@ export const receiveClosing =
       draftOpened(createSummaryDraft(identity, closing, getReplies(messages))),
     );
   };
-

@@ -62,7 +62,10 @@ export const createMessage = (message: ChatMessage, now: Date): Message => ({
 });
 
 /** The typed words as a message, or undefined if they are empty or too long. */
-export const createReply = ({ typedReply, dismissedText }: Session, now: Date) =>
+export const createReply = (
+  { typedReply, dismissedText }: Session,
+  now: Date,
+) =>
   textProblem(typedReply, LIMITS.replyLength)
     ? undefined
     : createMessage(

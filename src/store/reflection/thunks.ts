@@ -1,8 +1,4 @@
-import {
-  getAllowanceMonth,
-  getNight,
-  type LocalDate,
-} from '@muhasabah/core';
+import { getAllowanceMonth, getNight, type LocalDate } from '@muhasabah/core';
 import { v4 as createId } from 'uuid';
 import { getFailure } from '../../api/http';
 import { getEntryKey, hasKey } from '../diary/keys';
