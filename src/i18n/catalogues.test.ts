@@ -2,25 +2,25 @@ import { LANGUAGES } from '@muhasabah/core';
 import { formatsFor } from './formats';
 import { CATALOGUES, translatorFor } from './index';
 
-const textsOf = (catalogue, path = '') =>
+const listTexts = (catalogue, path = '') =>
   Object.entries(catalogue).flatMap(([key, value]) =>
     typeof value === 'string'
       ? [[path + key, value]]
-      : textsOf(value, `${path}${key}.`),
+      : listTexts(value, `${path}${key}.`),
   );
 
 // Arabic spells out "one" and "two", so the count itself may be absent.
-const placeholdersOf = text => (text.match(/{{(?!count).*?}}/g) ?? []).sort();
+const findPlaceholders = text => (text.match(/{{(?!count).*?}}/g) ?? []).sort();
 
 describe.each(LANGUAGES)('%s', language => {
-  const texts = textsOf(CATALOGUES[language]);
+  const texts = listTexts(CATALOGUES[language]);
 
   test('has the same placeholders as English', () => {
-    const english = new Map(textsOf(CATALOGUES.en));
+    const english = new Map(listTexts(CATALOGUES.en));
     for (const [key, text] of texts) {
-      expect([key, placeholdersOf(text)]).toEqual([
+      expect([key, findPlaceholders(text)]).toEqual([
         key,
-        placeholdersOf(english.get(key.replace(/_\w+$/, '_other'))),
+        findPlaceholders(english.get(key.replace(/_\w+$/, '_other'))),
       ]);
     }
   });
@@ -33,13 +33,21 @@ describe.each(LANGUAGES)('%s', language => {
 
 test('Arabic has no middle dot, which reads as a zero', () => {
   expect(
-    textsOf(CATALOGUES.ar).filter(([, text]) => text.includes('·')),
+    listTexts(CATALOGUES.ar).filter(([, text]) => text.includes('·')),
+  ).toEqual([]);
+});
+
+test('no Arabic text ends with a full stop after a number, which reads as a zero', () => {
+  expect(
+    listTexts(CATALOGUES.ar).filter(([, text]) =>
+      /(number|date)}}\.$/.test(text),
+    ),
   ).toEqual([]);
 });
 
 test('an Arabic dual never repeats its count as a digit', () => {
   expect(
-    textsOf(CATALOGUES.ar).filter(
+    listTexts(CATALOGUES.ar).filter(
       ([key, text]) => key.endsWith('_two') && text.includes('{{count'),
     ),
   ).toEqual([]);

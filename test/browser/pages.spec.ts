@@ -29,7 +29,7 @@ for (const [language, colorScheme] of [
     const { userId } = await server.signInByEmail(email);
     await page.emulateMedia({ colorScheme });
 
-    await page.goto(`${siteUrl}/api/privacy?language=${language}`);
+    await page.goto(`${siteUrl}api/privacy?language=${language}`);
     await expectAccessiblePage(page);
 
     await page.getByRole('link', { name: deletion.title }).click();

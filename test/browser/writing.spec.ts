@@ -112,7 +112,9 @@ describeLanguages(({ language, words, format, openApp, findRing }) => {
     await expect(phone.text(words.day)).toBeVisible();
     await expectNoCounts();
     await phone.press('lookBack.title');
-    await expect(phone.button(format.date('2027-01-07'))).toBeVisible();
+    await expect(
+      phone.row(new RegExp(`^${format.date('2027-01-07')}`)),
+    ).toBeVisible();
     await expectNoCounts();
   });
 });

@@ -4,7 +4,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { sampleEntries } from '../../dev/samples/diary';
 import { spawnBuiltServer } from '../support/builtServer';
 import { setUpDeployment } from '../support/deployment';
-import { codeIn, signInByEmail } from '../support/server';
+import { findMailedCode, signInByEmail } from '../support/server';
 
 const CHAT = {
   language: 'en',
@@ -52,7 +52,7 @@ test('two instances that migrate at once share codes, limits, budgets and tokens
   const { token } = (
     await two.call('POST', '/auth/email/verify', {
       email,
-      code: codeIn(deployment.mailbox, email),
+      code: findMailedCode(deployment.mailbox, email),
     })
   ).body;
   expect(await statuses('POST', '/auth/sign-out', {}, token)).toEqual([

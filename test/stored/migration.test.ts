@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { toDraft } from '../../src/store/drafts/rules';
-import { comparable } from '../support/entries';
+import { toComparableEntries } from '../support/entries';
 import { createPhone } from '../support/phone';
 import { scratchDatabase, startTestServer } from '../support/server';
 import { getTexts, readTexts, syncAll } from '../sync/phoneActions';
@@ -34,7 +34,9 @@ test('a format 1 phone and database agree after the upgrade, with no new conflic
   await syncAll(phone);
   const { entries } = (await server.call('GET', '/entries', undefined, token))
     .body;
-  expect(comparable(await phone.diary())).toEqual(comparable(entries));
+  expect(toComparableEntries(await phone.diary())).toEqual(
+    toComparableEntries(entries),
+  );
   expect(getTexts(entries).sort()).toEqual(getTexts(expected.entries).sort());
 });
 

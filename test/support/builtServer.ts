@@ -4,7 +4,7 @@ import { readdirSync, renameSync, rmdirSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { DEV_DIARY_KEY } from '../../dev/server/devServer';
-import { callerOf } from './server';
+import { createCaller } from './server';
 
 const DIST = path.join(__dirname, '../../server/dist');
 const MAIN = path.join(DIST, 'main.js');
@@ -59,5 +59,5 @@ export const spawnBuiltServer = (env, main = MAIN) => {
 export const startBuiltServer = async (env, main = MAIN) => {
   const server = spawnBuiltServer(env, main);
   const url = await server.listening;
-  return { ...server, url, call: callerOf(url) };
+  return { ...server, url, call: createCaller(url) };
 };

@@ -1,5 +1,5 @@
 import { omitPhoneFields } from '../../src/store/diary/storedEntry';
 
 /** What must be the same on every phone, on the server and in a backup. */
-export const comparable = entries =>
+export const toComparableEntries = entries =>
   entries.map(omitPhoneFields).sort((a, b) => a.id.localeCompare(b.id));

@@ -19,7 +19,7 @@ const ANDROID_ROW_LIMIT = 2 * 1024 * 1024;
 const ignore = async () => {};
 
 /** AsyncStorage on a Map, with Android's row limit. `disk.fails(kind, key)` injects faults. */
-export const storageOn = disk => {
+export const createStorage = disk => {
   const check = (kind, keys) => {
     if (keys.some(key => disk.fails(kind, key))) {
       throw new Error(`The ${kind} failed`);
@@ -75,7 +75,7 @@ export const createPhone = (apiUrl, rows = {}) => {
       return {
         ...PASSIVE_SERVICES,
         apiUrl,
-        storage: storageOn({
+        storage: createStorage({
           rows: phone.rows,
           fails: (kind, key) => launch !== launches || phone.fails(kind, key),
         }),

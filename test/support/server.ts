@@ -6,7 +6,7 @@ import { scriptedCompanion } from '../../dev/server/scriptedCompanion';
 import { withConnection } from '../../server/db/database';
 import { createQueue } from '../../src/utils/queue';
 
-export const callerOf =
+export const createCaller =
   url =>
   async (method, path, body = undefined, token = undefined, headers = {}) => {
     const reply = await fetch(url + path, {
@@ -22,7 +22,7 @@ export const callerOf =
     return { status: reply.status, body: text ? JSON.parse(text) : undefined };
   };
 
-export const codeIn = (mailbox, email) =>
+export const findMailedCode = (mailbox, email) =>
   mailbox.mail.find(({ to }) => to === email).text.match(/\d{6}/)[0];
 
 export const signInByEmail = async (call, mailbox, email) => {
@@ -30,7 +30,7 @@ export const signInByEmail = async (call, mailbox, email) => {
   return (
     await call('POST', '/auth/email/verify', {
       email,
-      code: codeIn(mailbox, email),
+      code: findMailedCode(mailbox, email),
     })
   ).body;
 };
@@ -91,7 +91,7 @@ export const startTestServer = async ({
     env: { DATABASE_URL: database.url, PORT: '0', ...env },
     log: { level: 'info', stream },
   });
-  const call = callerOf(server.url);
+  const call = createCaller(server.url);
   const { query, cutConnections, dump } = database;
   return {
     ...server,
@@ -100,7 +100,7 @@ export const startTestServer = async ({
     query,
     dump,
     log: () => logLines.join(''),
-    codeFor: email => codeIn(server.mailbox, email),
+    codeFor: email => findMailedCode(server.mailbox, email),
     signInByEmail: email => signInByEmail(call, server.mailbox, email),
     signIn: async (sub, claims = {}) => {
       const identityToken = await server.issuer.issue('apple', {

@@ -13,7 +13,13 @@ export const Figures = ({ figures }: FiguresProps) => {
     <View style={styles.figures}>
       {figures.map(({ label, value }) => (
         <View key={label} accessible role="group" style={styles.figure}>
-          <Text size="title" weight="bold" tone="brand" centered>
+          <Text
+            size="title"
+            weight="bold"
+            tone="brand"
+            centered
+            maxFontSizeMultiplier={1.5}
+          >
             {format.number(value)}
           </Text>
           <Text size="caption" tone="secondary" centered>

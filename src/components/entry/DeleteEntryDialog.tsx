@@ -22,7 +22,11 @@ export const DeleteEntryDialog = ({
   const dispatch = useAppDispatch();
   const tonight = useAppSelector(state => state.device.tonight);
   const endsTonight = entry.localDate === tonight && entry.sessionId !== null;
-  const consequence = t('trash.deleteText', { days: TRASH_DAYS });
+  const consequences = [
+    t('trash.deleteText', { days: TRASH_DAYS }),
+    entry.ownerId && t('trash.deleteSynced'),
+    endsTonight && t('entry.deleteTonight'),
+  ];
 
   const handleConfirm = async () => {
     const trashId = await dispatch(deleteEntry(getEntryKey(entry)));
@@ -35,9 +39,7 @@ export const DeleteEntryDialog = ({
   return (
     <ConfirmDialog
       title={t('entry.deleteTitle')}
-      consequence={
-        endsTonight ? `${consequence} ${t('entry.deleteTonight')}` : consequence
-      }
+      consequence={consequences.filter(Boolean).join(' ')}
       confirmLabel={t('common.delete')}
       onConfirm={handleConfirm}
       onClose={onClose}

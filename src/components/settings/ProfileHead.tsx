@@ -21,7 +21,7 @@ export const ProfileHead = () => {
         <Star size={32} tone="skyGold" />
       </View>
       <View style={styles.texts}>
-        <Text size="large" weight="bold">
+        <Text size="large" weight="bold" maxFontSizeMultiplier={1.5}>
           {profile.displayName || t('account.addName')}
         </Text>
         <Text

@@ -22,7 +22,7 @@ export const plans: Translation<typeof english, 'ar'> = {
   failed: 'لم تكتمل العملية ولم يتغير شيء. يُرجى إعادة المحاولة.',
   nothingToRestore: 'لم نجد مشتريات سارية.',
   loadFailed: 'تعذّر تحميل الأسعار.',
-  freeReturns: 'تتجدد جلساتك المجانية في {{date}}.',
+  freeReturns: 'تتجدد جلساتك المجانية في {{date}}',
   subscription: 'الاشتراك',
   until: '{{plan}}، حتى {{date}}',
   freeTitle: 'الجلسات المجانية',

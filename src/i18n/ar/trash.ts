@@ -4,7 +4,8 @@ import type { Translation } from '../translation';
 export const trash: Translation<typeof english, 'ar'> = {
   title: 'المحذوفة مؤخرًا',
   deleteText:
-    'تُنقل إلى «المحذوفة مؤخرًا» على هذا الهاتف مدة {{days, number}} يومًا، وتُزال من هواتفك الأخرى الآن.',
+    'تُنقل إلى «المحذوفة مؤخرًا» على هذا الهاتف مدة {{days, number}} يومًا.',
+  deleteSynced: 'وتُزال من هواتفك الأخرى الآن.',
   note: 'تبقى اليوميات المحذوفة هنا {{days, number}} يومًا، على هذا الهاتف وحده.',
   empty: 'لا شيء هنا',
   keptUntil: 'تبقى حتى {{date}}',

@@ -1,7 +1,8 @@
 export const trash = {
   title: 'Recently deleted',
   deleteText:
-    'It moves to Recently deleted on this phone for {{days, number}} days, and leaves your other phones now.',
+    'It moves to Recently deleted on this phone for {{days, number}} days.',
+  deleteSynced: 'It leaves your other phones now.',
   note: 'Deleted entries stay here for {{days, number}} days, on this phone only.',
   empty: 'Nothing here',
   keptUntil: 'Kept until {{date}}',

@@ -4,7 +4,8 @@ import type { Translation } from '../translation';
 export const trash: Translation<typeof english, 'id'> = {
   title: 'Baru dihapus',
   deleteText:
-    'Catatan ini pindah ke Baru dihapus di ponsel ini selama {{days, number}} hari, dan langsung hilang dari ponselmu yang lain.',
+    'Catatan ini pindah ke Baru dihapus di ponsel ini selama {{days, number}} hari.',
+  deleteSynced: 'Di ponselmu yang lain, catatan ini langsung hilang.',
   note: 'Catatan yang dihapus tersimpan di sini selama {{days, number}} hari, hanya di ponsel ini.',
   empty: 'Tidak ada apa-apa di sini',
   keptUntil: 'Disimpan sampai {{date}}',

@@ -4,7 +4,8 @@ import type { Translation } from '../translation';
 export const trash: Translation<typeof english, 'ms'> = {
   title: 'Baru dipadam',
   deleteText:
-    'Catatan ini dipindahkan ke Baru dipadam dalam telefon ini selama {{days, number}} hari, dan terus dikeluarkan daripada telefon anda yang lain.',
+    'Catatan ini dipindahkan ke Baru dipadam dalam telefon ini selama {{days, number}} hari.',
+  deleteSynced: 'Ia terus dikeluarkan daripada telefon anda yang lain.',
   note: 'Catatan yang dipadam kekal di sini selama {{days, number}} hari, dalam telefon ini sahaja.',
   empty: 'Tiada apa-apa di sini',
   keptUntil: 'Disimpan hingga {{date}}',

@@ -4,7 +4,8 @@ import type { Translation } from '../translation';
 export const trash: Translation<typeof english, 'tr'> = {
   title: 'Son silinenler',
   deleteText:
-    "Kayıt bu telefonda {{days, number}} gün boyunca Son silinenler'de durur, diğer telefonlarından hemen kaldırılır.",
+    "Kayıt bu telefonda {{days, number}} gün boyunca Son silinenler'de durur.",
+  deleteSynced: 'Diğer telefonlarından hemen kaldırılır.',
   note: 'Silinen kayıtlar {{days, number}} gün boyunca, yalnızca bu telefonda burada durur.',
   empty: 'Burada bir şey yok',
   keptUntil: '{{date}} tarihine kadar durur',

@@ -1,6 +1,6 @@
 import { seededRandom } from '../../../dev/samples/diary';
 import { storedRows } from '../../../dev/samples/storedRows';
-import { comparable } from '../../support/entries';
+import { toComparableEntries } from '../../support/entries';
 import { createPhone } from '../../support/phone';
 import { getTexts, readTexts, syncAll } from '../phoneActions';
 import { createUserActions, readTrashTexts } from './actions';
@@ -73,7 +73,9 @@ const expectConvergence = async (
   const entries = registry.decodeEntries(body.entries, body.keyId);
   const texts = getTexts(entries);
   for (const phone of phones) {
-    expect(comparable(await phone.diary())).toEqual(comparable(entries));
+    expect(toComparableEntries(await phone.diary())).toEqual(
+      toComparableEntries(entries),
+    );
     expect(phone.state().diary.pendingKeys).toEqual([]);
     texts.push(...(await readTrashTexts(phone)));
   }
