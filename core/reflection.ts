@@ -77,6 +77,8 @@ export const chatSchema = v.object({
       v.maxLength(DEED_CATEGORIES.length),
     ),
   ),
+  /** The chat began after the midnight that ended its day. */
+  isAboutYesterday: v.optional(v.boolean()),
   /** Yesterday's intention for today. */
   intention: v.optional(textSchema(LIMITS.intentionLength, 0)),
   recentVerses: v.optional(

@@ -132,6 +132,11 @@ test.each([
   expect(await listTopics(buildChat(language, reply))).toBe(expected);
 });
 
+test("yesterday's deed counts in a chat about yesterday", async () => {
+  const chat = buildChat('en', 'Yesterday I prayed Fajr.');
+  expect(await listDeeds({ ...chat, isAboutYesterday: true })).toBe('fajr');
+});
+
 test('skipped topics are not asked', async () => {
   expect(
     await listTopics({

@@ -11,7 +11,7 @@ const createEntry = (localDate, ...practices) => ({
   deeds: practices.map(practice => ({ practice })),
 });
 
-const summarize1448 = (country, entries) =>
+const summarizeEntries = (country, entries) =>
   summarizeRamadan(
     getRamadanRange(createCalendarSettings(country), 1448),
     entries,
@@ -24,7 +24,7 @@ test.each([
   const entries = listDates({ from: '2027-02-01', to: '2027-03-15' }).map(
     date => createEntry(date, 'fast', 'tarawih'),
   );
-  const { writtenNights, ...counts } = summarize1448(country, entries);
+  const { writtenNights, ...counts } = summarizeEntries(country, entries);
   expect(writtenNights).toHaveLength(count);
   expect(counts).toEqual({
     nightCount: count,
@@ -35,19 +35,19 @@ test.each([
 
 test("the entry of Sha'ban's last day holds the first night but no fast", () => {
   expect(
-    summarize1448('MY', [createEntry('2027-02-07', 'fast', 'tarawih')]),
+    summarizeEntries('MY', [createEntry('2027-02-07', 'fast', 'tarawih')]),
   ).toMatchObject({ writtenNights: [1], fastCount: 0, tarawihCount: 1 });
 });
 
 test("the entry of Ramadan's last day holds a fast but no night", () => {
   expect(
-    summarize1448('MY', [createEntry('2027-03-09', 'fast', 'tarawih')]),
+    summarizeEntries('MY', [createEntry('2027-03-09', 'fast', 'tarawih')]),
   ).toMatchObject({ writtenNights: [], fastCount: 1, tarawihCount: 0 });
 });
 
 test('two entries on one date count once', () => {
   const entry = createEntry('2027-03-05', 'fast', 'tarawih');
-  expect(summarize1448('MY', [entry, entry])).toMatchObject({
+  expect(summarizeEntries('MY', [entry, entry])).toMatchObject({
     writtenNights: [27],
     fastCount: 1,
     tarawihCount: 1,

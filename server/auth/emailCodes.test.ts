@@ -17,7 +17,7 @@ const verify = (code, address = email) =>
 const statusOf = async code => (await verify(code)).status;
 const code = () => server.codeFor(email);
 const wrongCode = () => (code() === '000000' ? '000001' : '000000');
-const wait = seconds =>
+const advanceTime = seconds =>
   server.query(
     'update email_codes set sent_at = sent_at - make_interval(secs => $1)',
     [seconds],
@@ -81,7 +81,7 @@ test.each([
   [601, 401],
 ])('after %i seconds a code gets %i', async (seconds, status) => {
   await request();
-  await wait(seconds);
+  await advanceTime(seconds);
   expect(await statusOf(code())).toBe(status);
 });
 
@@ -101,7 +101,7 @@ test.each([
 test('a new code needs a minute while one is out, and five an hour is the most', async () => {
   const statuses = [await request(), await request()];
   for (let more = 0; more < 5; more++) {
-    await wait(61);
+    await advanceTime(61);
     statuses.push(await request());
   }
   expect(statuses).toEqual([204, 429, 204, 204, 204, 204, 429]);
@@ -111,7 +111,7 @@ test('resending does not reset the twenty failures a day', async () => {
   for (let round = 0; round < 4; round++) {
     await request();
     await guessWrong(5);
-    await wait(61);
+    await advanceTime(61);
   }
   await request();
   expect(await statusOf(code())).toBe(429);

@@ -51,6 +51,13 @@ describe.each([
     );
   });
 
+  test('says so when the chat is about yesterday', () => {
+    expect(getText(buildPrompt(CHAT))).not.toContain('after midnight');
+    expect(getText(buildPrompt({ ...CHAT, isAboutYesterday: true }))).toContain(
+      'after midnight',
+    );
+  });
+
   test('repeats the previous turn up to its last line', () => {
     const previous = getText(buildTurnPrompt(CHAT));
     const prefix = previous.slice(0, previous.lastIndexOf('\n'));

@@ -39,6 +39,10 @@ const OCCASION_NAMES: Record<Occasion, string> = {
 const RETRY_NOTE =
   'Your last answer could not be shown. Keep to the language, an offered topic and two short sentences, with no ruling, verdict, promise of reward or quotation.';
 
+// Without it, "yesterday I fasted" at sahur would get the status `earlierDay`.
+const YESTERDAY_NOTE =
+  'The user writes after midnight about the day that has just ended. Treat that day as today, also where they call it yesterday or last night.';
+
 // A model server reads markers such as <|im_start|> even inside a message.
 const toJsonLine = (value: object) =>
   JSON.stringify(value).replaceAll('<', '\\u003c');
@@ -72,6 +76,7 @@ const buildMessages = (chat: Chat, taskLines: string[]): Prompt['messages'] => {
     `Write in ${LANGUAGE_NAMES[language]}.`,
     language === 'ar' && formatAddressForm(chat),
     ...occasions.map(occasion => `It is ${OCCASION_NAMES[occasion]}.`),
+    chat.isAboutYesterday && YESTERDAY_NOTE,
     skippedTopics.includes('salah') && 'Bring up neither prayer nor fasting.',
     name && toJsonLine({ userName: name }),
     ...chat.messages.map(formatMessage),

@@ -20,15 +20,15 @@ export const useLoaded = <Value>(load: Load<Value>, revision = 0) => {
 
   useEffect(() => {
     let isCurrent = true;
-    const update = (change: Partial<Loaded<Value>>) => {
+    const updateState = (change: Partial<Loaded<Value>>) => {
       if (isCurrent) {
         setLoaded(previous => ({ ...previous, ...change }));
       }
     };
-    update({ status: 'loading', progress: 0 });
-    load(progress => update({ progress })).then(
-      value => update({ status: 'done', value }),
-      () => update({ status: 'failed', value: undefined }),
+    updateState({ status: 'loading', progress: 0 });
+    load(progress => updateState({ progress })).then(
+      value => updateState({ status: 'done', value }),
+      () => updateState({ status: 'failed', value: undefined }),
     );
     return () => {
       isCurrent = false;

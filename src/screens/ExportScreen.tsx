@@ -6,12 +6,12 @@ import {
   Card,
   ChoiceCard,
   ChoiceGroup,
+  GroupHeading,
   Header,
   Notice,
   ProgressBar,
   Row,
   Screen,
-  Text,
 } from '../components/common';
 import { RestoreCard } from '../components/settings/RestoreCard';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
@@ -81,15 +81,7 @@ export const ExportScreen = ({ navigation }: ScreenProps<'Export'>) => {
       footer={<ExportButton kind={chosen} disabled={isEmpty} />}
     >
       <RestoreCard />
-      <Text
-        role="heading"
-        aria-level={2}
-        size="caption"
-        weight="bold"
-        tone="secondary"
-      >
-        {t('backup.export')}
-      </Text>
+      <GroupHeading>{t('backup.export')}</GroupHeading>
       <ChoiceGroup label={t('backup.export')}>
         {KINDS.map(([kind, icon]) => (
           <ChoiceCard

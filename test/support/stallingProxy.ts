@@ -8,7 +8,8 @@ export const startStallingProxy = async databaseUrl => {
   const connections = [];
   let stallPattern;
 
-  const stall = sockets => sockets.forEach(socket => socket.unpipe().pause());
+  const stallSockets = sockets =>
+    sockets.forEach(socket => socket.unpipe().pause());
 
   const proxy = createServer(client => {
     const database = connect(target);
@@ -18,7 +19,7 @@ export const startStallingProxy = async databaseUrl => {
     client.pipe(database).pipe(client);
     client.on('data', chunk => {
       if (stallPattern?.test(chunk)) {
-        stall(sockets);
+        stallSockets(sockets);
       }
     });
   });

@@ -6,30 +6,30 @@ import { editNewest } from './phoneActions';
 
 const { signInTwoPhones } = setUpBackend();
 
-const search = (phone, query) =>
+const findKeys = (phone, query) =>
   phone.dispatch(searchDiary({ ...EMPTY_SEARCH, query }));
 
 test('search follows a pull', async () => {
   const [first, second] = await signInTwoPhones(2);
-  expect(await search(second, 'grandpa')).toHaveLength(0);
+  expect(await findKeys(second, 'grandpa')).toHaveLength(0);
   await editNewest(first, 'Tea with grandpa');
   await first.sync();
   await second.sync();
-  expect(await search(second, 'grandpa')).toHaveLength(1);
+  expect(await findKeys(second, 'grandpa')).toHaveLength(1);
 });
 
 test('search follows a restore', async () => {
   const source = await createDiaryPhone([{ body: 'Soup' }]).launch();
   const target = await createDiaryPhone([{ body: 'Soup' }]).launch();
-  expect(await search(target, 'grandpa')).toHaveLength(0);
+  expect(await findKeys(target, 'grandpa')).toHaveLength(0);
   await editNewest(source, 'Tea with grandpa');
   await target.restore(await source.export('backup'));
-  expect(await search(target, 'grandpa')).toHaveLength(1);
+  expect(await findKeys(target, 'grandpa')).toHaveLength(1);
 });
 
 test('signing out empties the index', async () => {
   const [phone] = await signInTwoPhones(2);
-  expect(await search(phone, '')).toHaveLength(2);
+  expect(await findKeys(phone, '')).toHaveLength(2);
   await phone.dispatch(signOut());
   expect(
     phone.dispatch(

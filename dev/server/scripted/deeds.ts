@@ -167,6 +167,14 @@ const findReplyDeeds = (
 
 /** Every deed that the keywords find in the replies, done or not. */
 export const findDeeds = (chat: Chat): ScriptedDeed[] =>
-  chat.messages.flatMap(({ role, text }, index) =>
-    role === 'user' ? findReplyDeeds(text, chat.messages[index - 1], chat) : [],
-  );
+  chat.messages
+    .flatMap(({ role, text }, index) =>
+      role === 'user'
+        ? findReplyDeeds(text, chat.messages[index - 1], chat)
+        : [],
+    )
+    .map(deed =>
+      chat.isAboutYesterday && deed.status === 'earlierDay'
+        ? { ...deed, status: 'done' }
+        : deed,
+    );

@@ -49,7 +49,7 @@ export const en = {
       {
         heading: 'When you reflect',
         paragraphs: [
-          "The app sends our server the chat, your name, form of address and language, yesterday's intention, the numbers of recent verses, and the night's occasions, such as Friday or Ramadan.",
+          "The app sends our server the chat, your name, form of address and language, yesterday's intention, the numbers of recent verses, whether the chat is about last night, and the night's occasions, such as Friday or Ramadan.",
           'It also sends the topics to skip, which can show that you marked the day as excused, and whether you chose to go on after a support message.',
           'An AI model reads these to answer you and write your entry. Our server does not keep them.',
         ],

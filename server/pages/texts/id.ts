@@ -51,7 +51,7 @@ export const id: PageTexts = {
       {
         heading: 'Saat bermuhasabah',
         paragraphs: [
-          'Aplikasi mengirim data ini ke server kami: obrolan, nama, bentuk sapaan, bahasa, niatmu kemarin, nomor ayat yang baru ditampilkan, serta hari istimewa seperti Jumat atau Ramadan.',
+          'Aplikasi mengirim data ini ke server kami: obrolan, nama, bentuk sapaan, bahasa, niatmu kemarin, nomor ayat yang baru ditampilkan, apakah obrolan itu tentang malam kemarin, serta hari istimewa seperti Jumat atau Ramadan.',
           'Ikut dikirim pula topik yang perlu dilewati, yang bisa menunjukkan bahwa kamu sedang berhalangan, dan pilihanmu untuk lanjut mengobrol setelah pesan dukungan.',
           'Model AI membacanya untuk menjawab dan menulis catatanmu. Server kami tidak menyimpannya.',
         ],

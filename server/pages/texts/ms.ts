@@ -51,7 +51,7 @@ export const ms: PageTexts = {
       {
         heading: 'Semasa bermuhasabah',
         paragraphs: [
-          'Aplikasi menghantar maklumat ini ke pelayan kami: perbualan, nama, kata sapaan, bahasa, niat anda semalam, nombor ayat al-Quran yang baru dipaparkan, serta hari istimewa seperti Jumaat atau Ramadan.',
+          'Aplikasi menghantar maklumat ini ke pelayan kami: perbualan, nama, kata sapaan, bahasa, niat anda semalam, nombor ayat al-Quran yang baru dipaparkan, sama ada perbualan itu tentang malam tadi, serta hari istimewa seperti Jumaat atau Ramadan.',
           'Turut dihantar ialah topik yang perlu dilangkau, yang boleh menunjukkan bahawa anda menandakan hari itu sebagai uzur, dan pilihan anda untuk terus berbual selepas mesej sokongan.',
           'Model AI membacanya untuk menjawab dan menulis catatan anda. Pelayan kami tidak menyimpannya.',
         ],

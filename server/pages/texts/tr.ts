@@ -51,7 +51,7 @@ export const tr: PageTexts = {
       {
         heading: 'Muhasebe yaparken',
         paragraphs: [
-          'Uygulama sunucumuza sohbeti, adını, hitap biçimini, dilini, dünkü niyetini, son ayetlerin numaralarını ve cuma ya da Ramazan gibi özel zamanları gönderir.',
+          'Uygulama sunucumuza sohbeti, adını, hitap biçimini, dilini, dünkü niyetini, son ayetlerin numaralarını, sohbetin dün geceye ait olup olmadığını ve cuma ya da Ramazan gibi özel zamanları gönderir.',
           'Atlanacak konular ve bir destek mesajından sonra devam etmeyi seçip seçmediğin de gönderilir. Atlanan konulardan, o günü mazeretli olarak işaretlediğin anlaşılabilir.',
           'Bir yapay zekâ modeli, sana yanıt vermek ve kaydını yazmak için bunları okur. Sunucumuz bunları saklamaz.',
         ],

@@ -6,6 +6,7 @@ export * from './ChoiceSheet';
 export * from './ConfirmDialog';
 export * from './EmptyState';
 export * from './Field';
+export * from './GroupHeading';
 export * from './Header';
 export * from './Icon';
 export * from './IconButton';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
 import type { DateRange } from '../../store/files/dateRange';
-import { SkyBanner, Text } from '../common';
+import { GroupHeading, SkyBanner, Text } from '../common';
 
 interface FileSummaryProps {
   entryCount: number;
@@ -36,17 +36,7 @@ export const CountList = ({ caption, lines }: CountListProps) => {
   }
   return (
     <View style={styles.list}>
-      {caption && (
-        <Text
-          role="heading"
-          aria-level={2}
-          size="caption"
-          weight="bold"
-          tone="secondary"
-        >
-          {caption}
-        </Text>
-      )}
+      {caption && <GroupHeading>{caption}</GroupHeading>}
       {shownLines.map(({ label, count }) => (
         <View key={label} accessible style={styles.line}>
           <Text style={styles.label}>{label}</Text>

@@ -2,7 +2,7 @@ import { type ComponentType, type PropsWithChildren, useState } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../context/AppearanceContext';
-import { Icon, Row, type RowProps, Text } from '../common';
+import { GroupHeading, Icon, Row, type RowProps } from '../common';
 
 export interface PanelProps {
   onClose: () => void;
@@ -54,17 +54,7 @@ export const SettingsGroup = ({
   const styles = useStyles();
   return (
     <View style={styles.group}>
-      {caption && (
-        <Text
-          role="heading"
-          aria-level={2}
-          size="caption"
-          weight="bold"
-          tone="secondary"
-        >
-          {caption}
-        </Text>
-      )}
+      {caption && <GroupHeading>{caption}</GroupHeading>}
       <View style={styles.band}>
         {settings.map(
           (setting, index) =>

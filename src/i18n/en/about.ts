@@ -4,7 +4,7 @@ export const about = {
   leaves: 'What leaves your phone',
   chat: {
     title: 'When you reflect',
-    text: "Your messages, name, form of address, language, yesterday's intention, the night's occasions, the topics to skip and the numbers of recent verses go to our server to be answered. They are not kept there.",
+    text: "Your messages, name, form of address, language, yesterday's intention, the night's occasions, whether it is last night, the topics to skip and the numbers of recent verses go to our server to be answered. They are not kept there.",
   },
   sync: {
     title: 'When you sign in',

@@ -7,7 +7,7 @@ export const about: Translation<typeof english, 'id'> = {
   leaves: 'Apa yang dikirim dari ponselmu',
   chat: {
     title: 'Saat bermuhasabah',
-    text: 'Pesan, nama, bentuk sapaan, bahasa, niatmu kemarin, momen istimewa malam itu, topik yang dilewati, dan nomor ayat yang baru ditampilkan dikirim ke server kami untuk dijawab. Semuanya tidak disimpan di sana.',
+    text: 'Pesan, nama, bentuk sapaan, bahasa, niatmu kemarin, momen istimewa malam itu, apakah itu malam kemarin, topik yang dilewati, dan nomor ayat yang baru ditampilkan dikirim ke server kami untuk dijawab. Semuanya tidak disimpan di sana.',
   },
   sync: {
     title: 'Saat masuk ke akun',

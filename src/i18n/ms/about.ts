@@ -7,7 +7,7 @@ export const about: Translation<typeof english, 'ms'> = {
   leaves: 'Apa yang keluar dari telefon anda',
   chat: {
     title: 'Semasa bermuhasabah',
-    text: 'Mesej, nama, kata sapaan, bahasa, niat anda semalam, peristiwa pada malam itu, topik yang dilangkau dan nombor ayat al-Quran yang baru dipaparkan dihantar ke pelayan kami untuk dijawab. Semuanya tidak disimpan di sana.',
+    text: 'Mesej, nama, kata sapaan, bahasa, niat anda semalam, peristiwa pada malam itu, sama ada ia malam tadi, topik yang dilangkau dan nombor ayat al-Quran yang baru dipaparkan dihantar ke pelayan kami untuk dijawab. Semuanya tidak disimpan di sana.',
   },
   sync: {
     title: 'Apabila log masuk',

@@ -7,7 +7,7 @@ export const about: Translation<typeof english, 'tr'> = {
   leaves: 'Telefonundan hangi veriler gönderilir',
   chat: {
     title: 'Muhasebe yaparken',
-    text: 'Mesajların, adın, hitap biçimin, dilin, dünkü niyetin, o geceye denk gelen özel günler, atlanacak konular ve son ayetlerin numaraları yanıtlanmak üzere sunucumuza gider. Orada saklanmaz.',
+    text: 'Mesajların, adın, hitap biçimin, dilin, dünkü niyetin, o geceye denk gelen özel günler, sohbetin dün geceye ait olup olmadığı, atlanacak konular ve son ayetlerin numaraları yanıtlanmak üzere sunucumuza gider. Orada saklanmaz.',
   },
   sync: {
     title: 'Giriş yaptığında',

@@ -5,7 +5,7 @@ import { hasDeed, toggleDeeds } from './deeds';
 import { getKeptDeeds } from './rules';
 import { BLANK_DRAFT } from './slice';
 
-const toggle = (draft, ...names) => ({
+const applyToggles = (draft, ...names) => ({
   ...draft,
   ...toggleDeeds(
     draft,
@@ -17,7 +17,7 @@ const getPractices = draft => getKeptDeeds(draft).map(deed => deed.practice);
 test.each(['fajr', 'fast', 'quran'])(
   'the %s chip stays ticked in another language',
   name => {
-    const draft = toggle(BLANK_DRAFT, name);
+    const draft = applyToggles(BLANK_DRAFT, name);
     expect(hasDeed(draft, createStandardDeed(name, 'ar'))).toBe(true);
   },
 );
@@ -29,13 +29,16 @@ test('a format 1 deed without a practice ticks its chip', () => {
 });
 
 test('"All five" adds only the missing prayers', () => {
-  const draft = toggle(toggle(BLANK_DRAFT, 'fajr'), ...DAILY_PRAYERS);
+  const draft = applyToggles(
+    applyToggles(BLANK_DRAFT, 'fajr'),
+    ...DAILY_PRAYERS,
+  );
   expect(getPractices(draft)).toEqual(DAILY_PRAYERS);
 });
 
 test('"All five" clears a full row', () => {
-  const draft = toggle(BLANK_DRAFT, ...DAILY_PRAYERS, 'witr');
-  expect(getPractices(toggle(draft, ...DAILY_PRAYERS))).toEqual(['witr']);
+  const draft = applyToggles(BLANK_DRAFT, ...DAILY_PRAYERS, 'witr');
+  expect(getPractices(applyToggles(draft, ...DAILY_PRAYERS))).toEqual(['witr']);
 });
 
 test('ticking a deed again restores its description and points', () => {
@@ -46,12 +49,12 @@ test('ticking a deed again restores its description and points', () => {
     description: 'Tarawih with my son',
     points: 20,
   };
-  const unticked = toggle({ ...BLANK_DRAFT, deeds: [deed] }, 'tarawih');
-  expect(getKeptDeeds(toggle(unticked, 'tarawih'))).toEqual([deed]);
+  const unticked = applyToggles({ ...BLANK_DRAFT, deeds: [deed] }, 'tarawih');
+  expect(getKeptDeeds(applyToggles(unticked, 'tarawih'))).toEqual([deed]);
 });
 
 test('a make-up fast replaces an ordinary fast', () => {
-  const draft = toggle(toggle(BLANK_DRAFT, 'fast'), 'makeUpFast');
+  const draft = applyToggles(applyToggles(BLANK_DRAFT, 'fast'), 'makeUpFast');
   expect(getPractices(draft)).toEqual(['makeUpFast']);
 });
 

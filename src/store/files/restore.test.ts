@@ -32,9 +32,9 @@ const launchPair = async () => {
     await launchSamplePhone(1),
   ];
   const [entry] = await source.diary();
-  const restore = async choices =>
+  const restoreFile = async choices =>
     target.restore(await source.export('backup'), choices);
-  return { source, target, entry, key: getEntryKey(entry), restore };
+  return { source, target, entry, key: getEntryKey(entry), restoreFile };
 };
 
 const REFORMATTERS = [
@@ -78,25 +78,25 @@ test('a backup restores the whole diary and its streak, and adds nothing the sec
 
 describe('an entry on both sides', () => {
   test("takes the backup's edit of the phone's text", async () => {
-    const { source, target, entry, restore } = await launchPair();
+    const { source, target, entry, restoreFile } = await launchPair();
     await editEntry(source, entry, 'Newer');
-    expect((await restore()).counts.updated).toBe(1);
+    expect((await restoreFile()).counts.updated).toBe(1);
     expect(await readVersions(target)).toEqual(['Newer']);
   });
 
   test("keeps the phone's edit of the backup's text", async () => {
-    const { target, entry, restore } = await launchPair();
+    const { target, entry, restoreFile } = await launchPair();
     await editEntry(target, entry, 'Newer');
-    expect((await restore()).counts.unchanged).toBe(1);
+    expect((await restoreFile()).counts.unchanged).toBe(1);
     expect(await readVersions(target)).toEqual(['Newer']);
   });
 
   test('keeps both of two separate edits', async () => {
-    const { source, target, entry, restore } = await launchPair();
+    const { source, target, entry, restoreFile } = await launchPair();
     await editEntry(target, entry, 'On the phone');
     source.now = new Date(2027, 0, 7, 23);
     await editEntry(source, entry, 'In the backup');
-    await restore();
+    await restoreFile();
     expect(await readVersions(target)).toEqual([
       'In the backup',
       'On the phone',
@@ -124,9 +124,9 @@ describe('an entry on both sides', () => {
   );
 
   test("stays when the backup's copy is deleted", async () => {
-    const { source, target, entry, key, restore } = await launchPair();
+    const { source, target, entry, key, restoreFile } = await launchPair();
     await source.dispatch(deleteEntry(key));
-    await restore();
+    await restoreFile();
     expect(await readBodies(target)).toEqual([entry.body]);
   });
 
@@ -135,7 +135,7 @@ describe('an entry on both sides', () => {
     async side => {
       const pair = await launchPair();
       await pair[side].dispatch(setFavourite(pair.key, true));
-      await pair.restore();
+      await pair.restoreFile();
       expect(await pair.target.diary()).toMatchObject([{ favourite: true }]);
     },
   );
@@ -143,17 +143,17 @@ describe('an entry on both sides', () => {
 
 describe('an entry deleted on the phone', () => {
   test('is offered, and stays deleted unless chosen', async () => {
-    const { target, key, restore } = await launchPair();
+    const { target, key, restoreFile } = await launchPair();
     await target.dispatch(deleteEntry(key));
-    expect((await restore({ deleted: false })).counts.deleted).toBe(1);
+    expect((await restoreFile({ deleted: false })).counts.deleted).toBe(1);
     expect(await readBodies(target)).toEqual([]);
   });
 
   test('comes back with its star when chosen', async () => {
-    const { source, target, entry, key, restore } = await launchPair();
+    const { source, target, entry, key, restoreFile } = await launchPair();
     await source.dispatch(setFavourite(key, true));
     await target.dispatch(deleteEntry(key));
-    await restore({ deleted: true });
+    await restoreFile({ deleted: true });
     expect(await target.diary()).toMatchObject([
       { body: entry.body, deeds: entry.deeds, deleted: false, favourite: true },
     ]);
@@ -161,9 +161,9 @@ describe('an entry deleted on the phone', () => {
 });
 
 test('a damaged entry is repaired, and its row is kept aside', async () => {
-  const { target, entry, key, restore } = await launchPair();
+  const { target, entry, key, restoreFile } = await launchPair();
   target.rows.set(`entry:${key}`, '{"version":2,"ent');
-  expect((await restore({ damaged: true })).counts.damaged).toBe(1);
+  expect((await restoreFile({ damaged: true })).counts.damaged).toBe(1);
   expect(await readBodies(target)).toEqual([entry.body]);
   expect(target.rows.get(`damaged:${key}`)).toBe('{"version":2,"ent');
 });
@@ -186,9 +186,9 @@ describe('preferences', () => {
   };
 
   test("are restored when chosen, without the other phone's own settings", async () => {
-    const { source, target, restore } = await launchPair();
+    const { source, target, restoreFile } = await launchPair();
     source.dispatch(profileChanged({ ...CHANGES, appLock: true }));
-    await restore({ preferences: true });
+    await restoreFile({ preferences: true });
     expect((await target.launch()).state().profile).toMatchObject({
       ...CHANGES,
       appLock: false,
@@ -196,25 +196,25 @@ describe('preferences', () => {
   });
 
   test('are offered, and stay as they are unless chosen', async () => {
-    const { source, target, restore } = await launchPair();
+    const { source, target, restoreFile } = await launchPair();
     target.dispatch(profileChanged(CHANGES));
-    const plan = await restore({ preferences: false });
+    const plan = await restoreFile({ preferences: false });
     expect(plan.preferences).toEqual(getPreferences(source.state().profile));
     expect(target.state().profile).toMatchObject(CHANGES);
   });
 
   test('never erase the name', async () => {
-    const { source, restore } = await launchPair();
+    const { source, restoreFile } = await launchPair();
     source.dispatch(profileChanged({ displayName: '' }));
-    expect((await restore()).preferences).toBeNull();
+    expect((await restoreFile()).preferences).toBeNull();
   });
 });
 
 test('excused days are restored', async () => {
-  const { source, target, restore } = await launchPair();
+  const { source, target, restoreFile } = await launchPair();
   source.dispatch(excuseToggled('2027-01-01'));
   source.dispatch(excuseToggled('2027-01-05'));
-  await restore();
+  await restoreFile();
   expect((await target.launch()).state().observance.excusedPeriods).toEqual([
     { from: '2027-01-01', to: '2027-01-04' },
   ]);

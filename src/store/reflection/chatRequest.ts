@@ -3,6 +3,7 @@ import {
   EXCUSED_TOPICS,
   getOccasions,
   getVerse,
+  localDateOf,
 } from '@muhasabah/core';
 import { findIntention, readRecentEntries } from '../diary/recent';
 import { selectIsExcused } from '../observance';
@@ -11,7 +12,7 @@ import type { Session } from './session';
 
 /** All that leaves the phone for a reflection. The About screen lists it for the user. */
 export const buildChatRequest =
-  ({ messages, localDate }: Session): AsyncThunk<Chat> =>
+  ({ messages, localDate, startedAt }: Session): AsyncThunk<Chat> =>
   async (dispatch, getState) => {
     const { profile } = getState();
     const recent = await dispatch(readRecentEntries());
@@ -34,6 +35,7 @@ export const buildChatRequest =
       skippedTopics: selectIsExcused(getState(), localDate)
         ? EXCUSED_TOPICS
         : undefined,
+      isAboutYesterday: localDate < localDateOf(new Date(startedAt)),
       intention: findIntention(localDate, recent),
       recentVerses: recent.flatMap(entry => getVerse(entry) ?? []),
     };

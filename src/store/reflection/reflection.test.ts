@@ -184,6 +184,12 @@ describe('a request', () => {
     ]);
   });
 
+  test("is about yesterday only for last night's chat", async () => {
+    expect((await getRequest()).isAboutYesterday).toBe(false);
+    await openChat(LAST_NIGHT);
+    expect((await getRequest()).isAboutYesterday).toBe(true);
+  });
+
   test('skips prayer and fasting only while the user is excused', async () => {
     expect((await getRequest()).skippedTopics).toBeUndefined();
     phone.dispatch(

@@ -53,7 +53,7 @@ export const continueSession =
 
     tools.aiCall = new AbortController();
     const { signal } = tools.aiCall;
-    const fail = (failure: AiCallFailure) => {
+    const reportFailure = (failure: AiCallFailure) => {
       if (!signal.aborted) {
         const isSupport = failure === 'support';
         dispatch(isSupport ? supportOffered() : closingFailed());
@@ -65,12 +65,12 @@ export const continueSession =
     try {
       await dispatch(screenReplies());
       if (selectSession(getState(), session.id)?.status === 'abandoned') {
-        fail('support');
+        reportFailure('support');
         return;
       }
       const limit = await dispatch(findSessionLimit(session));
       if (limit) {
-        fail(limit);
+        reportFailure(limit);
         return;
       }
       const request = {
@@ -85,7 +85,7 @@ export const continueSession =
         dispatch(aiCallEnded(null));
       }
     } catch (error) {
-      fail(getFailure(error));
+      reportFailure(getFailure(error));
     }
   };
 

@@ -7,7 +7,8 @@ import { EMPTY_SEARCH, searchDiary } from './thunks';
 let phone;
 let key;
 
-const search = query => phone.dispatch(searchDiary({ ...EMPTY_SEARCH, query }));
+const findKeys = query =>
+  phone.dispatch(searchDiary({ ...EMPTY_SEARCH, query }));
 const editBody = body =>
   phone.dispatch(changeEntry(key, entry => ({ ...entry, body })));
 const dumpIndex = () =>
@@ -27,24 +28,24 @@ test('launch indexes nothing', () => {
 test('a search writes nothing to the disk', async () => {
   await phone.writeState();
   const rowsBefore = new Map(phone.rows);
-  await search('soup');
+  await findKeys('soup');
   await phone.writeState();
   expect(phone.rows).toEqual(rowsBefore);
 });
 
 test('follows an edit', async () => {
-  await search('soup');
+  await findKeys('soup');
   await editBody('Rice');
-  expect([await search('soup'), await search('rice')]).toEqual([[], [key]]);
+  expect([await findKeys('soup'), await findKeys('rice')]).toEqual([[], [key]]);
 });
 
 test('follows an edit made during the first search', async () => {
-  await Promise.all([search('soup'), editBody('Rice')]);
-  expect(await search('rice')).toEqual([key]);
+  await Promise.all([findKeys('soup'), editBody('Rice')]);
+  expect(await findKeys('rice')).toEqual([key]);
 });
 
 test('drops the words of a deleted entry at once', async () => {
-  await search('soup');
+  await findKeys('soup');
   expect(dumpIndex()).toContain('soup');
   await phone.dispatch(deleteEntry(key));
   expect(dumpIndex()).not.toContain('soup');
@@ -52,13 +53,13 @@ test('drops the words of a deleted entry at once', async () => {
 
 test('follows an entry that is brought back', async () => {
   const trashId = await phone.dispatch(deleteEntry(key));
-  expect(await search('soup')).toEqual([]);
+  expect(await findKeys('soup')).toEqual([]);
   await phone.dispatch(restoreTrashItem(trashId));
-  expect(await search('soup')).toEqual([key]);
+  expect(await findKeys('soup')).toEqual([key]);
 });
 
 test('keeps nothing of an account that leaves during a search', async () => {
-  const runningSearch = search('soup');
+  const runningSearch = findKeys('soup');
   phone.dispatch(accountLeft('hold'));
   await runningSearch;
   expect(dumpIndex()).toBe('[]');

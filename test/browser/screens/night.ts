@@ -15,7 +15,7 @@ export const visitNightScreens = async ({
   const createEntries = (count, lastNight, seed = 1) =>
     sampleEntries({ count, lastNight, seed, languages: [profile.language] });
   const entries = createEntries(5, '2027-03-04');
-  const toggle = key =>
+  const toggleCheckbox = key =>
     page.getByRole('checkbox', { name: phone.t(key), exact: true }).click();
 
   await visit('sacred-night', () => openAt('2027-03-05T22:30', { entries }));
@@ -26,8 +26,8 @@ export const visitNightScreens = async ({
   );
   await visit('by-hand', async () => {
     await phone.press('home.writeTonight');
-    await toggle('entry.allFive');
-    await toggle('entry.practices.fast');
+    await toggleCheckbox('entry.allFive');
+    await toggleCheckbox('entry.practices.fast');
   });
 
   await visit('sahur', () =>
