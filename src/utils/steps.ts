@@ -27,5 +27,16 @@ export const mapBatches = async <Item, Result>(
   return results;
 };
 
-export const yieldToEventLoop = (): Promise<void> =>
-  new Promise(resolve => setTimeout(resolve, 0));
+const TASK_BUDGET_MS = 12;
+
+/** Returns a function to await after each small step. It yields to the event loop once a task has used its budget. */
+export const createYielder = (onYield?: () => void) => {
+  let taskStart = Date.now();
+  return async (): Promise<void> => {
+    if (Date.now() - taskStart >= TASK_BUDGET_MS) {
+      onYield?.();
+      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      taskStart = Date.now();
+    }
+  };
+};

@@ -5,8 +5,7 @@ import {
   parseQuery,
   type SearchTerm,
 } from '@muhasabah/core';
-import { createProgressReporter } from '../../utils/files/progress';
-import { type Progress, toChunks } from '../../utils/steps';
+import { createYielder, type Progress, toChunks } from '../../utils/steps';
 import type { EntryKey } from '../diary/keys';
 import type { AsyncThunk } from '../types';
 import { findKeysByDate } from './dateTerms';
@@ -73,8 +72,7 @@ export const searchDiary =
   async (dispatch, getState) => {
     const { diary, profile } = getState();
     // Matching reads nothing from the disk, so it has to end its own tasks.
-    const reportProgress = createProgressReporter(onProgress);
-    const yieldIfDue = () => reportProgress(1);
+    const yieldIfDue = createYielder();
     const index = await dispatch(indexEntries(diary.keys, onProgress));
     await yieldIfDue();
     let entries = applyFilters(

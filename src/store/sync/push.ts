@@ -9,7 +9,7 @@ import {
 } from '@muhasabah/core';
 import type { Api } from '../../api';
 import { ApiError, type Failure } from '../../api/http';
-import { toChunks } from '../../utils/steps';
+import { createYielder, toBatches, toChunks } from '../../utils/steps';
 import { cursorAdvanced, preferencesSynced } from '../account/slice';
 import { getReadableEntries } from '../diary/entryRows';
 import { type EntryKey, getEntryKey } from '../diary/keys';
@@ -19,7 +19,7 @@ import { correctFutureTimes, moveFutureEntry } from './clockRepair';
 import { encodePreferences, encodeWrite } from './codec';
 import { unmarkUnreadable } from './markers';
 import { selectHasUnsentPreferences } from './preferences';
-import { CIPHER_BATCH_SIZE, receiveEntries } from './receive';
+import { receiveEntries } from './receive';
 import { type Run, saveCheckpoint } from './run';
 
 /** Why the server rejected an entry. */
@@ -113,7 +113,7 @@ const readWrites =
   (run: Run, keys: EntryKey[]): AsyncThunk<EntryWrite[]> =>
   async (dispatch, _, { rows }) => {
     const writes: EntryWrite[] = [];
-    for (const batch of toChunks(keys, CIPHER_BATCH_SIZE)) {
+    for (const batch of toBatches(keys)) {
       const result = await rows.read(batch);
       run.ensureCurrent();
       const entries = getReadableEntries(result);
@@ -122,7 +122,12 @@ const readWrites =
           entries.filter(({ ownerId }) => ownerId === run.userId),
         ),
       );
-      writes.push(...ownEntries.map(entry => encodeWrite(entry, run.key)));
+      const yieldIfDue = createYielder();
+      for (const entry of ownEntries) {
+        writes.push(encodeWrite(entry, run.key));
+        await yieldIfDue();
+      }
+      run.ensureCurrent();
       if (entries.length < batch.length) {
         dispatch(damagedRowsFound(result.damagedKeys));
         await dispatch(unmarkUnreadable(run, batch));

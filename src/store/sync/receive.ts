@@ -1,5 +1,5 @@
 import type { WireEntry } from '@muhasabah/core';
-import { toChunks, yieldToEventLoop } from '../../utils/steps';
+import { createYielder } from '../../utils/steps';
 import { decryptionFailed, decryptionSucceeded } from '../account/slice';
 import { type EntryKey, getEntryKey, hasKey } from '../diary/keys';
 import type { AsyncThunk } from '../types';
@@ -7,9 +7,6 @@ import { decodeWireEntry, hasPlainText } from './codec';
 import { markEntries } from './markers';
 import { mergeRemoteEntries, type RemoteEntry } from './merge';
 import type { Run } from './run';
-
-/** How many entries are encrypted or decrypted in one task. */
-export const CIPHER_BATCH_SIZE = 20;
 
 /** Leaves the local copies of `keys` as they are, and uploads them to repair the server's. */
 export const recordUndecryptable =
@@ -32,23 +29,18 @@ export const receiveEntries =
   async (dispatch, getState) => {
     const remoteEntries: RemoteEntry[] = [];
     const failedKeys: EntryKey[] = [];
-    for (const batch of toChunks(wireEntries, CIPHER_BATCH_SIZE)) {
-      if (run.key) {
-        await yieldToEventLoop();
+    const yieldIfDue = createYielder();
+    for (const wireEntry of wireEntries) {
+      const needsEncryption = !!run.key && hasPlainText(wireEntry);
+      // Outside a rescan, every entry of an encrypted account has been encrypted already.
+      const isForged = needsEncryption && !getState().account.isRescanning;
+      const entry = isForged ? undefined : decodeWireEntry(wireEntry, run.key);
+      if (entry) {
+        remoteEntries.push({ entry, needsEncryption });
+      } else {
+        failedKeys.push(getEntryKey(wireEntry));
       }
-      for (const wireEntry of batch) {
-        const needsEncryption = !!run.key && hasPlainText(wireEntry);
-        // Outside a rescan, every entry of an encrypted account has been encrypted already.
-        const isForged = needsEncryption && !getState().account.isRescanning;
-        const entry = isForged
-          ? undefined
-          : decodeWireEntry(wireEntry, run.key);
-        if (entry) {
-          remoteEntries.push({ entry, needsEncryption });
-        } else {
-          failedKeys.push(getEntryKey(wireEntry));
-        }
-      }
+      await yieldIfDue();
     }
     if (remoteEntries.length > 0) {
       await dispatch(mergeRemoteEntries(run, remoteEntries));

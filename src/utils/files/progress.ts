@@ -1,6 +1,4 @@
-import type { Progress } from '../steps';
-
-const TASK_BUDGET_MS = 15;
+import { createYielder, type Progress } from '../steps';
 
 /** Await it after each small step of long work. */
 export type ProgressReporter = (progress: number) => Promise<void>;
@@ -9,13 +7,11 @@ export type ProgressReporter = (progress: number) => Promise<void>;
 export const createProgressReporter = (
   onProgress: Progress,
 ): ProgressReporter => {
-  let taskStart = Date.now();
-  return async progress => {
-    if (Date.now() - taskStart >= TASK_BUDGET_MS) {
-      onProgress(progress);
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
-      taskStart = Date.now();
-    }
+  let latestProgress = 0;
+  const yieldIfDue = createYielder(() => onProgress(latestProgress));
+  return progress => {
+    latestProgress = progress;
+    return yieldIfDue();
   };
 };
 
