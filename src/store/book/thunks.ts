@@ -11,7 +11,7 @@ import {
   renderFontFace,
   renderStyles,
 } from '../../utils/book/styles';
-import { type Progress, toChunks } from '../../utils/steps';
+import { createYielder, type Progress, toChunks } from '../../utils/steps';
 import { type EntryKey, getKeyDate, getKeysBetween } from '../diary/keys';
 import { scanEntries } from '../diary/scan';
 import { isLive, type StoredEntry } from '../diary/storedEntry';
@@ -44,12 +44,14 @@ const renderEntries =
     let month: MonthKey | undefined;
     const renderBatch = async (entries: StoredEntry[]) => {
       const parts: string[] = [];
+      const yieldIfDue = createYielder();
       for (const entry of entries.filter(isLive)) {
         if (monthOf(entry.localDate) !== month) {
           month = monthOf(entry.localDate);
           parts.push(renderMonthHeading(month, profile));
         }
         parts.push(await renderEntry(entry, profile, includesDeeds));
+        await yieldIfDue();
       }
       return parts.join('\n');
     };

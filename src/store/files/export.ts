@@ -9,10 +9,14 @@ import {
 import { translatorFor } from '../../i18n';
 import { formatEntryAsText } from '../../utils/entryAsText';
 import { createProgressReporter } from '../../utils/files/progress';
-import { type Progress, toChunks } from '../../utils/steps';
+import { createYielder, type Progress, toChunks } from '../../utils/steps';
 import { getReadableEntries } from '../diary/entryRows';
 import { damagedRowsFound } from '../diary/slice';
-import { omitPhoneFields, type StoredEntry } from '../diary/storedEntry';
+import {
+  isLive,
+  omitPhoneFields,
+  type StoredEntry,
+} from '../diary/storedEntry';
 import type { AsyncThunk, RootState } from '../types';
 
 export type ExportKind = 'text' | 'backup';
@@ -26,11 +30,12 @@ async function* formatText(batches: EntryBatches, { profile }: RootState) {
   const { t } = translatorFor(profile.language);
   yield `${t('common.appName')}\n${profile.displayName}`.trimEnd() + '\n\n';
   for await (const batch of batches) {
-    const texts = await Promise.all(
-      batch
-        .filter(entry => !entry.deleted)
-        .map(entry => formatEntryAsText(entry, profile)),
-    );
+    const texts: string[] = [];
+    const yieldIfDue = createYielder();
+    for (const entry of batch.filter(isLive)) {
+      texts.push(await formatEntryAsText(entry, profile));
+      await yieldIfDue();
+    }
     yield texts.join('');
   }
 }
