@@ -11,7 +11,7 @@ import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { PALETTES, type Scheme } from '../constants/theme';
 import { translatorFor } from '../i18n';
-import { directed } from '../i18n/direction';
+import { getDirectionProps } from '../i18n/direction';
 import { formatsFor } from '../i18n/formats';
 import { directionOfLanguage } from '../i18n/languages';
 import type { RootState } from '../store/types';
@@ -63,7 +63,7 @@ export const AppearanceProvider = ({
           barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
         />
         <View
-          {...directed(appearance.direction, [
+          {...getDirectionProps(appearance.direction, [
             styles.root,
             { backgroundColor: appearance.colors.page },
           ])}

@@ -57,6 +57,22 @@ test('five prayers, Quran and a fast take five taps and no scrolling at 360 by 7
   await expect(phone.button('70 of 100 points')).toBeInViewport();
 });
 
+test('a disabled Save says why', async ({ phone }) => {
+  await phone.open();
+  await phone.press('home.writeTonight');
+  await expect(
+    phone.text('Write a line or add a deed to save.'),
+  ).toBeInViewport();
+});
+
+test("the editor recalls yesterday's intention", async ({ phone }) => {
+  const [entry] = pastNights(1);
+  await phone.open({ entries: [{ ...entry, intention: 'Call home' }] });
+  await phone.press('home.writeTonight');
+  await expect(phone.button('Save')).toBeVisible();
+  await expect(phone.text('Call home')).toBeVisible();
+});
+
 test('a hand-written draft can move to another empty night', async ({
   phone,
   page,

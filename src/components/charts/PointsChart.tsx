@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { FONTS, RADIUS, TYPE } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
-import { directed } from '../../i18n/direction';
+import { getDirectionProps } from '../../i18n/direction';
 import { type Report, sumNights } from '../../store/diary/report';
 import { splitPeriod } from '../../utils/periods';
 import { Caption, Card } from '../common';
@@ -38,7 +38,7 @@ export const PointsChart = ({ report }: { report: Report }) => {
         aria-label={spoken}
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
       >
-        <View aria-hidden {...directed('ltr', styles.chart)}>
+        <View aria-hidden {...getDirectionProps('ltr', styles.chart)}>
           {width > 0 && (
             <BarChart
               data={direction === 'rtl' ? data.reverse() : data}

@@ -6,7 +6,7 @@ import {
   useState,
 } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
-import { directed } from '../../i18n/direction';
+import { getDirectionProps } from '../../i18n/direction';
 
 const DOUBLE_TAP_TIMEOUT_MS = 400;
 // Less than the distance between the centres of two adjacent controls.
@@ -25,7 +25,7 @@ export const TapBlocker = () => {
   const lastTap = useContext(LastTapContext);
   return (
     lastTap && (
-      <View {...directed('ltr', styles.layer)}>
+      <View {...getDirectionProps('ltr', styles.layer)}>
         <View
           collapsable={false}
           style={[styles.blocker, { left: lastTap.x, top: lastTap.y }]}

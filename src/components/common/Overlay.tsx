@@ -19,7 +19,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles, useAppearance } from '../../context/AppearanceContext';
 import { LockedContext } from '../../context/LockedContext';
-import { directed } from '../../i18n/direction';
+import { getDirectionProps } from '../../i18n/direction';
 import { TapBlocker, useRecordTap } from './DoubleTapGuard';
 
 /** Reanimated skips a timing animation when the system asks for reduced motion. */
@@ -81,7 +81,11 @@ export const Overlay = ({
         <KeyboardAvoidingView behavior="padding" style={styles.area}>
           <View
             onAccessibilityEscape={() => onClose()}
-            {...directed(direction, [styles.area, { marginTop: top }, style])}
+            {...getDirectionProps(direction, [
+              styles.area,
+              { marginTop: top },
+              style,
+            ])}
           >
             <Pressable
               aria-hidden

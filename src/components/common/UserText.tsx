@@ -1,7 +1,7 @@
 import { getTextDirection } from '@muhasabah/core';
 import { Platform, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
-import { directed } from '../../i18n/direction';
+import { getDirectionProps } from '../../i18n/direction';
 import { Text, type TextProps } from './Text';
 
 interface UserTextProps extends TextProps {
@@ -23,7 +23,7 @@ export const Paragraph = ({
   const appearance = useAppearance();
   const direction = getTextDirection(text) ?? appearance.direction;
   return (
-    <View {...directed(direction)}>
+    <View {...getDirectionProps(direction)}>
       <Text {...props} style={[style, { writingDirection: direction }]}>
         {DIRECTION_MARKS?.[direction]}
         {children}

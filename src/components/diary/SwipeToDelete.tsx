@@ -6,7 +6,7 @@ import Swipeable, {
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { SPACE } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
-import { directed } from '../../i18n/direction';
+import { getDirectionProps } from '../../i18n/direction';
 import { Button, Tappable } from '../common';
 
 interface SwipeToDeleteProps {
@@ -46,7 +46,7 @@ export const SwipeToDelete = ({
 
   // Swipeable measures left to right, so it gets that layout and the row inside gets its own back.
   return (
-    <View {...directed('ltr')}>
+    <View {...getDirectionProps('ltr')}>
       <Swipeable
         ref={swipeable}
         overshootLeft={false}
@@ -56,7 +56,7 @@ export const SwipeToDelete = ({
         onSwipeableOpenStartDrag={() => setSwiped(true)}
         onSwipeableClose={() => setSwiped(false)}
       >
-        <View {...directed(direction)}>
+        <View {...getDirectionProps(direction)}>
           <Tappable
             accessibilityActions={[
               { name: 'delete', label: t('common.delete') },
