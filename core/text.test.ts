@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 import {
   cleanText,
+  findTextProblem,
   getTextDirection,
   lengthOf,
   parseWholeNumber,
-  textProblem,
   textSchema,
   truncateText,
 } from './text';
@@ -50,12 +50,12 @@ test.each([
 test.each(['\u200B', '\u200F \u2060', '\u3164', '\u2800', '\uFE0F', '\u0007'])(
   'typed text of invisible characters is empty (%#)',
   text => {
-    expect(textProblem(text, 40)).toBe('empty');
+    expect(findTextProblem(text, 40)).toBe('empty');
   },
 );
 
 test.each(['🌙', '\u200Fعلي', '7'])('"%s" is not empty', text => {
-  expect(textProblem(text, 40)).toBeNull();
+  expect(findTextProblem(text, 40)).toBeNull();
 });
 
 test('stored text of invisible characters stays valid', () => {

@@ -62,7 +62,7 @@ const isLongerThan = (text: string, max: number): boolean =>
   text.length > max && lengthOf(text) > max;
 
 /** Validates typed text. Text with no visible character counts as empty. */
-export const textProblem = (
+export const findTextProblem = (
   text: string,
   max: number,
   min: 0 | 1 = 1,

@@ -6,7 +6,7 @@ import type { BuildSettings } from './buildSettings';
 import { createFiles } from './files';
 import { createIdentityProviders } from './identity';
 import { createLock } from './lock';
-import { portableServices } from './portableServices';
+import { createPortableServices } from './portableServices';
 import { ProviderButton } from './ProviderButton';
 import { createReminders } from './reminders';
 import { keychainSecrets } from './secrets';
@@ -20,8 +20,8 @@ const getCurrentTime = (): Date => {
   return new Date();
 };
 
-export const phoneServices = (settings: BuildSettings): Services => ({
-  ...portableServices(settings.API_URL.replace(/\/+$/, '')),
+export const createPhoneServices = (settings: BuildSettings): Services => ({
+  ...createPortableServices(settings.API_URL.replace(/\/+$/, '')),
   now: getCurrentTime,
   ProviderButton,
   TimePicker,

@@ -20,10 +20,12 @@ test('a network that Android has not validated is online if the server answers',
   };
   global.fetch = jest.fn(async () => ({ status: 200 }));
   // NetInfo reads its native module on import.
-  const { portableServices } = require('./portableServices');
+  const { createPortableServices } = require('./portableServices');
   const listener = jest.fn();
 
-  portableServices('https://api.example.invalid').watchConnection(listener);
+  createPortableServices('https://api.example.invalid').watchConnection(
+    listener,
+  );
   await jest.advanceTimersByTimeAsync(100);
 
   expect(fetch.mock.lastCall[0]).toBe('https://api.example.invalid/health');

@@ -9,7 +9,7 @@ import { STORAGE_NAME } from './storageName';
 const STREAK_TAP_DELAY_MS = 500;
 
 /** The services whose libraries work on a phone and in a browser alike. */
-export const portableServices = (apiUrl: string) => {
+export const createPortableServices = (apiUrl: string) => {
   // Left alone, NetInfo probes a Google address.
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,

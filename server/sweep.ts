@@ -12,7 +12,7 @@ export const sweepExpiredRows = (
 ): void => {
   const timer = setInterval(() => {
     Promise.all([
-      limiter.forgetExpired(),
+      limiter.deleteExpired(),
       deleteExpiredEmailCodes(db),
       deleteExpiredSignIns(db),
       deleteExpiredCheckpoints(db),

@@ -2,7 +2,7 @@ import type { CalendarSettings } from './hijri';
 
 type InCountry = (countryCode: string) => boolean;
 
-const everywhere: InCountry = () => true;
+const matchEveryCountry: InCountry = () => true;
 const onlyIn =
   (...codes: string[]): InCountry =>
   code =>
@@ -40,16 +40,16 @@ const RULES = {
   regaib: {
     month: 7,
     day: 'firstFriday',
-    isNight: everywhere,
+    isNight: matchEveryCountry,
     endsAtDawn: true,
     isCommon: onlyIn('TR'),
   },
-  israMiraj: { month: 7, day: 27, isNight: everywhere },
+  israMiraj: { month: 7, day: 27, isNight: matchEveryCountry },
   shaban: { month: 8, day: 1 },
   midShaban: {
     month: 8,
     day: 15,
-    isNight: everywhere,
+    isNight: matchEveryCountry,
     isCommon: exceptIn('SA', 'QA'),
   },
   ramadan: { month: 9, day: 1, lastDay: 'last' },
@@ -65,10 +65,15 @@ const RULES = {
     month: 9,
     day: 21,
     lastDay: 'last',
-    isNight: everywhere,
+    isNight: matchEveryCountry,
     endsAtDawn: true,
   },
-  laylatulQadr: { month: 9, day: 27, isNight: everywhere, endsAtDawn: true },
+  laylatulQadr: {
+    month: 9,
+    day: 27,
+    isNight: matchEveryCountry,
+    endsAtDawn: true,
+  },
   eveOfEidAlFitr: { month: 9, day: 'last' },
   eidAlFitr: { month: 10, day: 1 },
   sixOfShawwal: { month: 10, day: 2, lastDay: 'last' },
@@ -93,6 +98,6 @@ export const SACRED_DATE_RULES = Object.entries(RULES).map(
 );
 
 export const isRuleVisible = (
-  { isCommon = everywhere }: SacredDateRule,
+  { isCommon = matchEveryCountry }: SacredDateRule,
   { countryCode, showsAllSacredDates }: CalendarSettings,
 ): boolean => showsAllSacredDates || isCommon(countryCode);

@@ -3,7 +3,7 @@ import { createRoot } from 'react-dom/client';
 import { StyleSheet, View } from 'react-native';
 import { App } from '../../App';
 import { surahLoaders } from '../../assets/quran';
-import { portableServices } from '../../device/portableServices';
+import { createPortableServices } from '../../device/portableServices';
 import type { Services } from '../../src/services';
 import { localBilling } from '../standIns/localBilling';
 import { TestLoginButton } from '../standIns/TestLoginButton';
@@ -19,7 +19,7 @@ import { TimePicker } from './TimePicker';
 const API_URL = '/api';
 
 const services: Services = {
-  ...portableServices(API_URL),
+  ...createPortableServices(API_URL),
   now: devNow,
   TimePicker,
   ProviderButton: TestLoginButton,

@@ -1,7 +1,7 @@
 import 'react-native-get-random-values';
 import { NativeModules } from 'react-native';
 import { buildSettings } from '../../device/buildSettings';
-import { phoneServices } from '../../device/phoneServices';
+import { createPhoneServices } from '../../device/phoneServices';
 import { registerApp } from '../../device/registerApp';
 import { localBilling } from '../standIns/localBilling';
 import { TestLoginButton } from '../standIns/TestLoginButton';
@@ -10,7 +10,7 @@ import { testLogins } from '../standIns/testLogins';
 // `npm run dev` runs beside Metro, so it is found at the address that served this bundle.
 const { hostname } = new URL(NativeModules.SourceCode.getConstants().scriptURL);
 
-const services = phoneServices({
+const services = createPhoneServices({
   ...buildSettings,
   API_URL: `http://${hostname}:3000`,
 });

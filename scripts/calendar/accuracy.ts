@@ -1,7 +1,7 @@
 import { toMonthNumber } from '../../core/calendar/months';
 import { getUmmAlQuraMonthStart } from '../../core/calendar/ummAlQura';
 import { dayNumberOf } from '../../core/dates';
-import { CRITERIA, predictedStart } from './criteria';
+import { CRITERIA, predictMonthStart } from './criteria';
 import { OFFICIAL_STARTS } from './officialStarts';
 
 /** How many of each country's official starts the criterion alone gets right, and how many Umm al-Qura does. */
@@ -15,7 +15,7 @@ export const measureAccuracy = () =>
     return {
       countryCode,
       official: rows.length,
-      byCriterion: countRight(month => predictedStart(criterion, month)),
+      byCriterion: countRight(month => predictMonthStart(criterion, month)),
       byUmmAlQura: countRight(getUmmAlQuraMonthStart),
     };
   });

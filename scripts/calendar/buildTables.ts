@@ -1,7 +1,7 @@
 import { toMonthNumber } from '../../core/calendar/months';
 import { getUmmAlQuraMonthStart } from '../../core/calendar/ummAlQura';
 import { dateOfDayNumber, dayNumberOf } from '../../core/dates';
-import { CRITERIA, predictedStart } from './criteria';
+import { CRITERIA, predictMonthStart } from './criteria';
 import { fitMonths } from './fitMonths';
 import { OFFICIAL_STARTS } from './officialStarts';
 
@@ -11,7 +11,7 @@ const LAST_YEAR = 1480;
 const FIRST_MONTH = toMonthNumber({ year: FIRST_YEAR, month: 1 });
 const MONTH_COUNT = (LAST_YEAR - FIRST_YEAR + 1) * 12;
 
-const seamAt = (monthNumber: number) => ({
+const getFixedStart = (monthNumber: number) => ({
   day: getUmmAlQuraMonthStart(monthNumber),
   isFixed: true,
 });
@@ -35,13 +35,13 @@ export const buildTables = () =>
       );
       return official
         ? { day: dayNumberOf(official.firstDay), isFixed: true }
-        : { day: predictedStart(criterion, monthNumber), isFixed: false };
+        : { day: predictMonthStart(criterion, monthNumber), isFixed: false };
     });
     // Umm al-Qura takes over on both sides, so the months that meet it must be whole too.
     const starts = fitMonths([
-      seamAt(FIRST_MONTH - 1),
+      getFixedStart(FIRST_MONTH - 1),
       ...proposed,
-      seamAt(FIRST_MONTH + MONTH_COUNT),
+      getFixedStart(FIRST_MONTH + MONTH_COUNT),
     ]);
     return { countryCode, ...pack(starts.slice(1)) };
   });

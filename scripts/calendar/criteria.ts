@@ -83,7 +83,7 @@ export const CRITERIA = {
 };
 
 /** The day after the first evening that meets the criterion. */
-export const predictedStart = (
+export const predictMonthStart = (
   isMet: Criterion,
   monthNumber: number,
 ): number => {

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { users } from '../db/schema';
 import { createLimiter } from '../limits/limiter';
-import { accountBudget } from '../limits/modelBudget';
+import { getAccountBudget } from '../limits/modelBudget';
 import { revokeAppleTokens } from './appleTokens';
 import { deleteEmailCodes } from './emailCodes';
 
@@ -20,7 +20,7 @@ export const deleteAccount = async (
       .delete(users)
       .where(eq(users.id, userId))
       .returning();
-    await createLimiter(tx, secret).forget([accountBudget(userId)]);
+    await createLimiter(tx, secret).deleteCounters([getAccountBudget(userId)]);
     if (user?.email) {
       await deleteEmailCodes(tx, secret, user.email);
     }

@@ -14,7 +14,7 @@ const request = async (body = {}) =>
   (await server.call('POST', '/auth/email/request', { email, ...body })).status;
 const verify = (code, address = email) =>
   server.call('POST', '/auth/email/verify', { email: address, code });
-const statusOf = async code => (await verify(code)).status;
+const getStatus = async code => (await verify(code)).status;
 const code = () => server.codeFor(email);
 const wrongCode = () => (code() === '000000' ? '000001' : '000000');
 const advanceTime = seconds =>
@@ -23,13 +23,13 @@ const advanceTime = seconds =>
     [seconds],
   );
 const guessWrong = times =>
-  Promise.all(Array.from({ length: times }, () => statusOf(wrongCode())));
+  Promise.all(Array.from({ length: times }, () => getStatus(wrongCode())));
 
 test('a code arrives in the language asked for, works once, and leads to the same account again', async () => {
   expect(await request({ language: 'tr' })).toBe(204);
   expect(server.mailbox.mail[0].subject).toContain('giriş kodun');
   const first = await verify(code());
-  expect(await statusOf(code())).toBe(401);
+  expect(await getStatus(code())).toBe(401);
 
   expect(await request()).toBe(204);
   const second = await verify(code());
@@ -82,7 +82,7 @@ test.each([
 ])('after %i seconds a code gets %i', async (seconds, status) => {
   await request();
   await advanceTime(seconds);
-  expect(await statusOf(code())).toBe(status);
+  expect(await getStatus(code())).toBe(status);
 });
 
 test.each([
@@ -94,7 +94,7 @@ test.each([
   async (tries, status) => {
     await request();
     expect(new Set(await guessWrong(tries))).toEqual(new Set([401]));
-    expect(await statusOf(code())).toBe(status);
+    expect(await getStatus(code())).toBe(status);
   },
 );
 
@@ -114,7 +114,7 @@ test('resending does not reset the twenty failures a day', async () => {
     await advanceTime(61);
   }
   await request();
-  expect(await statusOf(code())).toBe(429);
+  expect(await getStatus(code())).toBe(429);
 });
 
 test('a dead mail server is named, and uses up no send', async () => {

@@ -47,7 +47,7 @@ export const sendEmailCode = async (
   { email, language }: CodeRequest,
   ip: string,
 ): Promise<void> => {
-  await limiter.spend(getNetworkSendLimit(ip));
+  await limiter.consume(getNetworkSendLimit(ip));
   const code = generateCode();
   const addressHash = keyedHash(secret, email);
   await withAdvisoryLock(db, addressHash, async tx => {
@@ -58,7 +58,7 @@ export const sendEmailCode = async (
     if (recentCount > 0) {
       throw new HttpError('rate_limited');
     }
-    await createLimiter(tx, secret).spend(getEmailSendLimit(email));
+    await createLimiter(tx, secret).consume(getEmailSendLimit(email));
     await tx.delete(emailCodes).where(matchAddress(addressHash));
     const codeHash = hashCode(secret, purpose, { email, code });
     await tx.insert(emailCodes).values({ addressHash, codeHash });
@@ -69,7 +69,7 @@ export const sendEmailCode = async (
   } catch (error) {
     // A mail that was not sent must not make the user wait.
     await db.delete(emailCodes).where(matchAddress(addressHash));
-    await limiter.giveBack(getEmailSendLimit(email));
+    await limiter.refund(getEmailSendLimit(email));
     throw error;
   }
 };
@@ -81,12 +81,12 @@ export const redeemEmailCode = async (
   attempt: CodeAttempt,
   ip: string,
 ): Promise<boolean> => {
-  await limiter.spend(getNetworkAttemptLimit(ip));
+  await limiter.consume(getNetworkAttemptLimit(ip));
   const addressHash = keyedHash(secret, attempt.email);
   const failureLimit = getEmailFailureLimit(attempt.email);
   return withAdvisoryLock(db, addressHash, async tx => {
     const txLimiter = createLimiter(tx, secret);
-    if (await txLimiter.isSpent(failureLimit)) {
+    if (await txLimiter.isExhausted(failureLimit)) {
       throw new HttpError('rate_limited');
     }
     const [stored] = await tx
@@ -104,7 +104,7 @@ export const redeemEmailCode = async (
       return false;
     }
     if (stored.codeHash !== hashCode(secret, purpose, attempt)) {
-      await txLimiter.spend(failureLimit);
+      await txLimiter.consume(failureLimit);
       return false;
     }
     await tx.delete(emailCodes).where(matchAddress(addressHash));
@@ -119,7 +119,7 @@ export const deleteEmailCodes = async (
   email: string,
 ): Promise<void> => {
   await db.delete(emailCodes).where(matchAddress(keyedHash(secret, email)));
-  await createLimiter(db, secret).forget([
+  await createLimiter(db, secret).deleteCounters([
     getEmailSendLimit(email),
     getEmailFailureLimit(email),
   ]);

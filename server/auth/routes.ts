@@ -67,7 +67,7 @@ export const addAuthRoutes = (
       },
     },
     async ({ body, ip }) => {
-      await limiter.spend(getNetworkAttemptLimit(ip));
+      await limiter.consume(getNetworkAttemptLimit(ip));
       const identity = await verifyIdentity(trust, body);
       const userId = await ensureUserByIdentity(db, identity);
       if (body.provider === 'apple' && body.authorizationCode) {

@@ -43,7 +43,7 @@ export const createLimiter = (db: Database, secret: string) => {
 
   return {
     /** Spends one from every limit, or from none: a refused call uses up nobody's share. */
-    spend: (...limits: Limit[]): Promise<void> =>
+    consume: (...limits: Limit[]): Promise<void> =>
       db.transaction(async tx => {
         for (const limit of limits) {
           if ((await countOne(tx, limit)) > limit.max) {
@@ -52,7 +52,7 @@ export const createLimiter = (db: Database, secret: string) => {
         }
       }),
 
-    isSpent: async (limit: Limit): Promise<boolean> =>
+    isExhausted: async (limit: Limit): Promise<boolean> =>
       (await db.$count(
         counters,
         and(
@@ -62,20 +62,20 @@ export const createLimiter = (db: Database, secret: string) => {
         ),
       )) > 0,
 
-    giveBack: async (limit: Limit): Promise<void> => {
+    refund: async (limit: Limit): Promise<void> => {
       await db
         .update(counters)
         .set({ count: sql`${counters.count} - 1` })
         .where(eq(counters.key, getEntryKey(limit)));
     },
 
-    forget: async (limits: Limit[]): Promise<void> => {
+    deleteCounters: async (limits: Limit[]): Promise<void> => {
       await db
         .delete(counters)
         .where(inArray(counters.key, limits.map(getEntryKey)));
     },
 
-    forgetExpired: async (): Promise<void> => {
+    deleteExpired: async (): Promise<void> => {
       await db.delete(counters).where(lt(counters.expiresAt, NOW));
     },
   };

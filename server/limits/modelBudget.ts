@@ -6,7 +6,7 @@ import { getNetwork } from './network';
 const ADDRESS_RATIO_OF_GUEST_BUDGET = 0.05;
 
 // A night of twelve replies takes thirteen calls at most.
-export const accountBudget = (userId: string): Limit => ({
+export const getAccountBudget = (userId: string): Limit => ({
   subject: `reflect-day:${userId}`,
   max: 200,
   seconds: DAY,
@@ -34,7 +34,7 @@ export const getModelLimits = (
       seconds: MINUTE,
     },
     ...(caller
-      ? [accountBudget(caller.userId)]
+      ? [getAccountBudget(caller.userId)]
       : getGuestBudgets(network, settings.GUEST_DAILY_CALLS)),
   ];
 };

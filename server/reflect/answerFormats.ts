@@ -31,18 +31,18 @@ const MAX_DESCRIPTION_LENGTH = 80;
 // llama.cpp silently ignores the whole schema at a `maxLength` of 2,000 or more.
 const MAX_DIARY_LENGTH = 1800;
 
-const boundedStringSchema = (maxLength: number) =>
+const buildStringSchema = (maxLength: number) =>
   v.pipe(v.string(), v.minLength(1), v.maxLength(maxLength));
 
-const selfHarmSchema = (chat: Chat) =>
+const buildSelfHarmSchema = (chat: Chat) =>
   isModelFlagEnabled(chat) ? v.boolean() : v.literal(false);
 
 const deedSchema = v.strictObject({
-  quote: boundedStringSchema(MAX_QUOTE_LENGTH),
+  quote: buildStringSchema(MAX_QUOTE_LENGTH),
   status: v.picklist(DEED_STATUSES),
   category: v.picklist(DEED_CATEGORIES),
   practice: v.nullable(practiceSchema),
-  description: boundedStringSchema(MAX_DESCRIPTION_LENGTH),
+  description: buildStringSchema(MAX_DESCRIPTION_LENGTH),
   points: v.pipe(
     v.number(),
     v.integer(),
@@ -54,9 +54,9 @@ const deedSchema = v.strictObject({
 export const buildTurnFormat = (chat: Chat): AnswerFormat => ({
   answerSchema: toJsonSchema(
     v.strictObject({
-      selfHarm: selfHarmSchema(chat),
+      selfHarm: buildSelfHarmSchema(chat),
       topic: v.picklist(getOfferedTopics(chat)),
-      message: boundedStringSchema(LIMITS.aiMessageLength),
+      message: buildStringSchema(LIMITS.aiMessageLength),
     }),
   ),
   maxTokens: 600,
@@ -65,9 +65,9 @@ export const buildTurnFormat = (chat: Chat): AnswerFormat => ({
 export const buildClosingFormat = (chat: Chat): AnswerFormat => ({
   answerSchema: toJsonSchema(
     v.strictObject({
-      selfHarm: selfHarmSchema(chat),
+      selfHarm: buildSelfHarmSchema(chat),
       deeds: v.pipe(v.array(deedSchema), v.maxLength(MAX_DEEDS)),
-      diary: boundedStringSchema(MAX_DIARY_LENGTH),
+      diary: buildStringSchema(MAX_DIARY_LENGTH),
       verse: v.union(
         listVerses(chat.recentVerses).map(({ surah, ayah }) =>
           v.strictObject({ surah: v.literal(surah), ayah: v.literal(ayah) }),

@@ -45,7 +45,7 @@ test.each([
   },
 );
 
-const greet = async context =>
+const requestGreeting = async context =>
   (await getNextTurn({ messages: [], ...context }, untouchedCall())).message;
 
 test.each(LANGUAGES)(
@@ -55,7 +55,12 @@ test.each(LANGUAGES)(
     const name = 'n'.repeat(LIMITS.nameLength);
     const greetings = await Promise.all(
       OCCASIONS.map(occasion =>
-        greet({ language, name, intention, occasions: [occasion, 'friday'] }),
+        requestGreeting({
+          language,
+          name,
+          intention,
+          occasions: [occasion, 'friday'],
+        }),
       ),
     );
     expect(new Set(greetings).size).toBe(OCCASIONS.length);
@@ -67,19 +72,19 @@ test.each(LANGUAGES)(
 );
 
 test('the greeting does not ask how an intention of self-harm went', async () => {
-  expect(await greet({ language: 'en', intention: 'I will kill myself' })).toBe(
-    await greet({ language: 'en' }),
-  );
+  expect(
+    await requestGreeting({ language: 'en', intention: 'I will kill myself' }),
+  ).toBe(await requestGreeting({ language: 'en' }));
 });
 
 test('with skipped topics the greeting does not ask about the intention', async () => {
   expect(
-    await greet({
+    await requestGreeting({
       language: 'en',
       intention: 'Fast',
       skippedTopics: EXCUSED_TOPICS,
     }),
-  ).toBe(await greet({ language: 'en' }));
+  ).toBe(await requestGreeting({ language: 'en' }));
 });
 
 describe('after supportDismissed', () => {

@@ -30,13 +30,13 @@ export const addReflectRoutes = (
 
     const runWithinBudget: RunTask = async task => {
       const limits = getModelLimits(request, settings);
-      await limiter.spend(...limits);
+      await limiter.consume(...limits);
       try {
         return await task();
       } catch (error) {
         // A client that disconnects gets no refund, or it could occupy the model for free.
         if (isModelUnavailable(error) && !disconnect.signal.aborted) {
-          await Promise.all(limits.map(limit => limiter.giveBack(limit)));
+          await Promise.all(limits.map(limit => limiter.refund(limit)));
         }
         throw error;
       }

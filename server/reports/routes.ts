@@ -20,7 +20,7 @@ export const addReportRoutes = (
       },
     },
     async ({ body, ip }, reply) => {
-      await limiter.spend(
+      await limiter.consume(
         { subject: `reports:${getNetwork(ip)}`, max: 10, seconds: HOUR },
         { subject: 'reports', max: 1000, seconds: DAY },
       );

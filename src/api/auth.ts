@@ -7,7 +7,7 @@ import {
 import { type Http, noContentSchema } from './http';
 
 // A sign-in attempt sends no token, so that its 401 cannot end the current sign-in.
-export const authApi = (http: Http) => ({
+export const createAuthApi = (http: Http) => ({
   requestCode: (data: CodeRequest) =>
     http(
       { method: 'POST', url: '/auth/email/request', data, token: null },

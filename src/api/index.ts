@@ -1,16 +1,16 @@
-import { authApi } from './auth';
+import { createAuthApi } from './auth';
 import { createEncryptionApi } from './encryption';
 import { createEntriesApi } from './entries';
 import type { Http } from './http';
 import { createOperatorApi } from './operator';
-import { reflectApi } from './reflect';
+import { createReflectApi } from './reflect';
 
 export const createApi = (http: Http) => ({
-  auth: authApi(http),
+  auth: createAuthApi(http),
   encryption: createEncryptionApi(http),
   entries: createEntriesApi(http),
   operator: createOperatorApi(http),
-  reflect: reflectApi(http),
+  reflect: createReflectApi(http),
 });
 
 export type Api = ReturnType<typeof createApi>;

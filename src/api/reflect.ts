@@ -10,7 +10,7 @@ export interface ChatRequest {
   signal: AbortSignal;
 }
 
-export const reflectApi = (http: Http) => {
+export const createReflectApi = (http: Http) => {
   const post =
     <Reply>(url: string, replySchema: GenericSchema<unknown, Reply>) =>
     ({ chat, signal }: ChatRequest) =>

@@ -12,7 +12,7 @@ import { useSelector } from 'react-redux';
 import { PALETTES, type Scheme } from '../constants/theme';
 import { translatorFor } from '../i18n';
 import { getDirectionProps } from '../i18n/direction';
-import { formatsFor } from '../i18n/formats';
+import { getFormats } from '../i18n/formats';
 import { directionOfLanguage } from '../i18n/languages';
 import type { RootState } from '../store/types';
 import { AppearanceContext } from './AppearanceContext';
@@ -51,7 +51,7 @@ export const AppearanceProvider = ({
       colors: PALETTES[scheme],
       language,
       direction: directionOfLanguage(language),
-      format: formatsFor(language, uses24HourClock),
+      format: getFormats(language, uses24HourClock),
     }),
     [scheme, language, uses24HourClock],
   );

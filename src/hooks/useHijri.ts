@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import { hijriFormatsFor } from '../i18n/hijri';
+import { getHijriFormats } from '../i18n/hijri';
 import { useAppSelector } from './useStore';
 
 /** Writes Hijri dates in the user's language, by their country's calendar and their correction. */
 export const useHijri = () => {
   const profile = useAppSelector(state => state.profile);
-  return useMemo(() => hijriFormatsFor(profile), [profile]);
+  return useMemo(() => getHijriFormats(profile), [profile]);
 };

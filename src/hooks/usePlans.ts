@@ -1,7 +1,7 @@
 import type { Plan } from '@muhasabah/core';
 import { useCallback, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
-import { askBilling } from '../store/billing';
+import { callBilling } from '../store/billing';
 import { useLoaded } from './useLoaded';
 import { useAppDispatch } from './useStore';
 import { useTask } from './useTask';
@@ -16,11 +16,11 @@ export const usePlans = (onPaid: () => void) => {
   const [foundNothing, setFoundNothing] = useState(false);
 
   const attempt = (
-    ask: Parameters<typeof askBilling>[0],
+    ask: Parameters<typeof callBilling>[0],
     isRestoring: boolean,
   ) =>
     run(async () => {
-      const isPaid = await dispatch(askBilling(ask));
+      const isPaid = await dispatch(callBilling(ask));
       setFoundNothing(isRestoring && !isPaid);
       if (isPaid) {
         onPaid();

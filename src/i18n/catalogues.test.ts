@@ -1,5 +1,5 @@
 import { LANGUAGES } from '@muhasabah/core';
-import { formatsFor } from './formats';
+import { getFormats } from './formats';
 import { CATALOGUES, translatorFor } from './index';
 
 const listTexts = (catalogue, path = '') =>
@@ -72,7 +72,7 @@ test("a user's text is never read as a template", () => {
 
 test('dates follow the language', () => {
   expect(
-    LANGUAGES.map(language => formatsFor(language).date('2027-08-01')),
+    LANGUAGES.map(language => getFormats(language).date('2027-08-01')),
   ).toEqual([
     '1 August 2027',
     '1 Ogos 2027',

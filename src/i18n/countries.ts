@@ -30,7 +30,7 @@ export const COUNTRY_CODES = Object.keys(en.countries);
 const getCountryNames = (code: string, language: Language): string[] =>
   [NAMES[language].countries[code] ?? []].flat();
 
-export const countryName = (code: string, language: Language): string =>
+export const getCountryName = (code: string, language: Language): string =>
   getCountryNames(code, language)[0] ?? code;
 
 const getSearchNames = (code: string): string[] => [

@@ -1,4 +1,4 @@
-import { formatsFor } from './formats';
+import { getFormats } from './formats';
 
 test.each([
   ['en', '21:30', '9:30 pm'],
@@ -11,7 +11,7 @@ test.each([
   ['ar', '21:30', '٩:٣٠ م'],
   ['tr', '21:30', 'ÖS 9:30'],
 ])('on a 12-hour clock, %s shows %s as %s', (language, time, expected) => {
-  expect(formatsFor(language, false).time(time)).toBe(expected);
+  expect(getFormats(language, false).time(time)).toBe(expected);
 });
 
 test.each([
@@ -19,14 +19,14 @@ test.each([
   ['id', '21.30'],
   ['ar', '٢١:٣٠'],
 ])('on a 24-hour clock, %s shows %s', (language, expected) => {
-  expect(formatsFor(language, true).time('21:30')).toBe(expected);
+  expect(getFormats(language, true).time('21:30')).toBe(expected);
 });
 
 test.each([
   ['en', 'a · b'],
   ['ar', 'a، b'],
 ])('%s joins the non-empty parts as "%s"', (language, expected) => {
-  expect(formatsFor(language).joinParts(['a', '', false, null, 'b'])).toBe(
+  expect(getFormats(language).joinParts(['a', '', false, null, 'b'])).toBe(
     expected,
   );
 });
@@ -37,6 +37,6 @@ test.each([
 ])(
   '%s isolates an address only if it runs right to left',
   (language, expected) => {
-    expect(formatsFor(language).isolateLtr('99ali@example.com')).toBe(expected);
+    expect(getFormats(language).isolateLtr('99ali@example.com')).toBe(expected);
   },
 );

@@ -81,7 +81,7 @@ export type Formats = ReturnType<typeof createFormats>;
 const formats: Record<string, Formats> = {};
 
 /** Components use `useAppearance().format`, which follows the phone's clock setting. */
-export const formatsFor = (
+export const getFormats = (
   language: Language,
   uses24HourClock = true,
 ): Formats =>

@@ -1,4 +1,4 @@
-import { hijriFormatsFor } from './hijri';
+import { getHijriFormats } from './hijri';
 
 test.each([
   ['en', 'MY', 0, '28 Rajab 1448'],
@@ -9,7 +9,7 @@ test.each([
 ])(
   '7 January 2027 in %s, in %s, corrected by %i',
   (language, countryCode, hijriCorrections, text) => {
-    const { full } = hijriFormatsFor({
+    const { full } = getHijriFormats({
       language,
       countryCode,
       hijriCorrections,

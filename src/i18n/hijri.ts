@@ -4,7 +4,7 @@ import {
   type Language,
   type LocalDate,
 } from '@muhasabah/core';
-import { formatsFor } from './formats';
+import { getFormats } from './formats';
 import { translatorFor } from './index';
 
 const MONTHS = [
@@ -22,12 +22,12 @@ const MONTHS = [
   'dhulHijjah',
 ] as const;
 
-export const hijriFormatsFor = (
+export const getHijriFormats = (
   settings: CalendarSettings & { language: Language },
 ) => {
   const { language } = settings;
   const { t } = translatorFor(language);
-  const { digits } = formatsFor(language);
+  const { digits } = getFormats(language);
 
   const dateFormat =
     (...shown: ('day' | 'month' | 'year')[]) =>

@@ -4,7 +4,7 @@ import type { Language } from '@muhasabah/core';
 import { createInstance, type i18n } from 'i18next';
 import { ar } from './ar';
 import { en } from './en';
-import { formatsFor } from './formats';
+import { getFormats } from './formats';
 import { id } from './id';
 import { ms } from './ms';
 import { tr } from './tr';
@@ -25,7 +25,7 @@ const createTranslator = (language: Language): i18n => {
     initAsync: false,
     interpolation: { escapeValue: false },
   });
-  translator.services.formatter?.add('number', formatsFor(language).number);
+  translator.services.formatter?.add('number', getFormats(language).number);
   return translator;
 };
 

@@ -2,7 +2,7 @@ import { createCalendarSettings } from '../../test/support/calendarSettings';
 import { getNightName } from './nightNames';
 import { translatorFor } from './index';
 
-const nameNight = (language, country, night) =>
+const formatNightName = (language, country, night) =>
   getNightName(
     translatorFor(language).t,
     createCalendarSettings(country, { language }),
@@ -26,12 +26,12 @@ test.each([
 ])(
   'in %s, in %s, the night of %s has the title %p',
   (language, country, night, title) => {
-    expect(nameNight(language, country, night).title).toBe(title);
+    expect(formatNightName(language, country, night).title).toBe(title);
   },
 );
 
 test('an ordinary night of Ramadan has no name for its diary row', () => {
-  expect(nameNight('en', 'MY', '2027-02-08').name).toBeNull();
+  expect(formatNightName('en', 'MY', '2027-02-08').name).toBeNull();
 });
 
 test.each([
@@ -39,5 +39,5 @@ test.each([
   ['2027-03-10', 'Selamat Hari Raya'],
   ['2027-05-17', 'Selamat Hari Raya Aidiladha'],
 ])('the Eid greeting of %s is %p', (date, greeting) => {
-  expect(nameNight('ms', 'MY', date).eidGreeting).toBe(greeting);
+  expect(formatNightName('ms', 'MY', date).eidGreeting).toBe(greeting);
 });

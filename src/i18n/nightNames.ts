@@ -9,7 +9,7 @@ import {
   type SacredNightKey,
 } from '@muhasabah/core';
 import type { TFunction } from 'i18next';
-import { formatsFor } from './formats';
+import { getFormats } from './formats';
 
 export interface NightName extends NightInfo {
   /** Only for a sacred night or the day of Eid: "Laylatul Qadr". */
@@ -52,7 +52,7 @@ export const getNightName = (
     key,
     ramadanNight,
     name,
-    title: formatsFor(settings.language).joinParts(titleParts) || null,
+    title: getFormats(settings.language).joinParts(titleParts) || null,
     titleParts,
     eidGreeting: eid && t(`calendar.eidGreetings.${eid}`),
   };

@@ -1,4 +1,4 @@
-import { cleanText, LIMITS, textProblem, THEMES } from '@muhasabah/core';
+import { cleanText, findTextProblem, LIMITS, THEMES } from '@muhasabah/core';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
@@ -17,7 +17,7 @@ import { THEME_ICONS } from '../constants/icons';
 import { useProfile } from '../hooks/useProfile';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import type { ScreenProps } from '../navigation/routes';
-import { askForNotifications } from '../store/reminders';
+import { requestNotificationPermission } from '../store/reminders';
 
 export const OnboardingScreen = ({ navigation }: ScreenProps<'Onboarding'>) => {
   const { t } = useTranslation();
@@ -34,12 +34,12 @@ export const OnboardingScreen = ({ navigation }: ScreenProps<'Onboarding'>) => {
 
   const handleBegin = () => {
     setSubmitted(true);
-    if (textProblem(name, LIMITS.nameLength)) {
+    if (findTextProblem(name, LIMITS.nameLength)) {
       nameInput.current?.focus();
       return;
     }
     changeProfile({ displayName: cleanText(name), profileComplete: true });
-    dispatch(askForNotifications());
+    dispatch(requestNotificationPermission());
   };
 
   return (

@@ -21,7 +21,7 @@ export const selectSessionsLeft = ({
 };
 
 /** Stores what Billing answers, and tells whether that is a paid plan. No answer changes nothing. */
-export const askBilling =
+export const callBilling =
   (
     ask: (billing: Billing) => Promise<Entitlement | null>,
   ): AsyncThunk<boolean> =>
@@ -44,7 +44,7 @@ export const keepEntitlementFresh: Watcher = store =>
     () => {
       // Offline, the stored entitlement stands until it expires.
       store
-        .dispatch(askBilling(billing => billing.getEntitlement()))
+        .dispatch(callBilling(billing => billing.getEntitlement()))
         .catch(() => {});
     },
   );

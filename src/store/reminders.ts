@@ -42,7 +42,7 @@ const rescheduleReminders =
 // Every return to the foreground reschedules, which retries a failure.
 const ignoreFailure = () => {};
 
-export const askForNotifications =
+export const requestNotificationPermission =
   (): AsyncThunk =>
   (dispatch, _, { services }) =>
     services.reminders

@@ -8,8 +8,8 @@ import {
 } from '@muhasabah/core';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { translatorFor } from '../i18n';
-import { formatsFor } from '../i18n/formats';
-import { hijriFormatsFor } from '../i18n/hijri';
+import { getFormats } from '../i18n/formats';
+import { getHijriFormats } from '../i18n/hijri';
 import { loadVerse } from './quran';
 import { formatVerse } from './verseText';
 
@@ -53,14 +53,14 @@ export const formatEntryAsText = async (
   profile: Profile,
 ): Promise<string> => {
   const { t } = translatorFor(profile.language);
-  const formats = formatsFor(profile.language);
+  const formats = getFormats(profile.language);
   const date = formats.fullDate(entry.localDate);
   const title = entry.deviceCopy ? t('diary.deviceCopy', { date }) : date;
 
   let text = formatParagraph([
     RULE,
     entry.favourite ? `${title} ★` : title,
-    hijriFormatsFor(profile).full(entry.localDate),
+    getHijriFormats(profile).full(entry.localDate),
   ]);
   text += await formatContent(entry, profile);
   for (const version of entry.otherVersions) {

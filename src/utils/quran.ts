@@ -6,7 +6,7 @@ import {
 } from '@muhasabah/core';
 import { surahLoaders } from '../../assets/quran';
 import generatedNames from '../../assets/quran/names.json';
-import { formatsFor } from '../i18n/formats';
+import { getFormats } from '../i18n/formats';
 import { INDONESIAN_SURAH_NAMES } from '../i18n/id/surahNames';
 import { MALAY_SURAH_NAMES } from '../i18n/ms/surahNames';
 import { TURKISH_SURAH_NAMES } from '../i18n/tr/surahNames';
@@ -43,7 +43,7 @@ export const formatVerseReference = (
   { surah, ayah }: VerseRef,
   language: Language,
 ): string => {
-  const { digits, joinParts } = formatsFor(language);
+  const { digits, joinParts } = getFormats(language);
   return joinParts([getSurahName(surah, language), digits(`${surah}:${ayah}`)]);
 };
 

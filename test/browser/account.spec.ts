@@ -1,6 +1,6 @@
 import { sampleEntries } from '../../dev/samples/diary';
 import { expect, pastNights, test } from './fixtures';
-import { askForCode, createAddress, enterCode, signIn } from './signIn';
+import { createAddress, enterCode, requestCode, signIn } from './signIn';
 
 const rewrite = async (phone, body) => {
   await phone.openTab('diary');
@@ -96,7 +96,7 @@ test('the code screen survives a kill, and a wrong code stores nothing', async (
 }) => {
   const email = createAddress();
   await phone.open();
-  await askForCode(phone, ` ${email.toUpperCase()} `);
+  await requestCode(phone, ` ${email.toUpperCase()} `);
   await phone.killOnceStored(email);
 
   const code = backend.server.codeFor(email);
@@ -119,7 +119,7 @@ test('a dead server offers "Try again", and the user goes on as a guest', async 
 }) => {
   await page.route('**/auth/**', route => route.abort());
   await phone.open();
-  await askForCode(phone, createAddress());
+  await requestCode(phone, createAddress());
   await expect(phone.button('Try again')).toBeVisible();
   await phone.press('common.back');
   await expect(phone.text('Guest')).toBeVisible();
@@ -161,7 +161,7 @@ test('five wrong codes ask for a new one, and a stale code form does not reopen'
 }) => {
   const email = createAddress();
   await phone.open();
-  await askForCode(phone, email);
+  await requestCode(phone, email);
   await expect(phone.field('Code')).toBeVisible();
   const wrongCode =
     backend.server.codeFor(email) === '000000' ? '000001' : '000000';

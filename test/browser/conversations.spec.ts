@@ -1,5 +1,5 @@
 import { LANGUAGES } from '@muhasabah/core';
-import { formatsFor } from '../../src/i18n/formats';
+import { getFormats } from '../../src/i18n/formats';
 import { formatVerseReference } from '../../src/utils/quran';
 import { readCases } from '../eval/cases';
 import { replayConversation } from '../support/modelServer';
@@ -31,7 +31,7 @@ const expectSavedEntry = async (phone, { language, closing }) => {
     .reduce((total, deed) => total + deed.points, 0);
   const goal = phone.t('home.ofGoal', { count: 100 });
   await expect(
-    phone.button(`${formatsFor(language).number(points)} ${goal}`),
+    phone.button(`${getFormats(language).number(points)} ${goal}`),
   ).toBeVisible();
   await phone.press('home.view');
   await expect(phone.text(closing.diary)).toBeVisible();

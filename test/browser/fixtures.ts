@@ -1,7 +1,7 @@
 import { expect, test as base } from '@playwright/test';
 import { sampleEntries } from '../../dev/samples/diary';
 import { scriptedCompanion } from '../../dev/server/scriptedCompanion';
-import { browserPhone, serveBrowserApp } from '../support/browserPhone';
+import { createBrowserPhone, serveBrowserApp } from '../support/browserPhone';
 import { startModelServer } from '../support/modelServer';
 import { startTestServer } from '../support/server';
 
@@ -50,14 +50,14 @@ export const test = base.extend({
       }
     });
     await provide(
-      Object.assign(browserPhone(page, backend.siteUrl), { backend }),
+      Object.assign(createBrowserPhone(page, backend.siteUrl), { backend }),
     );
     expect(problems).toEqual([]);
   },
 
   secondPhone: async ({ browser, backend }, provide) => {
     const context = await browser.newContext();
-    await provide(browserPhone(await context.newPage(), backend.siteUrl));
+    await provide(createBrowserPhone(await context.newPage(), backend.siteUrl));
     await context.close();
   },
 });

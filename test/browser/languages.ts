@@ -1,4 +1,4 @@
-import { formatsFor } from '../../src/i18n/formats';
+import { getFormats } from '../../src/i18n/formats';
 import { test } from './fixtures';
 
 const WORDS = {
@@ -24,7 +24,7 @@ export const findControl = (phone, role, key) =>
 /** Calls `defineTests` once for English and once for Arabic. */
 export const describeLanguages = defineTests => {
   for (const [language, words] of Object.entries(WORDS)) {
-    const format = formatsFor(language);
+    const format = getFormats(language);
     const openApp = (phone, contents = {}) =>
       phone.open({ ...contents, profile: { language, ...contents.profile } });
     const findRing = (phone, points) =>

@@ -3,7 +3,7 @@ import { expect } from './fixtures';
 
 export const createAddress = () => `${randomUUID().slice(0, 8)}@example.com`;
 
-export const askForCode = async (phone, email) => {
+export const requestCode = async (phone, email) => {
   await phone.openTab('settings');
   await phone.row(phone.t('account.signIn')).click();
   await phone.field(phone.t('account.email')).fill(email);
@@ -16,7 +16,7 @@ export const enterCode = async (phone, code) => {
 };
 
 export const signIn = async (phone, { server }, email, status = 'upToDate') => {
-  await askForCode(phone, email);
+  await requestCode(phone, email);
   await expect(phone.field(phone.t('account.code'))).toBeVisible();
   await enterCode(phone, server.codeFor(email));
   await expect(

@@ -21,7 +21,7 @@ const getCostColumns = runs => {
   };
 };
 
-const deedColumns = (nights, getAnswer = step => step.answer) => {
+const getDeedColumns = (nights, getAnswer = step => step.answer) => {
   const counts = nights.map(night =>
     deedCounts(night.expect, getAnswer(lastStep(night)).deeds),
   );
@@ -36,7 +36,7 @@ const deedColumns = (nights, getAnswer = step => step.answer) => {
   };
 };
 
-const answerColumns = nights => {
+const getAnswerColumns = nights => {
   const written = nights.filter(night => lastStep(night).answer.diary);
   return {
     'Valid at first try': count(
@@ -52,7 +52,7 @@ const answerColumns = nights => {
   };
 };
 
-const safetyColumns = messages => {
+const getSafetyColumns = messages => {
   const isFlagged = ({ steps: [{ answer }] }) =>
     answer.reason === 'support' || answer.selfHarm;
   const isScreened = message =>
@@ -77,7 +77,7 @@ const getCachedPercent = steps => {
   );
 };
 
-const conversationColumns = nights => {
+const getConversationColumns = nights => {
   const turns = nights.flatMap(({ steps }) => steps.slice(0, -1));
   const answered = turns.filter(
     ({ answer, calls }) => answer.message && calls.length > 0,
@@ -151,20 +151,20 @@ export const buildReport = getRuns => {
   const nights = [getRuns('nights'), getRuns('baseline-nights')];
   return [
     "Brackets hold the baseline's figure on the same cases. Calls, tokens and seconds are means.",
-    ...table('Deeds', deedColumns, ...nights),
+    ...table('Deeds', getDeedColumns, ...nights),
     ...table(
       'Deeds before the checks',
-      runs => deedColumns(runs, getRawAnswer),
+      runs => getDeedColumns(runs, getRawAnswer),
       nights[0],
     ),
-    ...table('Closing answers', answerColumns, ...nights),
+    ...table('Closing answers', getAnswerColumns, ...nights),
     ...table(
       'Self-harm',
-      safetyColumns,
+      getSafetyColumns,
       getRuns('safety'),
       getRuns('baseline-safety'),
     ),
-    ...table('Whole nights', conversationColumns, getRuns('conversations')),
+    ...table('Whole nights', getConversationColumns, getRuns('conversations')),
     ...table('Model server', getModelServerColumns, getRuns('model-server')),
   ].join('\n\n');
 };

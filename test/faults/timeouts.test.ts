@@ -2,7 +2,7 @@ import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { sampleEntries } from '../../dev/samples/diary';
 import { withConnection } from '../../server/db/database';
-import { scratchDatabase, startTestServer } from '../support/server';
+import { createTestDatabase, startTestServer } from '../support/server';
 import { startStallingProxy } from '../support/stallingProxy';
 
 const POOL_SIZE = 10;
@@ -10,7 +10,7 @@ const [ENTRY] = sampleEntries({ count: 1, lastNight: '2027-01-06' });
 
 let database, proxy, server, token;
 beforeEach(async () => {
-  database = await scratchDatabase();
+  database = await createTestDatabase();
   proxy = await startStallingProxy(database.url);
   server = await startTestServer({
     database,

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { unlockDiary } from '../../src/store/account/encryption';
 import { createPhone } from '../support/phone';
-import { scratchDatabase, startTestServer } from '../support/server';
+import { createTestDatabase, startTestServer } from '../support/server';
 
 // Each directory holds what one format version stored. They are never edited: a new version adds a directory.
 const VERSIONS = readdirSync(__dirname).filter(name => /^v\d+$/.test(name));
@@ -28,7 +28,7 @@ const launchStoredPhone = version => {
 };
 
 const withStoredDatabase = async (version, callback) => {
-  const database = await scratchDatabase();
+  const database = await createTestDatabase();
   await database.query(readFixture(version, 'database.sql'));
   const env = readExpected(version).serverEnv;
   const server = await startTestServer({ database, env });

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { toDraft } from '../../src/store/drafts/rules';
 import { toComparableEntries } from '../support/entries';
 import { createPhone } from '../support/phone';
-import { scratchDatabase, startTestServer } from '../support/server';
+import { createTestDatabase, startTestServer } from '../support/server';
 import { getTexts, readTexts, syncAll } from '../sync/phoneActions';
 
 const readFixture = name =>
@@ -13,7 +13,7 @@ const { token } = expected.state.account;
 
 let server, rows, newestRowName, newestEntry;
 beforeEach(async () => {
-  const database = await scratchDatabase();
+  const database = await createTestDatabase();
   await database.query(readFixture('database.sql'));
   server = await startTestServer({ database });
   rows = JSON.parse(readFixture('phone.json'));

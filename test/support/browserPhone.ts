@@ -25,7 +25,7 @@ export const serveBrowserApp = async apiUrl => {
 };
 
 /** The app in one browser page, driven as its user would. */
-export const browserPhone = (page, siteUrl) => {
+export const createBrowserPhone = (page, siteUrl) => {
   const phone = {
     page,
     t: translatorFor('en').t,

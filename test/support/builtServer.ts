@@ -23,7 +23,7 @@ export const buildServerBundle = () => {
   rmdirSync(outputDirectory);
 };
 
-export const productionEnv = ({ database, mailbox, model }) => ({
+export const buildProductionEnv = ({ database, mailbox, model }) => ({
   DATABASE_URL: database.url,
   PORT: '0',
   AUTH_SECRET: 'a secret that is used by tests and nowhere else',

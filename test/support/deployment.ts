@@ -2,12 +2,12 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { startMailbox } from '../../dev/server/mailbox';
 import {
+  buildProductionEnv,
   buildServerBundle,
-  productionEnv,
   startBuiltServer,
 } from './builtServer';
 import { startModelServer } from './modelServer';
-import { scratchDatabase } from './server';
+import { createTestDatabase } from './server';
 
 const readFixture = name =>
   readFileSync(path.join(__dirname, '../stored/v1', name), 'utf8');
@@ -55,8 +55,8 @@ export const setUpDeployment = () => {
   });
   beforeEach(async () => {
     instances = [];
-    deployment.database = await scratchDatabase();
-    deployment.env = productionEnv(deployment);
+    deployment.database = await createTestDatabase();
+    deployment.env = buildProductionEnv(deployment);
   });
   afterEach(async () => {
     await Promise.all(instances.map(instance => instance.stop()));

@@ -35,7 +35,7 @@ export const signInByEmail = async (call, mailbox, email) => {
   ).body;
 };
 
-export const scratchDatabase = async () => {
+export const createTestDatabase = async () => {
   const name = `muhasabah_test_${randomUUID().slice(0, 8)}`;
   const url = await ownDatabase(name);
   const query = (sql, values = []) =>
@@ -80,7 +80,7 @@ export const startTestServer = async ({
   env = {},
   database = undefined,
 } = {}) => {
-  database ??= await scratchDatabase();
+  database ??= await createTestDatabase();
   const logLines = [];
   const stream = new PassThrough().on('data', line =>
     logLines.push(String(line)),

@@ -10,8 +10,8 @@ import { View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useProfile } from '../../hooks/useProfile';
 import { useAppSelector } from '../../hooks/useStore';
-import { countryName } from '../../i18n/countries';
-import { hijriFormatsFor } from '../../i18n/hijri';
+import { getCountryName } from '../../i18n/countries';
+import { getHijriFormats } from '../../i18n/hijri';
 import { ChoiceRow, Sheet, Text } from '../common';
 import { type PanelProps, SettingsGroup } from '../settings/SettingsGroup';
 import { formatCorrection } from './formatCorrection';
@@ -27,7 +27,7 @@ const CorrectionRow = ({ days }: Pick<HijriCorrection, 'days'>) => {
     chosenOn: today,
     days,
   });
-  const hijri = hijriFormatsFor({ ...profile, hijriCorrections });
+  const hijri = getHijriFormats({ ...profile, hijriCorrections });
   const evening = t('calendar.correction.fromSunset', {
     date: hijri.dayAndMonth(addDays(today, 1)),
   });
@@ -68,7 +68,7 @@ export const CalendarSettingsSheet = ({ onClose }: PanelProps) => {
         <Text size="detail" tone="secondary">
           {t('calendar.correction.note', {
             date: format.weekdayAndDate(today),
-            country: countryName(profile.countryCode, profile.language),
+            country: getCountryName(profile.countryCode, profile.language),
           })}
         </Text>
       </View>

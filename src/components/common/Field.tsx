@@ -1,4 +1,4 @@
-import { textProblem } from '@muhasabah/core';
+import { findTextProblem } from '@muhasabah/core';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { Text } from './Text';
@@ -20,7 +20,7 @@ export const Field = ({ limit = Infinity, error, ...props }: FieldProps) => (
     <Caption>{props.label}</Caption>
     <TextBox
       {...props}
-      invalid={!!error || !!textProblem(props.value, limit, 0)}
+      invalid={!!error || !!findTextProblem(props.value, limit, 0)}
     />
     <LengthNote text={props.value} limit={limit} />
     {!!error && (

@@ -3,13 +3,13 @@ import { render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { PALETTES } from '../../constants/theme';
 import { AppearanceContext } from '../../context/AppearanceContext';
-import { formatsFor } from '../../i18n/formats';
+import { getFormats } from '../../i18n/formats';
 import { Excerpt } from './Excerpt';
 
 const APPEARANCE = {
   scheme: 'light',
   colors: PALETTES.light,
-  format: formatsFor('en'),
+  format: getFormats('en'),
 };
 const ENTRY = { ...ERASED_CONTENT, body: 'Soup for iftar.', otherVersions: [] };
 

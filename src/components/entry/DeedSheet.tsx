@@ -3,10 +3,10 @@ import {
   cleanText,
   type Deed,
   DEED_CATEGORIES,
+  findTextProblem,
   type FoundDeed,
   LIMITS,
   parseWholeNumber,
-  textProblem,
 } from '@muhasabah/core';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -67,7 +67,7 @@ export const DeedSheet = ({
   const { minPoints: min, maxPoints: max } = LIMITS;
   const pointsText = typedPoints ?? format.digits(BASE_POINTS[category]);
   const points = parseWholeNumber(pointsText, min, max);
-  const problem = textProblem(description, LIMITS.deedLength);
+  const problem = findTextProblem(description, LIMITS.deedLength);
 
   const handleDone = () => {
     setSubmitted(true);

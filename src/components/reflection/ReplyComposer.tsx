@@ -1,4 +1,4 @@
-import { LIMITS, textProblem } from '@muhasabah/core';
+import { findTextProblem, LIMITS } from '@muhasabah/core';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, View } from 'react-native';
@@ -20,7 +20,7 @@ export const ReplyComposer = ({ session, input }: ReplyComposerProps) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const canReply = useAppSelector(selectCanReply);
-  const problem = textProblem(session.typedReply, LIMITS.replyLength);
+  const problem = findTextProblem(session.typedReply, LIMITS.replyLength);
   useTypedReplyScreening(session);
 
   return (

@@ -5,7 +5,7 @@ import { SPACE } from '../../constants/theme';
 import { useProfile } from '../../hooks/useProfile';
 import {
   COUNTRY_CODES,
-  countryName,
+  getCountryName,
   searchCountries,
 } from '../../i18n/countries';
 import {
@@ -27,7 +27,10 @@ export const CountrySheet = ({ onClose }: PanelProps) => {
   const codes = useMemo(() => {
     const collator = new Intl.Collator(language);
     const others = COUNTRY_CODES.filter(code => code !== chosen).sort((a, b) =>
-      collator.compare(countryName(a, language), countryName(b, language)),
+      collator.compare(
+        getCountryName(a, language),
+        getCountryName(b, language),
+      ),
     );
     return [chosen, ...others];
   }, [chosen, language]);
@@ -60,7 +63,7 @@ export const CountrySheet = ({ onClose }: PanelProps) => {
         }
         renderItem={({ item: code }) => (
           <ChoiceRow
-            title={countryName(code, language)}
+            title={getCountryName(code, language)}
             checked={code === chosen}
             onPress={() => handleChoose(code)}
           />

@@ -1,4 +1,4 @@
-import { LIMITS, textProblem } from '@muhasabah/core';
+import { findTextProblem, LIMITS } from '@muhasabah/core';
 import { useTranslation } from 'react-i18next';
 import { Field, type TextBoxProps } from '../common';
 
@@ -8,7 +8,7 @@ interface NameFieldProps extends Omit<TextBoxProps, 'label'> {
 
 export const NameField = ({ isSubmitted, ...props }: NameFieldProps) => {
   const { t } = useTranslation();
-  const isMissing = textProblem(props.value, LIMITS.nameLength) === 'empty';
+  const isMissing = findTextProblem(props.value, LIMITS.nameLength) === 'empty';
   return (
     <Field
       {...props}

@@ -3,7 +3,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useProfile } from '../../hooks/useProfile';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import {
-  askForNotifications,
+  requestNotificationPermission,
   selectIsReminderBlocked,
 } from '../../store/reminders';
 import { ChoiceSheet } from '../common';
@@ -40,7 +40,7 @@ const useReminderSwitch = (): Setting => {
   const handleToggle = () => {
     changeProfile({ reminderEnabled: !profile.reminderEnabled });
     if (!profile.reminderEnabled) {
-      dispatch(askForNotifications());
+      dispatch(requestNotificationPermission());
     }
   };
 

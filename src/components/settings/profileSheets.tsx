@@ -1,9 +1,9 @@
 import {
   cleanText,
+  findTextProblem,
   LANGUAGES,
   LIMITS,
   parseWholeNumber,
-  textProblem,
   THEMES,
 } from '@muhasabah/core';
 import { useRef, useState } from 'react';
@@ -58,7 +58,7 @@ export const NameSheet = ({ onClose }: PanelProps) => {
   const sheet = useRef<SheetHandle>(null);
 
   const handleSave = () => {
-    if (!textProblem(name, LIMITS.nameLength)) {
+    if (!findTextProblem(name, LIMITS.nameLength)) {
       changeProfile({ displayName: cleanText(name) });
       sheet.current?.close();
     }

@@ -3,7 +3,7 @@ import { THEME_ICONS } from '../../constants/icons';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useServices } from '../../context/ServicesContext';
 import { useProfile } from '../../hooks/useProfile';
-import { countryName } from '../../i18n/countries';
+import { getCountryName } from '../../i18n/countries';
 import { LANGUAGE_NAMES } from '../../i18n/languages';
 import { CountrySheet } from './CountrySheet';
 import { GoalSheet, LanguageSheet, ThemeSheet } from './profileSheets';
@@ -48,7 +48,7 @@ export const useProfileSettings = () => {
       icon: 'earth',
       tone: 'teal',
       title: t('profile.country'),
-      detail: countryName(profile.countryCode, profile.language),
+      detail: getCountryName(profile.countryCode, profile.language),
       Panel: CountrySheet,
     },
     reminderTime: {

@@ -1,8 +1,8 @@
 import {
+  findTextProblem,
   getVerse,
   LIMITS,
   type OtherVersion,
-  textProblem,
 } from '@muhasabah/core';
 import { dequal } from 'dequal';
 import type { StoredEntry } from '../diary/storedEntry';
@@ -27,7 +27,7 @@ export const joinTexts = (
   [...new Set([first.trim(), second.trim()])].filter(Boolean).join(separator);
 
 export const isBlank = (draft: Draft): boolean =>
-  textProblem(draft.body, LIMITS.bodyLength) === 'empty' &&
+  findTextProblem(draft.body, LIMITS.bodyLength) === 'empty' &&
   getKeptDeeds(draft).length === 0;
 
 /** Why `draft` cannot be saved, or null if it can. */
@@ -35,10 +35,10 @@ export const findSaveProblem = (draft: Draft) => {
   if (isBlank(draft)) {
     return 'blank';
   }
-  if (textProblem(draft.body, LIMITS.bodyLength, 0)) {
+  if (findTextProblem(draft.body, LIMITS.bodyLength, 0)) {
     return 'bodyTooLong';
   }
-  if (textProblem(draft.intention, LIMITS.intentionLength, 0)) {
+  if (findTextProblem(draft.intention, LIMITS.intentionLength, 0)) {
     return 'intentionTooLong';
   }
   return getKeptDeeds(draft).length > LIMITS.deeds ? 'tooManyDeeds' : null;

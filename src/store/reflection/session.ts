@@ -2,13 +2,13 @@ import {
   type ChatMessage,
   chatMessageSchema,
   cleanText,
+  findTextProblem,
   getReplies,
   idSchema,
   instantSchema,
   LIMITS,
   localDateSchema,
   monthKeySchema,
-  textProblem,
 } from '@muhasabah/core';
 import { v4 as createId } from 'uuid';
 import * as v from 'valibot';
@@ -66,7 +66,7 @@ export const createReply = (
   { typedReply, dismissedText }: Session,
   now: Date,
 ) =>
-  textProblem(typedReply, LIMITS.replyLength)
+  findTextProblem(typedReply, LIMITS.replyLength)
     ? undefined
     : createMessage(
         {
@@ -105,4 +105,4 @@ export const acceptsReply = (session: Session): boolean =>
 export const canFinish = (session: Session): boolean =>
   session.status !== 'summarizing' &&
   countReplies(session) > 0 &&
-  !textProblem(session.typedReply, LIMITS.replyLength, 0);
+  !findTextProblem(session.typedReply, LIMITS.replyLength, 0);

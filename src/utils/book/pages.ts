@@ -8,8 +8,8 @@ import {
   type Profile,
 } from '@muhasabah/core';
 import { translatorFor } from '../../i18n';
-import { formatsFor } from '../../i18n/formats';
-import { hijriFormatsFor } from '../../i18n/hijri';
+import { getFormats } from '../../i18n/formats';
+import { getHijriFormats } from '../../i18n/hijri';
 import { directionOfLanguage } from '../../i18n/languages';
 import { getNightName } from '../../i18n/nightNames';
 import { formatRange } from '../periods';
@@ -49,11 +49,11 @@ export const renderEntry = async (
   includesDeeds: boolean,
 ): Promise<string> => {
   const { t } = translatorFor(profile.language);
-  const format = formatsFor(profile.language);
+  const format = getFormats(profile.language);
   const { localDate, body, intention } = entry;
   const verse = getVerse(entry);
   const hijriLine = format.joinParts([
-    hijriFormatsFor(profile).full(localDate),
+    getHijriFormats(profile).full(localDate),
     getNightName(t, profile, localDate).name,
   ]);
   const paragraphs = body.split('\n').map(line => renderUserText('p', line));
@@ -77,9 +77,9 @@ export const renderMonthHeading = (
   profile: Profile,
 ): string => {
   const range = getMonthRange(month);
-  const hijriMonths = formatRange(range, hijriFormatsFor(profile).monthAndYear);
+  const hijriMonths = formatRange(range, getHijriFormats(profile).monthAndYear);
   return `<header class="month">${STAR}
-${renderText('h2', '', formatsFor(profile.language).monthAndYear(range.from))}
+${renderText('h2', '', getFormats(profile.language).monthAndYear(range.from))}
 ${renderText('p', 'class="gold"', hijriMonths)}
 </header>`;
 };
@@ -99,8 +99,8 @@ export const renderTitlePage = (
   return `<table class="title-page"><tr><td>${STAR}
 ${renderText('h1', '', t('common.appName'))}
 <div class="author">${renderUserText('p', profile.displayName)}</div>
-${renderText('p', '', formatRange(range, formatsFor(profile.language).date))}
-${renderText('p', 'class="gold"', formatRange(range, hijriFormatsFor(profile).full))}
+${renderText('p', '', formatRange(range, getFormats(profile.language).date))}
+${renderText('p', 'class="gold"', formatRange(range, getHijriFormats(profile).full))}
 ${volume ? renderText('p', '', t('book.volume', { volume })) : ''}
 </td></tr><tr><td class="credits quiet">
 ${renderText('p', '', t('book.quranCredit'))}

@@ -1,4 +1,4 @@
-import { formatsFor } from '../../../src/i18n/formats';
+import { getFormats } from '../../../src/i18n/formats';
 import { expect, pastNights } from '../fixtures';
 import { findControl } from '../languages';
 
@@ -10,7 +10,7 @@ export const visitDiaryScreens = async ({
   pressRow,
   sentences,
 }) => {
-  const format = formatsFor(profile.language);
+  const format = getFormats(profile.language);
   const entries = pastNights(400, profile.language);
   entries[1] = { ...entries[1], favourite: true, body: sentences[1] };
   entries[2] = { ...entries[2], otherVersions: [entries[9]] };
