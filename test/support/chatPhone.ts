@@ -34,24 +34,26 @@ export const getDefaultAnswer = request =>
 
 /** Registers the hooks that give a test file a server and a model server, and each test a new phone. */
 export const setUpChatPhone = () => {
+  let server;
   const chat = {
     getSession: () => chat.phone.state().reflection.session,
     getUnfinished: () => selectUnfinishedSessions(chat.phone.state()),
     getRequest: () => chat.phone.dispatch(buildChatRequest(chat.getSession())),
     getRoles: () => chat.getSession().messages.map(({ role }) => role),
+    replacePhone: async () =>
+      (chat.phone = await createPhone(server.url).launch()),
     openChat: async night => {
       chat.phone.dispatch(startSession(night));
       await chat.phone.dispatch(continueSession());
     },
   };
-  let server;
   beforeAll(async () => {
     chat.model = await startModelServer();
     server = await startTestServer({ companion: chat.model.companion });
   });
   beforeEach(async () => {
     chat.model.answer = getDefaultAnswer;
-    chat.phone = await createPhone(server.url).launch();
+    await chat.replacePhone();
   });
   afterAll(async () => {
     await server.stop();

@@ -87,7 +87,7 @@ describe('a chat of an earlier night', () => {
 
   test('is added once when its account returns', async () => {
     const { reflection } = phone.state();
-    phone = await createPhone(server.url).launch();
+    phone = await chat.replacePhone();
     await phone.reflect('I prayed Fajr');
     phone.dispatch(reflectionRestored(reflection));
     phone.dispatch(reflectionRestored(reflection));
