@@ -119,6 +119,21 @@ test('"(device)" goes on every phone when the other entry is deleted', async () 
   ]);
 });
 
+test('"(device)" returns when the deletion of the other entry is ignored', async () => {
+  const [first, second] = await signInTwoPhones(0);
+  await writeEntry(first, 'First arrival');
+  await syncAll(first);
+  await writeEntry(second, 'Later arrival');
+  await syncAll(second);
+  const original = (await second.diary()).find(entry => !entry.deviceCopy);
+  await second.dispatch(deleteEntry(getEntryKey(original)));
+  await editNewest(first, 'Edited');
+  await syncAll(first, second);
+  expect(
+    (await second.diary()).filter(entry => entry.deviceCopy),
+  ).toMatchObject([{ body: 'Later arrival' }]);
+});
+
 test('preferences merge by field, and device settings stay', async () => {
   const [first, second] = await signInTwoPhones(0);
   first.dispatch(profileChanged({ dailyGoal: 70, theme: 'dark' }));

@@ -86,15 +86,18 @@ export const getEditTime =
     ).toISOString();
   };
 
-/** Removes "(device)" from an entry whose counterpart is deleted. The server does the same for its rows. */
+/**
+ * Removes "(device)" from an entry whose counterpart is deleted. The entry is uploaded again, so
+ * the server's label replaces this one if the deletion is ignored or undone.
+ */
 export const relabelNight =
   (night: LocalDate): AsyncThunk =>
   async dispatch => {
     const orphan = findOrphanedCopy(await dispatch(readNightEntries(night)));
     if (orphan) {
       await dispatch(
-        updateEntries(
-          [getEntryKey(orphan)],
+        changeEntry(
+          getEntryKey(orphan),
           stored => stored && { ...stored, deviceCopy: false },
         ),
       );
