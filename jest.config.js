@@ -16,6 +16,8 @@ const ESM_ONLY = [
 
 module.exports = {
   testTimeout: 60_000,
+  // On two cores the default is one worker.
+  maxWorkers: 2,
   projects: [
     {
       displayName: 'node',
