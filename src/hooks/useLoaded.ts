@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { Progress } from '../utils/steps';
+import { throttleProgress } from '../utils/throttleProgress';
 
 interface Loaded<Value> {
   status: 'loading' | 'done' | 'failed';
@@ -26,7 +27,7 @@ export const useLoaded = <Value>(load: Load<Value>, revision = 0) => {
       }
     };
     updateState({ status: 'loading', progress: 0 });
-    load(progress => updateState({ progress })).then(
+    load(throttleProgress(progress => updateState({ progress }))).then(
       value => updateState({ status: 'done', value }),
       () => updateState({ status: 'failed', value: undefined }),
     );

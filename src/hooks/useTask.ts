@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import type { Progress } from '../utils/steps';
+import { throttleProgress } from '../utils/throttleProgress';
 
 interface TaskState {
   isBusy: boolean;
@@ -26,7 +27,7 @@ export const useTask = () => {
     isRunning.current = true;
     onProgress(0);
     try {
-      await work(onProgress);
+      await work(throttleProgress(onProgress));
       setState(IDLE);
     } catch (error) {
       setState({ ...IDLE, error });
