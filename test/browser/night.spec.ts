@@ -121,6 +121,8 @@ test('the ring sums two entries of a night until they are joined', async ({
   await expect(phone.button('85 of 100 points')).toBeVisible();
 
   await phone.press('home.view');
+  // Home has a button of the same name, and the sheet opens only after a read.
+  await expect(page.getByRole('dialog')).toBeVisible();
   await phone.press('entry.join');
   await phone.press('common.save');
   await expect(phone.button('Save')).toBeHidden();
