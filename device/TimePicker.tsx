@@ -10,7 +10,7 @@ import type { TimePickerProps } from '../src/services';
 // A fixed day on which no clocks change, so every time of day exists.
 const momentOf = (time: string) => new Date(`2024-01-15T${time}:00`);
 
-const measureTime = (moment: Date) =>
+const formatPickedTime = (moment: Date) =>
   [moment.getHours(), moment.getMinutes()]
     .map(part => String(part).padStart(2, '0'))
     .join(':');
@@ -23,7 +23,7 @@ const ClockDialog = ({ time, onPick, onClose }: TimePickerProps) => {
     DateTimePickerAndroid.open({
       mode: 'time',
       value: momentOf(time),
-      onValueChange: (_, picked) => handlePick(measureTime(picked)),
+      onValueChange: (_, picked) => handlePick(formatPickedTime(picked)),
       onDismiss: () => handleClose(),
     });
     return () => {
@@ -38,7 +38,10 @@ const WheelSheet = ({ time, onPick, onClose }: TimePickerProps) => {
   const { scheme } = useAppearance();
   const [moment, setMoment] = useState(() => momentOf(time));
   return (
-    <TimeSheet onDone={() => onPick(measureTime(moment))} onClose={onClose}>
+    <TimeSheet
+      onDone={() => onPick(formatPickedTime(moment))}
+      onClose={onClose}
+    >
       <DateTimePicker
         mode="time"
         display="spinner"

@@ -41,13 +41,13 @@ const MIN_OVERLAP_RATIO = 0.5;
 
 /** True when one stretch of `source` resembles `passage`. A long source as a whole overlaps with most text. */
 const isCopiedFrom = (source: string, passage: string) => {
-  const resembles = (text: string) =>
+  const matchesPassage = (text: string) =>
     getOverlapRatio(passage, text) >= MIN_OVERLAP_RATIO;
-  if (!resembles(source)) {
+  if (!matchesPassage(source)) {
     return false;
   }
   for (let start = 0; start < source.length; start += passage.length) {
-    if (resembles(source.slice(start, start + 2 * passage.length))) {
+    if (matchesPassage(source.slice(start, start + 2 * passage.length))) {
       return true;
     }
   }
